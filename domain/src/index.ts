@@ -1,0 +1,2 @@
+export { streakOn } from './habits/streak';
+export { parseCents } from './input/numbers';

@@ -1,0 +1,49 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { parseCents, parseDecimal } from './numbers';
+
+describe('parseDecimal', () => {
+  test.each([
+    ['72,5', 72.5],
+    ['72.5', 72.5],
+    [' 72 ', 72],
+    ['.5', 0.5],
+    ['72.', 72],
+    ['0,250', 0.25],
+    ['8.875', 8.875],
+    ['1,200', 1200],
+  ])('parses %j as %d', (text, expected) => {
+    expect(parseDecimal(text)).toBe(expected);
+  });
+
+  test.each(['', '.', 'abc', '-5', '1e3', '7,2,5', '7 2'])('rejects %j', (text) => {
+    expect(parseDecimal(text)).toBeNull();
+  });
+});
+
+describe('parseCents', () => {
+  test.each([
+    ['1,160.00', 116000],
+    ['$1,160', 116000],
+    ['116,5', 11650],
+    ['1.160,50', 116050],
+    ['1 160.50 MXN', 116050],
+    ['US$19.90', 1990],
+    ['250 pesos', 25000],
+  ])('parses %j as %d cents', (text, expected) => {
+    expect(parseCents(text)).toBe(expected);
+  });
+
+  test.each(['', '$', '1.160', '-20', '1$2', '9'.repeat(20)])('rejects %j', (text) => {
+    expect(parseCents(text)).toBeNull();
+  });
+
+  test.each(['es-MX', 'en-US'])('round-trips any amount formatted for %s', (languageTag) => {
+    const formatter = new Intl.NumberFormat(languageTag, { style: 'currency', currency: 'MXN' });
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max: 1e11 }), (cents) => {
+        expect(parseCents(formatter.format(cents / 100))).toBe(cents);
+      }),
+    );
+  });
+});

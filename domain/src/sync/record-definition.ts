@@ -1,0 +1,20 @@
+import type { z } from 'zod';
+
+export interface RecordDefinition<Data> {
+  /** Strict at every level, so that a server recognizes fields from a newer app instead of stripping them. */
+  schema: z.ZodType<Data>;
+  /** If true, each field keeps its first value and the record can't be deleted. */
+  isWriteOnce?: boolean;
+  /**
+   * Computes the id of a record that exists once, so that every device derives the same one. Such a record
+   * can't be deleted, because a deletion is final and its id could never be used again.
+   */
+  getId?(data: Data): string;
+  /** A validation rule that depends on the current time. */
+  isAllowed?(data: Data, now: Date): boolean;
+}
+
+/** Identity function that infers `Data` from the schema. */
+export function defineRecord<Data>(definition: RecordDefinition<Data>): RecordDefinition<Data> {
+  return definition;
+}

@@ -1,0 +1,35 @@
+import type { z } from 'zod';
+import { dayMarksRecord } from '../habits/records';
+import { mealLogRecord } from '../meals/records';
+import { consentRecord, dietRecord, profileRecord } from '../profile/records';
+import { journalEntryRecord, moneyEntryRecord } from '../programme/records';
+import { bodyEntryRecord } from '../progress/records';
+import { workoutRecord } from '../workouts/records';
+import type { RecordDefinition } from './record-definition';
+
+/** Every type of private record. The keys are stored, so they are never renamed. */
+export const RECORD_REGISTRY = {
+  bodyEntry: bodyEntryRecord,
+  consent: consentRecord,
+  dayMarks: dayMarksRecord,
+  diet: dietRecord,
+  journalEntry: journalEntryRecord,
+  mealLog: mealLogRecord,
+  moneyEntry: moneyEntryRecord,
+  profile: profileRecord,
+  workout: workoutRecord,
+};
+
+export type RecordType = keyof typeof RECORD_REGISTRY;
+
+export type RecordData<Type extends RecordType> = z.infer<(typeof RECORD_REGISTRY)[Type]['schema']>;
+
+/** A record's fields together with its id. */
+export type RecordOf<Type extends RecordType> = RecordData<Type> & { id: string };
+
+const definitionsByType = new Map<string, RecordDefinition<unknown>>(Object.entries(RECORD_REGISTRY));
+
+/** Returns undefined for a type that only a newer release defines. */
+export function findRecordDefinition(type: string): RecordDefinition<unknown> | undefined {
+  return definitionsByType.get(type);
+}

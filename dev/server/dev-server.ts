@@ -1,0 +1,64 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import cors from '@fastify/cors';
+import { createSmtpMailer } from '@triada/server/adapters/smtp-mailer';
+import { parseConfig, type Environment } from '@triada/server/config';
+import type { Ports } from '@triada/server/ports/ports';
+import { buildServer } from '@triada/server/server';
+import type { FastifyInstance } from 'fastify';
+import { startInbox, type Inbox } from './inbox';
+
+export interface DevServerOptions {
+  databaseUrl: string;
+  /** Directory for the server's files. Defaults to a temporary one that `close` removes. */
+  dataDirectory?: string;
+  /** Origins of the app's browser preview, which calls the API cross-origin. */
+  appOrigins?: string[];
+  environment?: Environment;
+  ports?: Partial<Ports>;
+}
+
+export interface DevServer {
+  url: string;
+  fastify: FastifyInstance;
+  inbox: Inbox;
+  close: () => Promise<void>;
+}
+
+/** Starts the product's server with development ports. Tests, benchmarks and `npm run dev` all use it. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const inbox = await startInbox();
+  const dataDirectory = options.dataDirectory ?? (await mkdtemp(join(tmpdir(), 'triada-')));
+  const config = parseConfig({
+    DATABASE_URL: options.databaseUrl,
+    DATA_DIRECTORY: dataDirectory,
+    PUBLIC_URL: 'https://triada.example',
+    TOKEN_SECRET: randomBytes(32).toString('hex'),
+    SMTP_URL: inbox.smtpUrl,
+    MAIL_FROM: 'hola@triada.example',
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    ...options.environment,
+  });
+
+  const fastify = await buildServer(config, {
+    getNow: () => new Date(),
+    mailer: createSmtpMailer(config),
+    ...options.ports,
+  });
+  await fastify.register(cors, { origin: options.appOrigins ?? false, methods: 'GET,POST,PUT,DELETE' });
+  fastify.get('/dev/mail', () => inbox.messages);
+
+  return {
+    url: await fastify.listen({ host: config.HOST, port: config.PORT }),
+    fastify,
+    inbox,
+    async close() {
+      await fastify.close();
+      await inbox.close();
+      if (options.dataDirectory === undefined) await rm(dataDirectory, { recursive: true, force: true });
+    },
+  };
+}

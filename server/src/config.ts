@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+  DATA_DIRECTORY: z.string().min(1),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  TOKEN_SECRET: z.string().min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.email(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+export type Config = z.infer<typeof configSchema>;
+
+export type Environment = Record<string, string | undefined>;
+
+export class ConfigError extends Error {}
+
+/** Validates environment variables. The error names each invalid variable and none of the values. */
+export function parseEnvironment<Settings>(schema: z.ZodType<Settings>, environment: Environment): Settings {
+  const result = schema.safeParse(environment);
+  if (!result.success) throw new ConfigError(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(configSchema, environment);
+}

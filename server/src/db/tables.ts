@@ -1,0 +1,26 @@
+import type { Role } from '@triada/domain/accounts/account';
+import type { Fields } from '@triada/domain/sync/protocol';
+import type { Generated } from 'kysely';
+
+/** The core tables. A feature adds its own by augmenting this interface in its `tables.ts`. */
+export interface Tables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    password_hash: string;
+    name: string;
+    role: Generated<Role>;
+    created_at: Date;
+  };
+  sessions: { id: Generated<string>; user_id: string; refresh_token_hash: Buffer; expires_at: Date };
+  rate_limits: { key_hash: Buffer; request_count: number; expires_at: Date };
+  records: {
+    user_id: string;
+    type: string;
+    id: string;
+    data: Fields | null;
+    field_times: Record<string, number>;
+    version: number;
+  };
+  sync_log: { user_id: string; save_id: string; version: number; token: string };
+}

@@ -1,0 +1,100 @@
+import type { Endpoint, EndpointInput, EndpointOutput, EndpointParams } from '@triada/domain/api/endpoint';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import type { Database } from '../db/database';
+import { runAsUser, type SessionClaims, type UserCallback } from '../db/transactions';
+import type { AccessTokens } from './access-tokens';
+
+export interface PublicRequest<Contract extends Endpoint> {
+  input: EndpointInput<Contract>;
+  params: EndpointParams<Contract>;
+  headers: FastifyRequest['headers'];
+  ipAddress: string;
+  now: Date;
+}
+
+export interface UserSession {
+  userId: string;
+  /** Opens a transaction as the requesting user. Do slow work, such as outside calls, between transactions. */
+  runAsUser: <Result>(callback: UserCallback<Result>) => Promise<Result>;
+}
+
+export type UserRequest<Contract extends Endpoint> = PublicRequest<Contract> & UserSession;
+
+export interface Router {
+  addPublicRoute<Contract extends Endpoint & { isPublic: true }>(
+    endpoint: Contract,
+    handler: (request: PublicRequest<Contract>) => Promise<EndpointOutput<Contract>>,
+  ): void;
+  addUserRoute<Contract extends Endpoint & { isPublic?: false }>(
+    endpoint: Contract,
+    handler: (request: UserRequest<Contract>) => Promise<EndpointOutput<Contract>>,
+  ): void;
+  /** For routes that have no JSON contract, such as files and web pages. */
+  server: FastifyInstance;
+  /** An `onRequest` hook, so that a request with no valid token is refused before its body is read. */
+  authenticateRequest: (request: FastifyRequest) => Promise<void>;
+  /** Returns the session of a request that passed `authenticateRequest`. */
+  getUserSession: (request: FastifyRequest) => UserSession;
+}
+
+interface RouterOptions {
+  server: FastifyInstance;
+  db: Database;
+  accessTokens: AccessTokens;
+  getNow: () => Date;
+}
+
+function buildRouteOptions(endpoint: Endpoint): Omit<RouteOptions, 'handler'> {
+  const inputLocation = endpoint.method === 'GET' ? 'querystring' : 'body';
+  return {
+    method: endpoint.method,
+    url: endpoint.path,
+    bodyLimit: endpoint.maxBodyBytes,
+    schema: {
+      ...(endpoint.params && { params: endpoint.params }),
+      ...(endpoint.input && { [inputLocation]: endpoint.input }),
+      response: { 200: endpoint.output },
+    },
+  };
+}
+
+export function createRouter({ server, db, accessTokens, getNow }: RouterOptions): Router {
+  server.decorateRequest('claims', null);
+
+  async function authenticateRequest(request: FastifyRequest): Promise<void> {
+    request.setDecorator('claims', await accessTokens.verifyHeader(request.headers.authorization));
+  }
+
+  function getUserSession(request: FastifyRequest): UserSession {
+    const claims = request.getDecorator<SessionClaims>('claims');
+    return { userId: claims.userId, runAsUser: (callback) => runAsUser(db, claims, callback) };
+  }
+
+  // Fastify has validated the request against the endpoint's schemas, which justifies the casts.
+  function readRequest<Contract extends Endpoint>(request: FastifyRequest): PublicRequest<Contract> {
+    return {
+      input: (request.body ?? request.query) as EndpointInput<Contract>,
+      params: request.params as EndpointParams<Contract>,
+      headers: request.headers,
+      ipAddress: request.ip,
+      now: getNow(),
+    };
+  }
+
+  return {
+    server,
+    authenticateRequest,
+    getUserSession,
+    addPublicRoute(endpoint, handler) {
+      server.route({ ...buildRouteOptions(endpoint), handler: (request) => handler(readRequest(request)) });
+    },
+    addUserRoute(endpoint, handler) {
+      server.route({
+        ...buildRouteOptions(endpoint),
+        onRequest: authenticateRequest,
+        handler: (request) =>
+          handler({ ...readRequest<typeof endpoint>(request), ...getUserSession(request) }),
+      });
+    },
+  };
+}

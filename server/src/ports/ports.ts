@@ -1,0 +1,7 @@
+import type { Mailer } from './mailer';
+
+/** Everything outside the process that the server uses, apart from PostgreSQL. Entry points provide it. */
+export interface Ports {
+  getNow: () => Date;
+  mailer: Mailer;
+}

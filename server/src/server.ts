@@ -1,0 +1,53 @@
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Config } from './config';
+import { createDatabase } from './db/database';
+import { runAsSystem } from './db/transactions';
+import type { ServerContext } from './feature';
+import { loadAccount } from './features/accounts/load-account';
+import { SERVER_FEATURES } from './features/registry';
+import { createAccessTokens } from './http/access-tokens';
+import { registerErrorHandlers } from './http/error-handlers';
+import { createRateLimiter } from './http/rate-limiter';
+import { createRouter } from './http/router';
+import type { Ports } from './ports/ports';
+import { scheduleSweep } from './sweep';
+import { registerSyncRoutes } from './sync/routes';
+
+const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    context: ServerContext;
+  }
+}
+
+export async function buildServer(config: Config, ports: Ports): Promise<FastifyInstance> {
+  const server = Fastify({ logger: { level: config.LOG_LEVEL }, bodyLimit: DEFAULT_MAX_BODY_BYTES });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  registerErrorHandlers(server);
+
+  const db = createDatabase(config.DATABASE_URL, (error) => {
+    server.log.warn(`Database connection failed: ${error.message}`);
+  });
+  server.addHook('onClose', () => db.destroy());
+
+  const context: ServerContext = {
+    config,
+    ports,
+    logger: server.log,
+    accessTokens: await createAccessTokens(config.TOKEN_SECRET, ports.getNow),
+    rateLimiter: createRateLimiter(db, ports.getNow),
+    runAsSystem: (name, callback) => runAsSystem(db, name, callback),
+  };
+  server.decorate('context', context);
+
+  const router = createRouter({ server, db, accessTokens: context.accessTokens, getNow: ports.getNow });
+  const recordListeners = SERVER_FEATURES.flatMap((feature) => feature.recordListeners ?? []);
+  registerSyncRoutes(router, { loadAccount, recordListeners });
+  for (const feature of SERVER_FEATURES) feature.registerRoutes?.(router, context);
+
+  scheduleSweep(server, context);
+  return server;
+}

@@ -1,0 +1,42 @@
+import type { EndpointInput } from '@triada/domain/api/endpoint';
+import { formatRecordKey, type syncEndpoint, type SyncResponse } from '@triada/domain/sync/protocol';
+import { uniqBy } from 'es-toolkit';
+import { applySaves } from './apply-saves';
+import type { RecordListener, SyncContext } from './record-listener';
+import { lockSyncState, writeSyncState } from './sync-state';
+
+export async function pushAndPull(
+  context: SyncContext,
+  { cursor, saves }: EndpointInput<typeof syncEndpoint>,
+  listeners: RecordListener[],
+): Promise<Omit<SyncResponse, 'account' | 'serverTime'>> {
+  const changes = saves.flatMap((save) => save.changes);
+  const state = await lockSyncState(context, {
+    cursor,
+    saveIds: saves.map((save) => save.id),
+    recordKeys: uniqBy(changes, formatRecordKey),
+    shouldPull: true,
+  });
+  const { results, newSaveIds, changedRecords } = applySaves(saves, state, context.now);
+
+  let head = state.head;
+  if (newSaveIds.length > 0) {
+    head = await writeSyncState(context, {
+      previousHead: head,
+      saveIds: newSaveIds,
+      records: changedRecords,
+    });
+    for (const listener of listeners) await listener(context, changedRecords);
+  }
+
+  // The page was read before the write. The changed records have the newest versions, so they come last.
+  const changedKeys = new Set(changedRecords.map(formatRecordKey));
+  const unchangedRecords = state.page.filter((record) => !changedKeys.has(formatRecordKey(record)));
+  const lastPageVersion = state.page.at(-1)?.version ?? 0;
+  return {
+    results,
+    records: state.hasMore ? unchangedRecords : [...unchangedRecords, ...changedRecords],
+    cursor: head && { version: state.hasMore ? lastPageVersion : head.version, head },
+    hasMore: state.hasMore,
+  };
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import type { EndpointInput } from '@triada/domain/api/endpoint';
+import {
+  formatRecordKey,
+  type ConfirmedRecord,
+  type Cursor,
+  type restoreEndpoint,
+} from '@triada/domain/sync/protocol';
+import { validateRecord } from '@triada/domain/sync/validation';
+import { isEqual, uniqBy } from 'es-toolkit';
+import type { RecordListener, SyncContext } from './record-listener';
+import { lockSyncState, writeSyncState } from './sync-state';
+
+/** Field times can run slightly ahead of the clock. A later time can't have come from a server. */
+const MAX_CLOCK_SKEW_MS = 60_000;
+
+/** A deletion wins, and otherwise each field takes the value with the later server time. */
+function mergeRecords(
+  stored: ConfirmedRecord | undefined,
+  offered: ConfirmedRecord,
+  now: Date,
+): ConfirmedRecord {
+  const { type, id } = offered;
+  if (stored?.data === null || offered.data === null) return { type, id, data: null, fieldTimes: {} };
+
+  const data = new Map(Object.entries(stored?.data ?? {}));
+  const fieldTimes = new Map(Object.entries(stored?.fieldTimes ?? {}));
+  for (const [fieldName, offeredTime] of Object.entries(offered.fieldTimes)) {
+    if (offeredTime <= (fieldTimes.get(fieldName) ?? -1)) continue;
+
+    fieldTimes.set(fieldName, Math.min(offeredTime, now.getTime() + MAX_CLOCK_SKEW_MS));
+    if (Object.hasOwn(offered.data, fieldName)) data.set(fieldName, offered.data[fieldName]);
+    else data.delete(fieldName);
+  }
+  return { type, id, data: Object.fromEntries(data), fieldTimes: Object.fromEntries(fieldTimes) };
+}
+
+/** Merges offered records. The returned cursor makes the device pull everything again. */
+export async function restoreRecords(
+  context: SyncContext,
+  input: EndpointInput<typeof restoreEndpoint>,
+  listeners: RecordListener[],
+): Promise<Cursor> {
+  const offeredRecords = uniqBy(input.records, formatRecordKey);
+  const state = await lockSyncState(context, {
+    cursor: input.cursor,
+    saveIds: [],
+    recordKeys: offeredRecords,
+    shouldPull: false,
+  });
+  const storedRecords = new Map(state.storedRecords.map((record) => [formatRecordKey(record), record]));
+
+  const validRecords: ConfirmedRecord[] = [];
+  // A newer server confirmed these, so they are stored. Listeners can't interpret them.
+  const newerSchemaRecords: ConfirmedRecord[] = [];
+  for (const offered of offeredRecords) {
+    if (validateRecord(offered, context.now) === 'invalid') continue;
+
+    const stored = storedRecords.get(formatRecordKey(offered));
+    const merged = mergeRecords(stored, offered, context.now);
+    if (isEqual(merged, stored)) continue;
+
+    const status = validateRecord(merged, context.now);
+    if (status === 'accepted') validRecords.push(merged);
+    if (status === 'later') newerSchemaRecords.push(merged);
+  }
+
+  const head = await writeSyncState(context, {
+    previousHead: state.head,
+    saveIds: [randomUUID()],
+    records: [...validRecords, ...newerSchemaRecords],
+  });
+  for (const listener of listeners) await listener(context, validRecords);
+  return { version: 0, head };
+}

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { createEndpointError } from '@triada/domain/api/api-error';
+import {
+  MAX_RECORDS_PER_PAGE,
+  syncEndpoint,
+  type ConfirmedRecord,
+  type Cursor,
+  type RecordKey,
+} from '@triada/domain/sync/protocol';
+import { sql } from 'kysely';
+import type { SyncContext } from './record-listener';
+
+/** A page ends once its records exceed this size, which bounds memory when records are large. */
+const MAX_PAGE_BYTES = 2 * 1024 * 1024;
+
+export type LogHead = Cursor['head'];
+export type VersionedRecord = ConfirmedRecord & { version: number };
+
+interface SyncStateQuery {
+  cursor: Cursor | null;
+  saveIds: string[];
+  recordKeys: RecordKey[];
+  shouldPull: boolean;
+}
+
+export interface SyncState {
+  /** Null until the user's first write. */
+  head: LogHead | null;
+  /** Those of the queried save ids that were accepted earlier. */
+  loggedSaveIds: string[];
+  /** Those of the queried records that exist. */
+  storedRecords: ConfirmedRecord[];
+  /** The first page of records that are newer than the cursor, in version order. */
+  page: VersionedRecord[];
+  hasMore: boolean;
+}
+
+/**
+ * Takes the user's sync lock, and reads everything that a sync needs in one round trip.
+ * Throws `cursor_unknown` if the cursor's log entry is missing, as it is after a restore from a backup.
+ */
+export async function lockSyncState({ tx, actor }: SyncContext, query: SyncStateQuery): Promise<SyncState> {
+  const { cursor, saveIds, recordKeys, shouldPull } = query;
+
+  // A separate statement, so that the next one's snapshot includes the previous lock holder's commit.
+  await sql`select pg_advisory_xact_lock(hashtextextended(${actor.id}, 0))`.execute(tx);
+
+  const { rows } = await sql<SyncState & { cursorToken: string | null }>`
+    with newer as (
+      select type, id, data, field_times as "fieldTimes", version,
+        row_number() over by_version <= ${sql.lit(MAX_RECORDS_PER_PAGE)}
+          and coalesce(sum(length(data::text)) over by_version, 0) <= ${sql.lit(MAX_PAGE_BYTES)} as is_in_page
+      from records
+      where ${shouldPull} and user_id = ${actor.id} and version > ${cursor?.version ?? 0}::bigint
+      window by_version as (order by version rows unbounded preceding)
+      order by version
+      limit ${sql.lit(MAX_RECORDS_PER_PAGE + 1)}
+    )
+    select
+      (select json_build_object('version', version, 'token', token)
+        from sync_log where user_id = ${actor.id} order by version desc limit 1) as head,
+      (select token from sync_log
+        where user_id = ${actor.id} and version >= ${cursor?.head.version ?? null}::bigint
+        order by version limit 1) as "cursorToken",
+      array(select logged.save_id::text
+        from unnest(${saveIds}::uuid[]) as save (id),
+        lateral (select save_id from sync_log where user_id = ${actor.id} and save_id = save.id limit 1) as logged
+      ) as "loggedSaveIds",
+      (select coalesce(json_agg(stored), '[]')
+        from unnest(${recordKeys.map((key) => key.type)}::text[], ${recordKeys.map((key) => key.id)}::text[])
+          as key (type, id),
+        lateral (select type, id, data, field_times as "fieldTimes" from records
+          where user_id = ${actor.id} and type = key.type and id = key.id limit 1) as stored
+      ) as "storedRecords",
+      (select coalesce(json_agg(newer order by version), '[]') from newer where is_in_page) as page,
+      exists (select from newer where not is_in_page) as "hasMore"
+  `.execute(tx);
+
+  const [state] = rows;
+  if (state?.cursorToken !== (cursor?.head.token ?? null)) {
+    throw createEndpointError(syncEndpoint, 'cursor_unknown');
+  }
+  return state;
+}
+
+interface SyncWrite {
+  previousHead: LogHead | null;
+  saveIds: string[];
+  records: ConfirmedRecord[];
+}
+
+/** Stores `records` under new versions, logs `saveIds`, and returns the new head. Requires the sync lock. */
+export async function writeSyncState({ tx, actor }: SyncContext, write: SyncWrite): Promise<LogHead> {
+  const previousVersion = write.previousHead?.version ?? 0;
+  const records = write.records.map((record, index) => ({ ...record, version: previousVersion + index + 1 }));
+  const head = { version: previousVersion + Math.max(records.length, 1), token: randomUUID() };
+
+  await sql`
+    with upserted as (
+      insert into records (user_id, type, id, data, field_times, version)
+      select ${actor.id}, type, id, data, "fieldTimes", version
+      from jsonb_to_recordset(${JSON.stringify(records)})
+        as record (type text, id text, data jsonb, "fieldTimes" jsonb, version integer)
+      on conflict (user_id, type, id)
+        do update set data = excluded.data, field_times = excluded.field_times, version = excluded.version
+    )
+    insert into sync_log (user_id, save_id, version, token)
+    select ${actor.id}, unnest(${write.saveIds}::uuid[]), ${head.version}, ${head.token}
+  `.execute(tx);
+
+  return head;
+}

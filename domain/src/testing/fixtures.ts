@@ -1,3 +1,6 @@
+import { buildCreate } from '../sync/changes';
+import { addDays, listDates } from '../time/calendar';
+
 export function buildProfile(overrides = {}) {
   return {
     name: 'Rosa',
@@ -26,4 +29,23 @@ export function buildWorkout(overrides = {}) {
     minutes: 25,
     ...overrides,
   } as const;
+}
+
+export function buildMealLog(overrides = {}) {
+  return {
+    date: '2027-03-10',
+    loggedOn: '2027-03-10',
+    time: '08:00',
+    source: 'manual',
+    items: [{ name: { es: 'Huevo', en: 'Egg' }, kcal: 143 }],
+    ...overrides,
+  };
+}
+
+/** Builds the marks of `dayCount` consecutive complete days that end on `lastDate`. */
+export function buildCompleteDays(lastDate: string, dayCount: number) {
+  return listDates({ from: addDays(lastDate, 1 - dayCount), to: lastDate }).map((date) => {
+    const instant = `${date}T18:00:00Z`;
+    return buildCreate('dayMarks', date, { date, physical: instant, mental: instant, financial: instant });
+  });
 }

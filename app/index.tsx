@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { expoDatabases } from './src/adapters/expo-databases';
+import { nativeDateTimePicker } from './src/adapters/native-date-time-picker';
+import { secureStore } from './src/adapters/secure-store';
+import type { Ports } from './src/ports/ports';
+import { Root } from './src/root';
+
+const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+if (typeof apiUrl !== 'string') throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
+
+const ports: Ports = {
+  apiConnection: { apiUrl, fetch },
+  databases: expoDatabases,
+  dateTimePicker: nativeDateTimePicker,
+  secrets: secureStore,
+};
+
+function App(): ReactNode {
+  return <Root ports={ports} />;
+}
+
+void preventAutoHideAsync();
+registerRootComponent(App);

@@ -1,0 +1,17 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import type { SqlDatabases } from '../ports/sql-databases';
+
+export const expoDatabases: SqlDatabases = {
+  async openDatabase(fileName) {
+    const database = await openDatabaseAsync(fileName);
+    return {
+      executeScript: (script) => database.execAsync(script),
+      async executeStatement(statement, parameters) {
+        await database.runAsync(statement, parameters);
+      },
+      selectRows: (query, parameters) => database.getAllAsync(query, parameters),
+      close: () => database.closeAsync(),
+    };
+  },
+  deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
+};

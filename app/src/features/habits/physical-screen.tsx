@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../i18n/strings';
+import { Button } from '../../ui/button';
+import { Header } from '../../ui/header';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { MealsSection } from '../meals/meals-section';
+import { mealStrings } from '../meals/strings';
+import { WorkoutsSection } from '../workouts/workouts-section';
+import { habitStrings } from './strings';
+import { useHabitDay, type HabitDay } from './use-habit-day';
+import { usePhysicalSummary } from './use-physical-summary';
+
+function PhysicalStatus({ day }: { day: HabitDay }): ReactNode {
+  const isDone = !day.missingModules.includes('physical');
+  return (
+    <Notice
+      tone={isDone ? 'money' : 'body'}
+      icon={isDone ? CircleCheck : Target}
+      message={usePhysicalSummary(day)}
+    />
+  );
+}
+
+export function PhysicalScreen(): ReactNode {
+  const t = useStrings(habitStrings);
+  const tMeals = useStrings(mealStrings);
+  const day = useHabitDay();
+
+  return (
+    <Screen
+      header={<Header title={t('module.physical')} />}
+      footer={<Button label={tMeals('addMeal')} onPress={() => router.navigate('/meals/new')} />}
+    >
+      {day && (
+        <>
+          <PhysicalStatus day={day} />
+          <MealsSection date={day.today} />
+          <WorkoutsSection date={day.today} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { DailyLesson } from '@triada/domain/programme/daily-lesson';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../i18n/strings';
+import { Badge } from '../../ui/badge';
+import { Card } from '../../ui/card';
+import { Header } from '../../ui/header';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { MODULE_STYLES } from '../habits/module-styles';
+import { habitStrings } from '../habits/strings';
+import { programmeStrings } from './strings';
+import type { LessonModule } from './use-daily-lesson';
+
+interface LessonScreenProps {
+  module: LessonModule;
+  lesson: DailyLesson;
+  /** The button that finishes the module. Omit it once the module is done. */
+  finishButton?: ReactNode;
+  children: ReactNode;
+}
+
+/** The layout that the Mind and Money screens share. */
+export function LessonScreen({ module, lesson, finishButton, children }: LessonScreenProps): ReactNode {
+  const t = useStrings(programmeStrings);
+  const tHabits = useStrings(habitStrings);
+  const { tone } = MODULE_STYLES[module];
+  const badge = (
+    <Badge tone={tone} label={t('dayAndTheme', { day: lesson.programmeDay, theme: lesson.theme })} />
+  );
+
+  return (
+    <Screen header={<Header title={tHabits(`module.${module}`)} trailing={badge} />} footer={finishButton}>
+      {!finishButton && <Notice tone="money" icon={CircleCheck} message={t('doneToday')} />}
+      <Text role="heading" variant="title">
+        {lesson.title}
+      </Text>
+      {lesson.paragraphs.map((paragraph) => (
+        <Text key={paragraph} variant="reading">
+          {paragraph}
+        </Text>
+      ))}
+      <Card tone={tone}>
+        <Text variant="caption" color={tone}>
+          {t(`task.${module}`)}
+        </Text>
+        <Text variant="strong">{lesson.task}</Text>
+      </Card>
+      {children}
+    </Screen>
+  );
+}

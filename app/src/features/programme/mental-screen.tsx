@@ -1,0 +1,65 @@
+import { buildMark } from '@triada/domain/habits/marks';
+import { journalEntrySchema } from '@triada/domain/programme/records';
+import { buildCreate } from '@triada/domain/sync/changes';
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+import { useDraftForm } from '../../forms/use-validated-form';
+import { useStrings } from '../../i18n/strings';
+import { useRecords } from '../../sync/record-queries';
+import { useSession } from '../../sync/session-context';
+import { getDeviceTime } from '../../time/clock';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { navigateBack } from '../../ui/navigation';
+import { Text } from '../../ui/text';
+import { useHabitDay, type HabitDay } from '../habits/use-habit-day';
+import { JournalField } from './journal-field';
+import { LessonScreen } from './lesson-screen';
+import { programmeStrings } from './strings';
+import { useDailyLesson } from './use-daily-lesson';
+
+const journalFormSchema = journalEntrySchema.pick({ text: true });
+
+function MentalLesson({ day }: { day: HabitDay }): ReactNode {
+  const t = useStrings(programmeStrings);
+  const { store } = useSession();
+  const lesson = useDailyLesson('mental', day);
+  const entries = useRecords('journalEntry', { dates: [day.today] });
+  const { form, draft } = useDraftForm('journal', journalFormSchema, { text: '' });
+  // Text in progress stays editable if another device finishes the module meanwhile.
+  const isEditing = day.missingModules.includes('mental') || Boolean(draft.get()?.text);
+
+  const saveEntry = form.handleSubmit(async ({ text }) => {
+    const now = getDeviceTime();
+    await store.saveChanges([
+      buildCreate('journalEntry', randomUUID(), { date: now.date, programmeDay: lesson.programmeDay, text }),
+      buildMark('mental', now),
+    ]);
+    await draft.clear();
+    navigateBack();
+  });
+
+  return (
+    <LessonScreen
+      module="mental"
+      lesson={lesson}
+      finishButton={isEditing && <Button label={t('saveAndFinish')} onPress={saveEntry} />}
+    >
+      {isEditing ? (
+        <JournalField control={form.control} />
+      ) : (
+        entries?.map((entry) => (
+          <Card key={entry.id}>
+            <Text variant="caption">{t('journal')}</Text>
+            <Text selectable>{entry.text}</Text>
+          </Card>
+        ))
+      )}
+    </LessonScreen>
+  );
+}
+
+export function MentalScreen(): ReactNode {
+  const day = useHabitDay();
+  return day && <MentalLesson day={day} />;
+}

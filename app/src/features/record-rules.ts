@@ -1,0 +1,7 @@
+import type { RecordRule } from '../sync/record-rule';
+import { markPhysicalDays } from './habits/physical-rule';
+
+// prettier-ignore
+export const RECORD_RULES: RecordRule[] = [
+  markPhysicalDays,
+];

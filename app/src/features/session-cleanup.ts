@@ -1,0 +1,18 @@
+import type { Ports } from '../ports/ports';
+import { dismissToast } from '../ui/toast-store';
+
+interface EndedSession {
+  databaseName: string;
+  shouldKeepData: boolean;
+}
+
+/** Removes what a closed session left on the device. */
+export async function cleanUpSession(
+  ports: Ports,
+  { databaseName, shouldKeepData }: EndedSession,
+): Promise<void> {
+  dismissToast();
+  if (shouldKeepData) return;
+
+  await ports.databases.deleteDatabase(databaseName);
+}

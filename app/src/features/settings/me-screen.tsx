@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../i18n/strings';
+import { useAccount } from '../../sync/session-context';
+import { Avatar } from '../../ui/avatar';
+import { Card, ListCard } from '../../ui/card';
+import { TabHeader } from '../../ui/header';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { StreakStats } from '../habits/streak-stats';
+import { useOptionalProfile } from '../profile/profile-context';
+import { SyncStatusRow } from '../sync-status/sync-indicators';
+import { settingsStrings } from './strings';
+
+export function MeScreen(): ReactNode {
+  const t = useStrings(settingsStrings);
+  const account = useAccount();
+  const profile = useOptionalProfile();
+  const name = profile?.name ?? account.name;
+
+  return (
+    <Screen header={<TabHeader title={t('meTitle')} />}>
+      <Card>
+        <Row>
+          <Avatar name={name} size={56} />
+          <Column fill gap={0}>
+            <Text variant="subheading">{name}</Text>
+            <Text variant="caption">{account.email}</Text>
+            <Text variant="caption">{t(`role.${account.role}`)}</Text>
+          </Column>
+        </Row>
+      </Card>
+      {profile && <StreakStats />}
+      <ListCard>
+        {profile && (
+          <ListRow
+            leading={<Icon icon={UserRound} />}
+            title={t('profile')}
+            subtitle={t('profileDetail')}
+            onPress={() => router.navigate('/profile')}
+          />
+        )}
+        <ListRow
+          leading={<Icon icon={Settings} />}
+          title={t('settings')}
+          subtitle={t('settingsDetail')}
+          onPress={() => router.navigate('/settings')}
+        />
+        <SyncStatusRow />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Locale } from '@triada/domain/i18n/locale';
+import { PROFILE_ID } from '@triada/domain/profile/records';
+import { unitSystemSchema } from '@triada/domain/profile/units';
+import { buildPatch } from '@triada/domain/sync/changes';
+import type { ReactNode } from 'react';
+import { setLocale, useStrings } from '../../i18n/strings';
+import { useSession } from '../../sync/session-context';
+import { Card } from '../../ui/card';
+import { Field } from '../../ui/field';
+import { Header } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Text } from '../../ui/text';
+import { SignOutButton } from '../accounts/sign-out-button';
+import { LanguageControl } from '../profile/language-control';
+import { useOptionalProfile } from '../profile/profile-context';
+import { profileStrings } from '../profile/strings';
+import { settingsStrings } from './strings';
+
+export function SettingsScreen(): ReactNode {
+  const t = useStrings(settingsStrings);
+  const tProfile = useStrings(profileStrings);
+  const { store } = useSession();
+  const profile = useOptionalProfile();
+
+  async function changeLocale(locale: Locale): Promise<void> {
+    if (profile) await store.saveChanges([buildPatch('profile', PROFILE_ID, { locale })]);
+    else setLocale(locale);
+  }
+
+  return (
+    <Screen header={<Header title={t('settings')} />}>
+      <Field label={tProfile('language')}>
+        <LanguageControl onChange={changeLocale} />
+      </Field>
+      {profile && (
+        <Field label={tProfile('units')}>
+          <SegmentedControl
+            label={tProfile('units')}
+            options={unitSystemSchema.options.map((value) => ({ value, label: tProfile(`units.${value}`) }))}
+            value={profile.units}
+            onChange={(units) => store.saveChanges([buildPatch('profile', PROFILE_ID, { units })])}
+          />
+        </Field>
+      )}
+      <Card>
+        <Text variant="strong">{t('disclaimer')}</Text>
+        <Text color="muted">{tProfile('consent.disclaimer.detail')}</Text>
+      </Card>
+      <SignOutButton />
+    </Screen>
+  );
+}

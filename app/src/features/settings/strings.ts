@@ -1,0 +1,29 @@
+import { defineStrings } from '../../i18n/strings';
+
+export const settingsStrings = defineStrings({
+  namespace: 'settings',
+  en: {
+    meTitle: 'Me',
+    profile: 'Profile',
+    profileDetail: 'Goals, routine and allergies',
+    settings: 'Settings',
+    settingsDetail: 'Language, units and your account',
+    disclaimer: 'Health notice',
+    'role.member': 'Member',
+    'role.client': 'Client',
+    'role.ambassador': 'Ambassador',
+    'role.moderator': 'Moderator',
+  },
+  es: {
+    meTitle: 'Yo',
+    profile: 'Perfil',
+    profileDetail: 'Metas, rutina y alergias',
+    settings: 'Ajustes',
+    settingsDetail: 'Idioma, unidades y tu cuenta',
+    disclaimer: 'Aviso de salud',
+    'role.member': 'Miembro',
+    'role.client': 'Cliente',
+    'role.ambassador': 'Embajador',
+    'role.moderator': 'Moderación',
+  },
+});

@@ -1,0 +1,29 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ReactNode } from 'react';
+import { STACK_OPTIONS } from '../../ui/navigation';
+import { useColors } from '../../ui/theme';
+import { ToastHost } from '../../ui/toast-host';
+import { useAuthState } from '../accounts/auth-context';
+
+export function RootLayout(): ReactNode {
+  const { session, isSigningOut } = useAuthState();
+  const isSignedIn = session !== null || isSigningOut;
+  const { background } = useColors();
+
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+      <Stack screenOptions={STACK_OPTIONS}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="welcome" />
+          <Stack.Screen name="sign-in" />
+          <Stack.Screen name="sign-up" />
+          <Stack.Screen name="reset-password" />
+        </Stack.Protected>
+      </Stack>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useOptionalProfile } from '../profile/profile-context';
+import { ProfileEffects } from '../profile/profile-effects';
+
+/** Mounts each feature's background work while an onboarded user is signed in. */
+export function SessionEffects(): ReactNode {
+  if (!useOptionalProfile()) return null;
+  return (
+    <>
+      <ProfileEffects />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import type { ApiConnection } from '../api/send-request';
+import type { DateTimePicker } from './date-time-picker';
+import type { Secrets } from './secrets';
+import type { SqlDatabases } from './sql-databases';
+
+/** What the app needs from outside that differs between a phone and development. Entry points provide it. */
+export interface Ports {
+  apiConnection: ApiConnection;
+  databases: SqlDatabases;
+  dateTimePicker: DateTimePicker;
+  secrets: Secrets;
+}
+
+export const PortsContext = createContext<Ports | null>(null);
+
+export function usePorts(): Ports {
+  const ports = use(PortsContext);
+  if (!ports) throw new Error('usePorts was called outside PortsContext');
+  return ports;
+}

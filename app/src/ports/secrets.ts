@@ -1,0 +1,6 @@
+/** Storage that the operating system encrypts. Keys match `[\w.-]+`, and values stay under 2 KB. */
+export interface Secrets {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}

@@ -1,0 +1,1 @@
+export { MentalScreen as default } from '../../../features/programme/mental-screen';

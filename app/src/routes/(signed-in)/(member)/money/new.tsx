@@ -1,0 +1,1 @@
+export { NewMoneyEntryScreen as default } from '../../../../features/programme/new-money-entry-screen';

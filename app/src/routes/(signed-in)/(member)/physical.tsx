@@ -1,0 +1,1 @@
+export { PhysicalScreen as default } from '../../../features/habits/physical-screen';

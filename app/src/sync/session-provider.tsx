@@ -1,0 +1,42 @@
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { createQueryClient, refreshLocalQueries } from './query-client';
+import type { Session } from './session';
+import { SessionContext } from './session-context';
+import { startSyncScheduler } from './sync-scheduler';
+
+/** Provides `session` to screens, and syncs after each write, on foregrounding and on reconnection. */
+export function SessionProvider({ session, children }: { session: Session; children: ReactNode }): ReactNode {
+  const queryClient = useMemo(() => createQueryClient(session.database), [session]);
+
+  useEffect(() => {
+    const scheduler = startSyncScheduler(session.synchronize);
+    const unsubscribeFromStore = session.store.subscribe((event) => {
+      if (event.origin === 'local') scheduler.requestSync();
+      void refreshLocalQueries(queryClient, event);
+    });
+    const appStateSubscription = AppState.addEventListener('change', (status) => {
+      focusManager.setFocused(status === 'active');
+      if (status === 'active') scheduler.requestSync();
+    });
+    const networkSubscription = addNetworkStateListener(({ isConnected = true }) => {
+      onlineManager.setOnline(isConnected);
+      if (isConnected) scheduler.requestSync();
+    });
+
+    return () => {
+      scheduler.stop();
+      unsubscribeFromStore();
+      appStateSubscription.remove();
+      networkSubscription.remove();
+    };
+  }, [session, queryClient]);
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,28 @@
+import { request as httpRequest } from 'node:http';
+import { json as readJson } from 'node:stream/consumers';
+import { createMemoryDatabases } from '@triada/dev/devices/memory-databases';
+import { nativeDateTimePicker } from '../adapters/native-date-time-picker';
+
+/** The React Native test environment has no working `fetch`. */
+function fetchOverHttp(url, { method, headers, body }) {
+  return new Promise((resolve, reject) => {
+    const request = httpRequest(url, { method, headers }, (response) => {
+      resolve({ ok: response.statusCode < 300, status: response.statusCode, json: () => readJson(response) });
+    });
+    request.on('error', reject).end(body);
+  });
+}
+
+export function createTestPorts(apiUrl) {
+  const secretsByKey = new Map();
+  return {
+    apiConnection: { apiUrl, fetch: fetchOverHttp },
+    databases: createMemoryDatabases(),
+    dateTimePicker: nativeDateTimePicker,
+    secrets: {
+      getSecret: async (key) => secretsByKey.get(key) ?? null,
+      setSecret: async (key, value) => void secretsByKey.set(key, value),
+      deleteSecret: async (key) => void secretsByKey.delete(key),
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Icon, type IconSource } from './icon';
+import { Text } from './text';
+import { CONTROL_RADIUS, createStyles, useColors } from './theme';
+import { Touchable } from './touchable';
+import { TEXT_STYLES } from './typography';
+
+export interface InputProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({
+  label,
+  isInvalid,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      {leading}
+      <TextInput
+        {...props}
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        style={[styles.input, props.multiline && styles.multiline]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+interface PickerButtonProps {
+  label: string;
+  valueText: string;
+  icon: IconSource;
+  onPress: () => void;
+}
+
+/** Looks like an input, and opens a picker. */
+export function PickerButton({ label, valueText, icon, onPress }: PickerButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={`${label}: ${valueText}`} onPress={onPress} style={styles.frame}>
+      <Text variant="reading" style={styles.value}>
+        {valueText}
+      </Text>
+      <Icon icon={icon} color="muted" size={18} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 52,
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderRadius: CONTROL_RADIUS,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.ink },
+  invalid: { borderColor: colors.danger },
+  // No lineHeight, which misaligns a single-line input on iOS.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    paddingHorizontal: 0,
+    paddingVertical: 12,
+    color: colors.ink,
+    fontFamily: TEXT_STYLES.reading.fontFamily,
+    fontSize: TEXT_STYLES.reading.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 132, textAlignVertical: 'top' },
+  value: { flex: 1, paddingVertical: 8 },
+}));

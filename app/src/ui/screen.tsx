@@ -1,0 +1,88 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, SCREEN_PADDING } from './theme';
+
+/** Keeps a focused field's error or hint visible above the footer. */
+const FIELD_CLEARANCE = 56;
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** The main action. It stays at the bottom, above the keyboard and the safe area. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A screen whose content does its own scrolling. Prefer `Screen` or `ListScreen`. */
+export function ScreenFrame(props: ScreenProps & { onFooterHeight?: (height: number) => void }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // A tab bar already covers the bottom safe area.
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+
+  return (
+    <View style={[styles.frame, { paddingTop: insets.top, paddingBottom }]}>
+      {props.header}
+      <View style={styles.frame}>{props.children}</View>
+      {props.footer && (
+        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
+          <View
+            style={styles.footer}
+            onLayout={(event) => props.onFooterHeight?.(event.nativeEvent.layout.height)}
+          >
+            {props.footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+/** A scrolling screen that keeps the focused field above the keyboard. */
+export function Screen({ children, ...props }: ScreenProps): ReactNode {
+  const [footerHeight, setFooterHeight] = useState(0);
+  const styles = useStyles();
+  return (
+    <ScreenFrame {...props} onFooterHeight={setFooterHeight}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, styles.scrollContent]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </ScreenFrame>
+  );
+}
+
+/** A screen whose content is one virtualized list. */
+export function ListScreen<Item>({
+  header,
+  footer,
+  ...listProps
+}: ScreenProps & FlashListProps<Item>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScreenFrame header={header} footer={footer}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // The default would keep a newly added first row scrolled out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  content: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: SCREEN_PADDING },
+  scrollContent: { flexGrow: 1, gap: 12 },
+  footer: { gap: 8, padding: SCREEN_PADDING, paddingTop: 8, backgroundColor: colors.background },
+}));

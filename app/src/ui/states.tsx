@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { commonStrings } from '../i18n/common-strings';
+import { useStrings } from '../i18n/strings';
+import { Button } from './button';
+import { IconTile, type IconSource } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { useColors, type Tone } from './theme';
+import type { Action } from './use-action';
+
+interface EmptyStateProps {
+  icon: IconSource;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: Action };
+}
+
+/** Fills an area that has nothing to show, or failed to load, and says what to do next. */
+export function EmptyState({ icon, tone = 'neutral', title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <Column style={styles.state}>
+      <IconTile icon={icon} tone={tone} size={64} />
+      <Text role="heading" variant="subheading" align="center">
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text color="muted" align="center">
+          {message}
+        </Text>
+      )}
+      {action && <Button variant="secondary" {...action} />}
+    </Column>
+  );
+}
+
+export function LoadingState({ message }: { message?: string }): ReactNode {
+  const t = useStrings(commonStrings);
+  return (
+    <Column style={styles.state}>
+      <ActivityIndicator size="large" color={useColors().muted} aria-label={message ?? t('loading')} />
+      {message !== undefined && (
+        <Text color="muted" align="center">
+          {message}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24 },
+});

@@ -1,0 +1,63 @@
+import { useEffect, useId, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { Text } from './text';
+import { CONTROL_RADIUS, createStyles, SCREEN_PADDING } from './theme';
+import { dismissToast, useToastStore } from './toast-store';
+import { Touchable } from './touchable';
+
+/** Clears the tab bar or a screen's main action. */
+const BOTTOM_OFFSET = 88;
+
+/** A modal covers the root's host, so it mounts one of its own. Only the newest host shows the toast. */
+const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
+
+function useIsNewestHost(): boolean {
+  const hostId = useId();
+  useEffect(() => {
+    useHostStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () => useHostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+  }, [hostId]);
+  return useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
+}
+
+export function ToastHost(): ReactNode {
+  const isNewestHost = useIsNewestHost();
+  const { toast } = useToastStore();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  if (!toast || !isNewestHost) return null;
+
+  const { message, action } = toast;
+  return (
+    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View role="status" style={styles.toast}>
+        <Text color="background" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              dismissToast();
+              return action.onPress();
+            }}
+          >
+            <Text variant="strong" color="streakTint">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { position: 'absolute', left: SCREEN_PADDING, right: SCREEN_PADDING },
+  toast: { flexDirection: 'row', borderRadius: CONTROL_RADIUS, backgroundColor: colors.ink },
+  message: { flex: 1, padding: 16 },
+  action: { justifyContent: 'center', paddingHorizontal: 16 },
+}));

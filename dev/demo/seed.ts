@@ -1,0 +1,14 @@
+import type { DevServer } from '../server/dev-server';
+import { createModeratorAccount, createPersonaAccount, type DemoAccounts } from './demo-accounts';
+import { MODERATOR_EMAIL, PERSONAS } from './personas';
+
+/** Creates the demo accounts and their history through the product's own API and sync engine. */
+export async function seedDemoData(server: DevServer): Promise<DemoAccounts> {
+  const accounts = {
+    member: await createPersonaAccount(server, PERSONAS.member),
+    client: await createPersonaAccount(server, PERSONAS.client),
+    ambassador: await createPersonaAccount(server, PERSONAS.ambassador),
+    moderator: await createModeratorAccount(server, MODERATOR_EMAIL),
+  };
+  return accounts;
+}

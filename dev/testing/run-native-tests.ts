@@ -1,0 +1,28 @@
+import { execa } from 'execa';
+import { createTemporaryDatabase } from '../database/temporary-databases';
+import { listRouteVisits } from '../demo/route-visits';
+import { seedDemoData } from '../demo/seed';
+import { createAccount } from '../server/create-account';
+import { startDevServer } from '../server/dev-server';
+
+// The server can't load inside Jest's React Native environment, so it runs here and Jest is a child process.
+const database = await createTemporaryDatabase();
+const server = await startDevServer({ databaseUrl: database.url });
+try {
+  const accounts = await seedDemoData(server);
+  const testContext = {
+    apiUrl: server.url,
+    accounts: { ...accounts, newUser: await createAccount(server) },
+    routeVisits: await listRouteVisits(server.url, accounts),
+  };
+  const result = await execa('jest', process.argv.slice(2), {
+    preferLocal: true,
+    stdio: 'inherit',
+    reject: false,
+    env: { NATIVE_TEST_CONTEXT: JSON.stringify(testContext) },
+  });
+  process.exitCode = result.exitCode ?? 1;
+} finally {
+  await server.close();
+  await database.drop();
+}

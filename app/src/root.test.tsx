@@ -9,7 +9,7 @@ import { Root } from './root';
 import { createTestPorts } from './testing/test-ports';
 
 const { apiUrl, accounts, routeVisits } = JSON.parse(process.env.NATIVE_TEST_CONTEXT);
-const WAIT_OPTIONS = { timeout: 60_000 };
+const WAIT_OPTIONS = { timeout: 20_000 };
 const portsByRole = new Map();
 
 /** Returns a device on which `role` is signed in and synced. Tests of the same role share it. */

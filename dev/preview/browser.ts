@@ -3,7 +3,8 @@ import { delimiter, join } from 'node:path';
 import type { BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
 import { DEV_PASSWORD } from '../server/create-account';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is the same engine without the browser's own interface, and opens a context much faster.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 const SETTLE_INTERVAL_MS = 200;
 
 export const PHONE_CONTEXT_OPTIONS = {
@@ -20,7 +21,7 @@ export function getLaunchOptions(): LaunchOptions {
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (executablePath === undefined)
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return { executablePath };
+  return { executablePath, args: ['--disable-gpu'] };
 }
 
 /** Signs in through the app's form, in either language. The page's context needs a `baseURL`. */

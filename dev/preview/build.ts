@@ -1,6 +1,3 @@
-import { PREVIEW_PROJECT_DIRECTORY, runExpo } from '../expo-cli';
+import { buildPreview } from './build-preview';
 
-await runExpo(PREVIEW_PROJECT_DIRECTORY, ['export', '--platform', 'web'], {
-  env: { EXPO_PUBLIC_API_URL: undefined },
-  stdio: ['ignore', 'pipe', 'inherit'],
-});
+await buildPreview();

@@ -4,13 +4,14 @@ import { mealLogRecord } from '../meals/records';
 import { consentRecord, dietRecord, profileRecord } from '../profile/records';
 import { journalEntryRecord, moneyEntryRecord } from '../programme/records';
 import { bodyEntryRecord } from '../progress/records';
-import { workoutRecord } from '../workouts/records';
+import { customExerciseRecord, workoutRecord } from '../workouts/records';
 import type { RecordDefinition } from './record-definition';
 
 /** Every type of private record. The keys are stored, so they are never renamed. */
 export const RECORD_REGISTRY = {
   bodyEntry: bodyEntryRecord,
   consent: consentRecord,
+  customExercise: customExerciseRecord,
   dayMarks: dayMarksRecord,
   diet: dietRecord,
   journalEntry: journalEntryRecord,

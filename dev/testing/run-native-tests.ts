@@ -15,7 +15,8 @@ try {
     accounts: { ...accounts, newUser: await createAccount(server) },
     routeVisits: await listRouteVisits(server.url, accounts),
   };
-  const result = await execa('jest', process.argv.slice(2), {
+  // React Query's cache timers would keep Jest running for five more minutes.
+  const result = await execa('jest', ['--forceExit', ...process.argv.slice(2)], {
     preferLocal: true,
     stdio: 'inherit',
     reject: false,

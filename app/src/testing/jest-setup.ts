@@ -28,4 +28,9 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'es', regionCode: 'MX' }],
   getCalendars: () => [{ timeZone: 'America/Mexico_City' }],
 }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `triada://${path}`,
+  addEventListener: () => ({ remove: jest.fn() }),
+}));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));

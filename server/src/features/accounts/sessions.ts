@@ -24,18 +24,19 @@ export async function createSession(
   context: ServerContext,
   userId: string,
 ): Promise<Credentials> {
+  const now = context.ports.getNow();
   const refreshToken = randomBytes(32).toString('base64url');
   const session = await tx
     .insertInto('sessions')
     .values({
       user_id: userId,
       refresh_token_hash: hashRefreshToken(refreshToken),
-      expires_at: getSessionExpiry(context.ports.getNow()),
+      expires_at: getSessionExpiry(now),
     })
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  const account = await loadAccount(tx, userId);
+  const account = await loadAccount(tx, userId, now);
   const accessToken = await context.accessTokens.signToken({
     userId,
     sessionId: session.id,

@@ -1,0 +1,112 @@
+import { isAmbassadorPlan } from '@triada/domain/subscriptions/plans';
+import { getCoverageEnd, shortenCoverage } from '@triada/domain/subscriptions/subscription';
+import { sql, type Selectable } from 'kysely';
+import { z } from 'zod';
+import type { Transaction } from '../../db/database';
+import type { Tables } from '../../db/tables';
+import type { StorePurchase } from '../../ports/store';
+import { promoteToAmbassador } from './relationships';
+
+type PurchaseRow = Selectable<Tables['purchases']>;
+
+interface RecordOptions {
+  /** When the request that read the purchase from the store began. */
+  fetchedAt: Date;
+  /** The user who sent the receipt. They get the purchase only if it belongs to no other account. */
+  claimantId?: string;
+}
+
+function parseInstant(instant: string | null): Date | null {
+  return instant === null ? null : new Date(instant);
+}
+
+/** Returns the purchase's own row, or else the row of the purchase that it replaces. */
+async function findPreviousRow(tx: Transaction, purchase: StorePurchase): Promise<PurchaseRow | undefined> {
+  const rows = await tx
+    .selectFrom('purchases')
+    .selectAll()
+    .where('store', '=', purchase.store)
+    .where('id', 'in', [purchase.id, purchase.replacesId ?? purchase.id])
+    .execute();
+  return rows.find((row) => row.id === purchase.id) ?? rows[0];
+}
+
+/** Returns the id of the account that paid, unless that account was deleted. */
+async function findBuyerId(tx: Transaction, { accountId }: StorePurchase): Promise<string | undefined> {
+  const userId = z.uuid().safeParse(accountId).data;
+  if (userId === undefined) return undefined;
+  const buyer = await tx.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst();
+  return buyer?.id;
+}
+
+/** Google reports a revocation only in one notification, so it holds until a later period is paid. */
+function getRevokedAt(purchase: StorePurchase, previousRow: PurchaseRow | undefined): string | null {
+  if (purchase.store !== 'google' || previousRow?.id !== purchase.id) return purchase.revokedAt;
+  if (!previousRow.revoked_at || new Date(purchase.periodEnd) > previousRow.period_end)
+    return purchase.revokedAt;
+  return previousRow.revoked_at.toISOString();
+}
+
+/** After a change from an ambassador plan to the member plan, clients still get their grace period. */
+function getRowCoverageEnd(purchase: StorePurchase, previousRow: PurchaseRow | undefined): Date | null {
+  if (isAmbassadorPlan(purchase.plan)) return getCoverageEnd(purchase);
+  if (!previousRow?.coverage_end) return null;
+  return shortenCoverage(previousRow.coverage_end, new Date(purchase.purchasedAt));
+}
+
+/** Checks both directions, because a purchase may be recorded after the one that replaces it. */
+async function markReplacedPurchases(
+  tx: Transaction,
+  { store, id, replacesId }: StorePurchase,
+): Promise<void> {
+  await sql`
+    update purchases set is_replaced = true
+    where store = ${store} and id in (${id}, ${replacesId})
+      and exists (select from purchases as newer where newer.store = ${store} and newer.replaces_id = purchases.id)
+  `.execute(tx);
+}
+
+/**
+ * Stores a purchase's state, unless a later fetch is stored already. Needs a system transaction.
+ * Returns the owner's id, or null if no account owns the purchase.
+ */
+export async function recordPurchase(
+  tx: Transaction,
+  fetchedPurchase: StorePurchase,
+  { fetchedAt, claimantId }: RecordOptions,
+): Promise<string | null> {
+  // One lock for all purchases, because a write depends on the rows of linked purchases and takes milliseconds.
+  await sql`select pg_advisory_xact_lock(hashtext('record-purchase'))`.execute(tx);
+  const previousRow = await findPreviousRow(tx, fetchedPurchase);
+  const ownerId = (await findBuyerId(tx, fetchedPurchase)) ?? previousRow?.user_id ?? claimantId;
+  if (ownerId === undefined) return null;
+
+  const purchase = { ...fetchedPurchase, revokedAt: getRevokedAt(fetchedPurchase, previousRow) };
+  const isStale = previousRow?.id === purchase.id && previousRow.fetched_at > fetchedAt;
+  if (isStale && purchase.revokedAt === null) return previousRow.user_id;
+
+  const state = {
+    user_id: ownerId,
+    plan: purchase.plan,
+    next_plan: purchase.nextPlan,
+    is_trial: purchase.isTrial,
+    is_renewing: purchase.isRenewing,
+    period_end: new Date(purchase.periodEnd),
+    billing_grace_end: parseInstant(purchase.billingGraceEnd),
+    revoked_at: parseInstant(purchase.revokedAt),
+    coverage_end: getRowCoverageEnd(purchase, previousRow),
+    is_sandbox: purchase.isSandbox,
+    fetched_at: fetchedAt,
+  };
+  await tx
+    .insertInto('purchases')
+    .values({ store: purchase.store, id: purchase.id, replaces_id: purchase.replacesId, ...state })
+    .onConflict((conflict) => conflict.columns(['store', 'id']).doUpdateSet(state))
+    .execute();
+  await markReplacedPurchases(tx, purchase);
+
+  // The trial is for first-time subscribers, so a paid purchase uses it up too.
+  await tx.updateTable('users').set({ trial_used: true }).where('id', '=', ownerId).execute();
+  if (isAmbassadorPlan(purchase.plan)) await promoteToAmbassador(tx, ownerId, fetchedAt);
+  return ownerId;
+}

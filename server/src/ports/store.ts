@@ -1,0 +1,40 @@
+import type { StoreName, Subscription } from '@triada/domain/subscriptions/subscription';
+
+/** Identifies a subscription in a store. */
+export interface PurchaseReference {
+  /** Apple's original transaction id, or Google's purchase token. */
+  id: string;
+  /** Selects Apple's sandbox API. Google has one API for both. */
+  isSandbox?: boolean;
+  /** When a notification says that the purchase was revoked. Google's API reports that as a plain expiry. */
+  revokedAt?: string;
+}
+
+/** A subscription as its store has it now. */
+export interface StorePurchase extends Subscription {
+  id: string;
+  /** The user id that the app attached when buying. */
+  accountId: string | null;
+  /** The purchase that this one supersedes, after a plan change or a resubscription. */
+  replacesId: string | null;
+  /** When the store granted the purchase, or last renewed it. */
+  purchasedAt: string;
+  isSandbox: boolean;
+  needsAcknowledgement: boolean;
+}
+
+/** A receipt or notification is unsigned, malformed, unknown to the store, or for another app. */
+export class StoreVerificationError extends Error {}
+
+/** Methods reject with `StoreVerificationError` for invalid input, and with any other error for an outage. */
+export interface Store {
+  verifyReceipt(receipt: string): Promise<PurchaseReference>;
+  /** Returns null for an authentic notification that concerns no subscription. */
+  verifyNotification(request: { body: unknown; authorization?: string }): Promise<PurchaseReference | null>;
+  /** Returns null for a purchase whose first payment has not completed. */
+  fetchPurchase(reference: PurchaseReference): Promise<StorePurchase | null>;
+  acknowledgePurchase?(purchase: StorePurchase): Promise<void>;
+}
+
+/** Purchases from an absent store are refused. */
+export type Stores = Partial<Record<StoreName, Store>>;

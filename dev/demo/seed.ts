@@ -1,4 +1,5 @@
 import type { DevServer } from '../server/dev-server';
+import { startPlan } from '../store/plans';
 import { createModeratorAccount, createPersonaAccount, type DemoAccounts } from './demo-accounts';
 import { MODERATOR_EMAIL, PERSONAS } from './personas';
 
@@ -10,5 +11,7 @@ export async function seedDemoData(server: DevServer): Promise<DemoAccounts> {
     ambassador: await createPersonaAccount(server, PERSONAS.ambassador),
     moderator: await createModeratorAccount(server, MODERATOR_EMAIL),
   };
+  await startPlan(server, accounts.member, 'member_monthly');
+  await startPlan(server, accounts.ambassador, 'amb_elite');
   return accounts;
 }

@@ -8,6 +8,7 @@ import { parseConfig, type Environment } from '@triada/server/config';
 import type { Ports } from '@triada/server/ports/ports';
 import { buildServer } from '@triada/server/server';
 import type { FastifyInstance } from 'fastify';
+import { PretendStore } from '../store/pretend-store';
 import { startInbox, type Inbox } from './inbox';
 
 export interface DevServerOptions {
@@ -24,6 +25,7 @@ export interface DevServer {
   url: string;
   fastify: FastifyInstance;
   inbox: Inbox;
+  pretendStore: PretendStore;
   close: () => Promise<void>;
 }
 
@@ -43,9 +45,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ...options.environment,
   });
 
+  const getNow = options.ports?.getNow ?? ((): Date => new Date());
+  const pretendStore = new PretendStore(getNow, options.dataDirectory);
   const fastify = await buildServer(config, {
-    getNow: () => new Date(),
+    getNow,
     mailer: createSmtpMailer(config),
+    stores: { apple: pretendStore, google: pretendStore },
     ...options.ports,
   });
   await fastify.register(cors, { origin: options.appOrigins ?? false, methods: 'GET,POST,PUT,DELETE' });
@@ -55,6 +60,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     url: await fastify.listen({ host: config.HOST, port: config.PORT }),
     fastify,
     inbox,
+    pretendStore,
     async close() {
       await fastify.close();
       await inbox.close();

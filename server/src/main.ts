@@ -8,6 +8,7 @@ async function startServer(): Promise<void> {
   const server = await buildServer(config, {
     getNow: () => new Date(),
     mailer: createSmtpMailer(config),
+    stores: {},
   });
 
   await migrateDatabase(config.DATABASE_URL);

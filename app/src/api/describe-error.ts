@@ -3,7 +3,14 @@ import { commonStrings } from '../i18n/common-strings';
 import { getTranslator } from '../i18n/strings';
 import { NetworkError } from './send-request';
 
-const DESCRIBED_CODES = ['not_allowed', 'not_found', 'too_large', 'rate_limited', 'unavailable'] as const;
+const DESCRIBED_CODES = [
+  'not_allowed',
+  'plan_required',
+  'not_found',
+  'too_large',
+  'rate_limited',
+  'unavailable',
+] as const;
 
 /** Returns the message for a failed action. `messagesByCode` covers an endpoint's own error codes. */
 export function describeError(error: unknown, messagesByCode: Record<string, string> = {}): string {

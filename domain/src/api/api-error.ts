@@ -5,6 +5,7 @@ const COMMON_ERRORS = {
   invalid_request: 400,
   unauthorized: 401,
   not_allowed: 403,
+  plan_required: 403,
   not_found: 404,
   too_large: 413,
   rate_limited: 429,

@@ -2,16 +2,19 @@ import type { Role } from '@triada/domain/accounts/account';
 import type { Fields } from '@triada/domain/sync/protocol';
 import type { Generated } from 'kysely';
 
+/** A feature adds its columns by augmenting this interface. */
+export interface UsersTable {
+  id: Generated<string>;
+  email: string;
+  password_hash: string;
+  name: string;
+  role: Generated<Role>;
+  created_at: Date;
+}
+
 /** The core tables. A feature adds its own by augmenting this interface in its `tables.ts`. */
 export interface Tables {
-  users: {
-    id: Generated<string>;
-    email: string;
-    password_hash: string;
-    name: string;
-    role: Generated<Role>;
-    created_at: Date;
-  };
+  users: UsersTable;
   sessions: { id: Generated<string>; user_id: string; refresh_token_hash: Buffer; expires_at: Date };
   rate_limits: { key_hash: Buffer; request_count: number; expires_at: Date };
   records: {

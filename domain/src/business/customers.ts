@@ -1,0 +1,106 @@
+import { orderBy } from 'es-toolkit/array';
+import { foldText } from '../input/fold-text';
+import { listBalances, type Balance, type CustomerLedger } from './balances';
+import type { CustomerCard } from './records';
+import { summarizeSales, type CurrencyTotals } from './sales-summary';
+import { listSupplies, type Supply } from './supplies';
+
+const CLIENT_CARD_PREFIX = 'client-';
+
+/** What a seller may see of a linked client. */
+export interface LinkedClient {
+  id: string;
+  name: string;
+  openedToday: boolean;
+  streak: number;
+  daysSinceLastOpen: number;
+}
+
+export interface CustomerSummary {
+  balances: Balance[];
+  supplies: Supply[];
+  /** All-time totals, one for each currency. */
+  totals: CurrencyTotals[];
+}
+
+/** Someone the seller can sell to: a card, a linked client, or both. */
+export interface Customer extends CustomerSummary {
+  /** The id of the customer's card, whether or not the card exists yet. */
+  id: string;
+  name: string;
+  /** The folded names and the phone number. */
+  searchText: string;
+  /** Absent for a linked client whose card the seller has not confirmed. */
+  card?: CustomerCard;
+  /** The typed cards that were joined to this customer. */
+  joinedCards: CustomerCard[];
+  /** Absent for a customer who is not a linked client. */
+  client?: LinkedClient;
+}
+
+const EMPTY_SUMMARY: CustomerSummary = { balances: [], supplies: [], totals: [] };
+
+/** Every device derives the same id, so that a linked client has at most one card. */
+export function getClientCardId(clientId: string): string {
+  return `${CLIENT_CARD_PREFIX}${clientId}`;
+}
+
+/** True for the card of a current or former client. It is never deleted, because its id can't be reused. */
+export function isClientCardId(cardId: string): boolean {
+  return cardId.startsWith(CLIENT_CARD_PREFIX);
+}
+
+export function summarizeCustomer(ledger: CustomerLedger): CustomerSummary {
+  return {
+    balances: listBalances(ledger),
+    supplies: listSupplies(ledger.sales),
+    totals: summarizeSales(ledger.sales).map(({ products, ...totals }) => totals),
+  };
+}
+
+interface CustomerSources {
+  cards: readonly CustomerCard[];
+  clients: readonly LinkedClient[];
+  summariesById: ReadonlyMap<string, CustomerSummary>;
+  /** For a customer whose card was deleted on one device while another recorded a sale. */
+  fallbackName: string;
+}
+
+/** Lists linked clients by descending days inactive, then the other customers by name. */
+export function listCustomers({ cards, clients, summariesById, fallbackName }: CustomerSources): Customer[] {
+  const clientsById = new Map(clients.map((client) => [getClientCardId(client.id), client]));
+  const cardsById = new Map<string, CustomerCard>();
+  const joinedCardsById = new Map<string, CustomerCard[]>();
+  for (const card of cards) {
+    if (card.joinedToId === undefined) cardsById.set(card.id, card);
+    else joinedCardsById.set(card.joinedToId, [...(joinedCardsById.get(card.joinedToId) ?? []), card]);
+  }
+
+  const ids = new Set([...clientsById.keys(), ...cardsById.keys(), ...summariesById.keys()]);
+  const customers = [...ids].map((id): Customer => {
+    const card = cardsById.get(id);
+    const client = clientsById.get(id);
+    const name = card?.name ?? client?.name ?? fallbackName;
+    const searchText = foldText([name, client?.name, card?.phone].join(' '));
+    const joinedCards = joinedCardsById.get(id) ?? [];
+    return { id, name, searchText, card, client, joinedCards, ...(summariesById.get(id) ?? EMPTY_SUMMARY) };
+  });
+  return orderBy(customers, [({ client }) => client?.daysSinceLastOpen ?? -1, 'searchText'], ['desc', 'asc']);
+}
+
+/** Maps each card id, including those of joined cards, to its customer. */
+export function indexCustomers(customers: readonly Customer[]): Map<string, Customer> {
+  return new Map(
+    customers.flatMap((customer) => [customer, ...customer.joinedCards].map(({ id }) => [id, customer])),
+  );
+}
+
+/** Keeps the customers whose name or phone contains every word of `query`, ignoring case and accents. */
+export function searchCustomers(customers: readonly Customer[], query: string): Customer[] {
+  const words = foldText(query).split(/[\s()-]+/);
+  return customers.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+}
+
+export function listOwedBalances({ balances }: CustomerSummary): Balance[] {
+  return balances.filter((balance) => balance.owedCents > 0);
+}

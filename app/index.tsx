@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { expoDatabases } from './src/adapters/expo-databases';
 import { nativeDateTimePicker } from './src/adapters/native-date-time-picker';
+import { nativeShare } from './src/adapters/native-share';
 import { secureStore } from './src/adapters/secure-store';
 import type { Ports } from './src/ports/ports';
 import { Root } from './src/root';
@@ -15,6 +16,7 @@ const ports: Ports = {
   databases: expoDatabases,
   dateTimePicker: nativeDateTimePicker,
   secrets: secureStore,
+  share: nativeShare,
 };
 
 function App(): ReactNode {

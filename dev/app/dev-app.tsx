@@ -6,12 +6,14 @@ import { API_URL } from './api-url';
 import { DevPanel } from './panel/dev-panel';
 import { browserDateTimePicker } from './stand-ins/date-time-picker';
 import { browserSecrets } from './stand-ins/secrets';
+import { browserShare } from './stand-ins/share';
 
 const ports: Ports = {
   apiConnection: { apiUrl: API_URL, fetch },
   databases: expoDatabases,
   dateTimePicker: browserDateTimePicker,
   secrets: browserSecrets,
+  share: browserShare,
 };
 
 export function DevApp(): ReactNode {

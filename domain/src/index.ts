@@ -1,2 +1,3 @@
+export { saleFigures } from './business/sale-figures';
 export { streakOn } from './habits/streak';
 export { parseCents } from './input/numbers';

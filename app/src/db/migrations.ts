@@ -1,3 +1,5 @@
+import { BUSINESS_SUMMARIES_MIGRATION } from './business-summaries-migration';
+
 /** Append only: a file's `user_version` is the number of these scripts that it has run. */
 export const MIGRATIONS = [
   `
@@ -39,4 +41,5 @@ export const MIGRATIONS = [
   create table key_values (key text primary key, value text not null);
   create table query_cache (key text primary key, value text not null);
   `,
+  BUSINESS_SUMMARIES_MIGRATION,
 ];

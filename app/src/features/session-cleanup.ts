@@ -12,6 +12,7 @@ export async function cleanUpSession(
   { databaseName, shouldKeepData }: EndedSession,
 ): Promise<void> {
   dismissToast();
+  ports.share.deleteSharedFiles();
   if (shouldKeepData) return;
 
   await ports.databases.deleteDatabase(databaseName);

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import type { ApiConnection } from '../api/send-request';
 import type { DateTimePicker } from './date-time-picker';
 import type { Secrets } from './secrets';
+import type { Share } from './share';
 import type { SqlDatabases } from './sql-databases';
 
 /** What the app needs from outside that differs between a phone and development. Entry points provide it. */
@@ -10,6 +11,7 @@ export interface Ports {
   databases: SqlDatabases;
   dateTimePicker: DateTimePicker;
   secrets: Secrets;
+  share: Share;
 }
 
 export const PortsContext = createContext<Ports | null>(null);

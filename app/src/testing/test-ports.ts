@@ -19,6 +19,7 @@ export function createTestPorts(apiUrl) {
     apiConnection: { apiUrl, fetch: fetchOverHttp },
     databases: createMemoryDatabases(),
     dateTimePicker: nativeDateTimePicker,
+    share: { deleteSharedFiles: () => undefined },
     secrets: {
       getSecret: async (key) => secretsByKey.get(key) ?? null,
       setSecret: async (key, value) => void secretsByKey.set(key, value),

@@ -1,5 +1,6 @@
 import { useState, type CSSProperties, type ReactNode } from 'react';
 import { MailSection } from './mail-section';
+import { ShareSection } from './share-section';
 
 const HANDLE_STYLE: CSSProperties = {
   position: 'fixed',
@@ -38,6 +39,7 @@ export function DevPanel(): ReactNode {
       {isOpen && (
         <div style={PANEL_STYLE}>
           <MailSection />
+          <ShareSection />
         </div>
       )}
     </aside>

@@ -1,4 +1,12 @@
 import type { z } from 'zod';
+import {
+  alertStateRecord,
+  businessSettingsRecord,
+  customerRecord,
+  paymentRecord,
+  productRecord,
+  saleRecord,
+} from '../business/records';
 import { dayMarksRecord } from '../habits/records';
 import { mealLogRecord } from '../meals/records';
 import { consentRecord, dietRecord, profileRecord } from '../profile/records';
@@ -9,15 +17,21 @@ import type { RecordDefinition } from './record-definition';
 
 /** Every type of private record. The keys are stored, so they are never renamed. */
 export const RECORD_REGISTRY = {
+  alertState: alertStateRecord,
   bodyEntry: bodyEntryRecord,
+  businessSettings: businessSettingsRecord,
   consent: consentRecord,
+  customer: customerRecord,
   customExercise: customExerciseRecord,
   dayMarks: dayMarksRecord,
   diet: dietRecord,
   journalEntry: journalEntryRecord,
   mealLog: mealLogRecord,
   moneyEntry: moneyEntryRecord,
+  payment: paymentRecord,
+  product: productRecord,
   profile: profileRecord,
+  sale: saleRecord,
   workout: workoutRecord,
 };
 

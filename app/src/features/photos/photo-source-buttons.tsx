@@ -1,0 +1,49 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../i18n/strings';
+import { usePorts } from '../../ports/ports';
+import { Button } from '../../ui/button';
+import { FieldError } from '../../ui/field';
+import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { photoStrings } from './strings';
+import { usePhotoPicker } from './use-photo-picker';
+
+const SOURCES = [
+  { source: 'camera', icon: Camera },
+  { source: 'gallery', icon: Images },
+] as const;
+
+/** Offers the camera and the gallery. Save the id that `onPicked` receives as a record's `photoId`. */
+export function PhotoSourceButtons({ onPicked }: { onPicked: (photoId: string) => void }): ReactNode {
+  const t = useStrings(photoStrings);
+  const { photoPicker } = usePorts();
+  const { pickPhoto, isImporting, error } = usePhotoPicker(onPicked);
+
+  if (isImporting)
+    return <Button isBusy variant="secondary" label={t('importing')} onPress={() => undefined} />;
+  return (
+    <Column gap={8}>
+      {error === 'cameraDenied' && (
+        <Notice
+          icon={CameraOff}
+          message={t('error.cameraDenied')}
+          action={{ label: t('openSettings'), onPress: () => photoPicker.openPermissionSettings() }}
+        />
+      )}
+      <Row wrap gap={8}>
+        {SOURCES.map(({ source, icon }) => (
+          <View key={source} style={styles.button}>
+            <Button variant="secondary" icon={icon} label={t(source)} onPress={() => pickPhoto(source)} />
+          </View>
+        ))}
+      </Row>
+      {error !== null && error !== 'cameraDenied' && <FieldError message={t(`error.${error}`)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

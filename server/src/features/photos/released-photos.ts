@@ -1,0 +1,45 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Transaction } from '../../db/database';
+import type { ServerContext } from '../../feature';
+import { acquireSyncLock } from '../../sync/sync-state';
+import { deletePhoto, type PhotoLocation } from './photo-files';
+
+/** A released reference outlives any upload that was in progress, so that the sweep removes a late file. */
+const RELEASED_REFERENCE_TTL_MS = 10 * 60_000;
+
+/** Lists the photos that have a released reference matching `condition`, and no live one. */
+async function listReleasedPhotos(tx: Transaction, condition: Expression<SqlBool>): Promise<PhotoLocation[]> {
+  const { rows } = await sql<PhotoLocation>`
+    select user_id as "userId", directory, photo_id as "photoId"
+    from photo_references as released
+    where released_at is not null and ${condition} and not exists (
+      select from photo_references as live
+      where (live.user_id, live.photo_id, live.directory) = (released.user_id, released.photo_id, released.directory)
+        and live.released_at is null
+    )
+  `.execute(tx);
+  return rows;
+}
+
+/** Waits for the user's running sync to commit or roll back, then deletes the files that no record references. */
+export async function deleteReleasedPhotos(context: ServerContext, userId: string): Promise<void> {
+  const locations = await context.runAsSystem('released-photos', async (tx) => {
+    await acquireSyncLock(tx, userId);
+    return listReleasedPhotos(tx, sql`user_id = ${userId}`);
+  });
+  for (const location of locations) await deletePhoto(context.config, location);
+}
+
+/** Deletes any file that `deleteReleasedPhotos` missed, and then the expired references. */
+export async function sweepReleasedPhotos(tx: Transaction, context: ServerContext): Promise<void> {
+  const cutoff = new Date(context.ports.getNow().getTime() - RELEASED_REFERENCE_TTL_MS);
+  const locations = await listReleasedPhotos(tx, sql`released_at <= ${cutoff}`);
+  try {
+    for (const location of locations) await deletePhoto(context.config, location);
+  } catch (error) {
+    // The references stay for the next sweep, and the other features' sweeps still run.
+    context.logger.error(error, 'Sweeping released photos failed');
+    return;
+  }
+  await tx.deleteFrom('photo_references').where('released_at', '<=', cutoff).execute();
+}

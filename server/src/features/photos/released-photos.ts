@@ -33,13 +33,14 @@ export async function deleteReleasedPhotos(context: ServerContext, userId: strin
 /** Deletes any file that `deleteReleasedPhotos` missed, and then the expired references. */
 export async function sweepReleasedPhotos(tx: Transaction, context: ServerContext): Promise<void> {
   const cutoff = new Date(context.ports.getNow().getTime() - RELEASED_REFERENCE_TTL_MS);
-  const locations = await listReleasedPhotos(tx, sql`released_at <= ${cutoff}`);
-  try {
-    for (const location of locations) await deletePhoto(context.config, location);
-  } catch (error) {
-    // The references stay for the next sweep, and the other features' sweeps still run.
-    context.logger.error(error, 'Sweeping released photos failed');
-    return;
+  const failedPhotoIds: string[] = [];
+  for (const location of await listReleasedPhotos(tx, sql`released_at <= ${cutoff}`)) {
+    await deletePhoto(context.config, location).catch((error: unknown) => {
+      context.logger.error(error, `Deleting photoId=${location.photoId} failed. The next sweep will retry`);
+      failedPhotoIds.push(location.photoId);
+    });
   }
-  await tx.deleteFrom('photo_references').where('released_at', '<=', cutoff).execute();
+  await sql`
+    delete from photo_references where released_at <= ${cutoff} and photo_id != all (${failedPhotoIds}::uuid[])
+  `.execute(tx);
 }

@@ -2,6 +2,8 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { expoDatabases } from './src/adapters/expo-databases';
+import { expoPhotoFiles } from './src/adapters/expo-photo-files';
+import { expoPhotoPicker } from './src/adapters/expo-photo-picker';
 import { nativeDateTimePicker } from './src/adapters/native-date-time-picker';
 import { nativeShare } from './src/adapters/native-share';
 import { secureStore } from './src/adapters/secure-store';
@@ -15,6 +17,8 @@ const ports: Ports = {
   apiConnection: { apiUrl, fetch },
   databases: expoDatabases,
   dateTimePicker: nativeDateTimePicker,
+  photoFiles: expoPhotoFiles,
+  photoPicker: expoPhotoPicker,
   secrets: secureStore,
   share: nativeShare,
 };

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { API_URL } from './api-url';
 import { DevPanel } from './panel/dev-panel';
 import { browserDateTimePicker } from './stand-ins/date-time-picker';
+import { browserPhotoFiles } from './stand-ins/photo-files';
+import { browserPhotoPicker } from './stand-ins/photo-picker';
 import { browserSecrets } from './stand-ins/secrets';
 import { browserShare } from './stand-ins/share';
 
@@ -12,6 +14,8 @@ const ports: Ports = {
   apiConnection: { apiUrl: API_URL, fetch },
   databases: expoDatabases,
   dateTimePicker: browserDateTimePicker,
+  photoFiles: browserPhotoFiles,
+  photoPicker: browserPhotoPicker,
   secrets: browserSecrets,
   share: browserShare,
 };

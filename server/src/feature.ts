@@ -20,6 +20,8 @@ export interface ServerContext {
 export interface ServerFeature {
   registerRoutes?: (router: Router, context: ServerContext) => void;
   recordListeners?: RecordListener[];
+  /** For listeners that need the server's context. */
+  createRecordListeners?: (context: ServerContext) => RecordListener[];
   /** Purges expired data, in a system transaction. Must be idempotent. */
   sweep?: (tx: Transaction, context: ServerContext) => Promise<void>;
 }

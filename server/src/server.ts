@@ -44,7 +44,10 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
   server.decorate('context', context);
 
   const router = createRouter({ server, db, accessTokens: context.accessTokens, getNow: ports.getNow });
-  const recordListeners = SERVER_FEATURES.flatMap((feature) => feature.recordListeners ?? []);
+  const recordListeners = SERVER_FEATURES.flatMap((feature) => [
+    ...(feature.recordListeners ?? []),
+    ...(feature.createRecordListeners?.(context) ?? []),
+  ]);
   registerSyncRoutes(router, { loadAccount, recordListeners });
   for (const feature of SERVER_FEATURES) feature.registerRoutes?.(router, context);
 

@@ -23,7 +23,11 @@ type UrlValues = Record<string, string | number | boolean | undefined>;
 /** No response came from the API: the device is offline, the request timed out, or a proxy answered. */
 export class NetworkError extends Error {}
 
-function buildPath(endpoint: Endpoint, params: UrlValues = {}, input: UrlValues = {}): string {
+export function buildPath(
+  endpoint: Pick<Endpoint, 'method' | 'path'>,
+  params: UrlValues = {},
+  input: UrlValues = {},
+): string {
   const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) =>
     encodeURIComponent(params[name] ?? ''),
   );
@@ -36,43 +40,69 @@ function buildPath(endpoint: Endpoint, params: UrlValues = {}, input: UrlValues 
   return `${path}?${query.toString()}`;
 }
 
-/** Rejects with an `ApiError` or a `NetworkError`. The output isn't validated, so a newer server may extend it. */
-export async function sendRequest<Contract extends Endpoint>(
+export interface HttpRequest extends RequestOptions {
+  method: Endpoint['method'];
+  path: string;
+  body?: { contentType: string; content: string | Uint8Array<ArrayBuffer> };
+  accessToken?: string;
+}
+
+/** Resolves with what `readBody` reads from a successful response. Rejects with an `ApiError` or a `NetworkError`. */
+export async function sendHttpRequest<Body>(
   { apiUrl, fetch }: ApiConnection,
+  { method, path, body, accessToken, signal, timeoutMs = DEFAULT_TIMEOUT_MS }: HttpRequest,
+  readBody: (response: Response) => Promise<Body>,
+): Promise<Body> {
+  // React Native has neither AbortSignal.timeout nor AbortSignal.any.
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  signal?.addEventListener('abort', abortRequest);
+  if (signal?.aborted) abortRequest();
+
+  try {
+    const response = await fetch(apiUrl + path, {
+      method,
+      headers: {
+        ...(body && { 'content-type': body.contentType }),
+        ...(accessToken !== undefined && { authorization: `Bearer ${accessToken}` }),
+      },
+      body: body?.content,
+      signal: controller.signal,
+    });
+    if (response.ok) return await readBody(response);
+
+    const { code = 'internal' } = (await response.json()) as { code?: string };
+    throw new ApiError(response.status, code);
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw new NetworkError(`No API response for path=${path}`, { cause: error });
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abortRequest);
+  }
+}
+
+/** Calls a JSON endpoint. The output isn't validated, so a newer server may extend it. */
+export function sendRequest<Contract extends Endpoint>(
+  connection: ApiConnection,
   endpoint: Contract,
   request: EndpointRequest<Contract>,
   accessToken?: string,
 ): Promise<EndpointOutput<Contract>> {
   const { params, input } = request as { params?: UrlValues; input?: UrlValues };
   const hasBody = endpoint.method !== 'GET' && input !== undefined;
-
-  // React Native has neither AbortSignal.timeout nor AbortSignal.any.
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, request.timeoutMs ?? DEFAULT_TIMEOUT_MS);
-  request.signal?.addEventListener('abort', abortRequest);
-  if (request.signal?.aborted) abortRequest();
-
-  let response: Response;
-  let body: unknown;
-  try {
-    response = await fetch(apiUrl + buildPath(endpoint, params, input), {
-      method: endpoint.method,
-      headers: {
-        ...(hasBody && { 'content-type': 'application/json' }),
-        ...(accessToken !== undefined && { authorization: `Bearer ${accessToken}` }),
-      },
-      body: hasBody ? JSON.stringify(input) : undefined,
-      signal: controller.signal,
-    });
-    body = await response.json();
-  } catch (error) {
-    throw new NetworkError(`No JSON response for path=${endpoint.path}`, { cause: error });
-  } finally {
-    clearTimeout(timer);
-    request.signal?.removeEventListener('abort', abortRequest);
-  }
-
-  if (!response.ok) throw new ApiError(response.status, (body as { code?: string }).code ?? 'internal');
-  return body as EndpointOutput<Contract>;
+  const httpRequest: HttpRequest = {
+    method: endpoint.method,
+    path: buildPath(endpoint, params, input),
+    body: hasBody ? { contentType: 'application/json', content: JSON.stringify(input) } : undefined,
+    accessToken,
+    signal: request.signal,
+    timeoutMs: request.timeoutMs,
+  };
+  return sendHttpRequest(
+    connection,
+    httpRequest,
+    (response) => response.json() as Promise<EndpointOutput<Contract>>,
+  );
 }

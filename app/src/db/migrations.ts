@@ -42,4 +42,10 @@ export const MIGRATIONS = [
   create table query_cache (key text primary key, value text not null);
   `,
   BUSINESS_SUMMARIES_MIGRATION,
+  `
+  create table photos (id text primary key, status text not null);
+  create index records_by_photo on records (data ->> 'photoId', date) where data ->> 'photoId' is not null;
+  create index confirmed_records_by_photo on confirmed_records (data ->> 'photoId')
+    where data ->> 'photoId' is not null;
+  `,
 ];

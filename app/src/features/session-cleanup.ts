@@ -15,5 +15,6 @@ export async function cleanUpSession(
   ports.share.deleteSharedFiles();
   if (shouldKeepData) return;
 
+  await ports.photoFiles.deleteDirectory(databaseName);
   await ports.databases.deleteDatabase(databaseName);
 }

@@ -1,6 +1,8 @@
 import { createContext, use } from 'react';
 import type { ApiConnection } from '../api/send-request';
 import type { DateTimePicker } from './date-time-picker';
+import type { PhotoFiles } from './photo-files';
+import type { PhotoPicker } from './photo-picker';
 import type { Secrets } from './secrets';
 import type { Share } from './share';
 import type { SqlDatabases } from './sql-databases';
@@ -10,6 +12,8 @@ export interface Ports {
   apiConnection: ApiConnection;
   databases: SqlDatabases;
   dateTimePicker: DateTimePicker;
+  photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
   secrets: Secrets;
   share: Share;
 }

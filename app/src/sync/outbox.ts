@@ -12,6 +12,7 @@ export interface OutboxSave extends Save {
 }
 
 export interface OutboxCounts {
+  /** Saves in the outbox, plus the photos of saved records that the server doesn't have yet. */
   unsentCount: number;
   refusedCount: number;
 }
@@ -19,6 +20,9 @@ export interface OutboxCounts {
 type SqlReader = Pick<SqlConnection, 'selectRows'>;
 
 const IS_REFUSED = `status in ('invalid', 'not_allowed')`;
+
+const UNSENT_PHOTO_COUNT = `select count(*) from photos where status != 'sent'
+  and id in (select data ->> 'photoId' from records where data ->> 'photoId' is not null)`;
 
 export function listOutboxSaves(reader: SqlReader, filter: 'all' | 'refused'): Promise<OutboxSave[]> {
   return selectJsonRows(
@@ -39,7 +43,10 @@ export function listOutboxSaves(reader: SqlReader, filter: 'all' | 'refused'): P
 
 export async function countOutboxSaves(reader: SqlReader): Promise<OutboxCounts> {
   const [counts] = await reader.selectRows<OutboxCounts>(
-    `select count(*) as unsentCount, count(*) filter (where ${IS_REFUSED}) as refusedCount from outbox_saves`,
+    `select
+      count(*) + (${UNSENT_PHOTO_COUNT}) as unsentCount,
+      count(*) filter (where ${IS_REFUSED}) as refusedCount
+    from outbox_saves`,
     [],
   );
   return counts ?? { unsentCount: 0, refusedCount: 0 };

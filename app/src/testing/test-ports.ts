@@ -1,13 +1,19 @@
 import { request as httpRequest } from 'node:http';
-import { json as readJson } from 'node:stream/consumers';
+import { buffer as readBuffer, json as readJson } from 'node:stream/consumers';
 import { createMemoryDatabases } from '@triada/dev/devices/memory-databases';
+import { createMemoryPhotoFiles } from '@triada/dev/devices/memory-photo-files';
 import { nativeDateTimePicker } from '../adapters/native-date-time-picker';
 
 /** The React Native test environment has no working `fetch`. */
 function fetchOverHttp(url, { method, headers, body }) {
   return new Promise((resolve, reject) => {
     const request = httpRequest(url, { method, headers }, (response) => {
-      resolve({ ok: response.statusCode < 300, status: response.statusCode, json: () => readJson(response) });
+      resolve({
+        ok: response.statusCode < 300,
+        status: response.statusCode,
+        json: () => readJson(response),
+        arrayBuffer: () => readBuffer(response),
+      });
     });
     request.on('error', reject).end(body);
   });
@@ -20,6 +26,8 @@ export function createTestPorts(apiUrl) {
     databases: createMemoryDatabases(),
     dateTimePicker: nativeDateTimePicker,
     share: { deleteSharedFiles: () => undefined },
+    photoFiles: createMemoryPhotoFiles(),
+    photoPicker: { recoverPickedImage: async () => null },
     secrets: {
       getSecret: async (key) => secretsByKey.get(key) ?? null,
       setSecret: async (key, value) => void secretsByKey.set(key, value),

@@ -1,4 +1,5 @@
 import { useState, type CSSProperties, type ReactNode } from 'react';
+import { CameraSection } from './camera-section';
 import { MailSection } from './mail-section';
 import { ShareSection } from './share-section';
 
@@ -40,6 +41,7 @@ export function DevPanel(): ReactNode {
         <div style={PANEL_STYLE}>
           <MailSection />
           <ShareSection />
+          <CameraSection />
         </div>
       )}
     </aside>

@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+export type PhotoDirectory = 'progress' | 'meals';
+
 export interface RecordDefinition<Data> {
   /** Strict at every level, so that a server recognizes fields from a newer app instead of stripping them. */
   schema: z.ZodType<Data>;
@@ -10,6 +12,8 @@ export interface RecordDefinition<Data> {
    * can't be deleted, because a deletion is final and its id could never be used again.
    */
   getId?(data: Data): string;
+  /** Set if the schema has a `photoId`. The server stores the file at `users/{userId}/{photoDirectory}/`. */
+  photoDirectory?: PhotoDirectory;
   /** A validation rule that depends on the current time. */
   isAllowed?(data: Data, now: Date): boolean;
 }

@@ -8,6 +8,7 @@ import {
   type RecordKey,
 } from '@triada/domain/sync/protocol';
 import { sql } from 'kysely';
+import type { Transaction } from '../db/database';
 import type { SyncContext } from './record-listener';
 
 /** A page ends once its records exceed this size, which bounds memory when records are large. */
@@ -35,6 +36,11 @@ export interface SyncState {
   hasMore: boolean;
 }
 
+/** Waits until no other transaction is syncing the user's records. The lock is held until `tx` ends. */
+export async function acquireSyncLock(tx: Transaction, userId: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`.execute(tx);
+}
+
 /**
  * Takes the user's sync lock, and reads everything that a sync needs in one round trip.
  * Throws `cursor_unknown` if the cursor's log entry is missing, as it is after a restore from a backup.
@@ -43,7 +49,7 @@ export async function lockSyncState({ tx, actor }: SyncContext, query: SyncState
   const { cursor, saveIds, recordKeys, shouldPull } = query;
 
   // A separate statement, so that the next one's snapshot includes the previous lock holder's commit.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${actor.id}, 0))`.execute(tx);
+  await acquireSyncLock(tx, actor.id);
 
   const { rows } = await sql<SyncState & { cursorToken: string | null }>`
     with newer as (

@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { dismissToast } from '../../ui/toast-store';
+import { usePhotoStore } from '../photos/use-photo-store';
 import { useAuth } from './auth-context';
 import { accountStrings } from './strings';
 
@@ -18,13 +19,19 @@ export function SignOutButton(): ReactNode {
   const t = useStrings(accountStrings);
   const { signOut } = useAuth();
   const session = useSession();
+  const photoStore = usePhotoStore();
   const [unsentCount, setUnsentCount] = useState(0);
+
+  async function sendUnsentWork(): Promise<void> {
+    await session.synchronize();
+    await photoStore.uploadPhotos();
+  }
 
   async function syncAndSignOut(): Promise<void> {
     dismissToast();
     await session.store.releaseAllSaves();
     // A failed sync shows up as unsent work.
-    await withTimeout(session.synchronize, FINAL_SYNC_TIMEOUT_MS).catch(() => undefined);
+    await withTimeout(sendUnsentWork, FINAL_SYNC_TIMEOUT_MS).catch(() => undefined);
 
     const counts = await countOutboxSaves(session.database);
     if (counts.unsentCount > 0) setUnsentCount(counts.unsentCount);

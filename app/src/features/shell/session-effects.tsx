@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { PhotoEffects } from '../photos/photo-effects';
 import { useOptionalProfile } from '../profile/profile-context';
 import { ProfileEffects } from '../profile/profile-effects';
 
@@ -7,6 +8,7 @@ export function SessionEffects(): ReactNode {
   if (!useOptionalProfile()) return null;
   return (
     <>
+      <PhotoEffects />
       <ProfileEffects />
     </>
   );

@@ -71,7 +71,7 @@ describe('merging', () => {
     });
     const [deviceA, deviceB] = await openTwoDevices({ fetch: lossyFetch });
     await deviceA.store.saveChanges([buildCreate('mealLog', 'a', buildMealLog())]);
-    await expect(deviceA.synchronize()).rejects.toThrow('No JSON response');
+    await expect(deviceA.synchronize()).rejects.toThrow('No API response');
     await syncInOrder(deviceA, deviceB);
 
     expect(await deviceB.store.listRecords('mealLog')).toHaveLength(1);

@@ -18,7 +18,6 @@ function collectConsoleProblems(context, problems) {
 export const test = base.extend({
   /** The app and a real server on a temporary database, shared by one worker's tests. */
   stack: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const stack = await startPreviewStack();
       await provide(stack);

@@ -29,7 +29,7 @@ export function useDraftForm<Values extends FieldValues>(
 ): { form: UseFormReturn<Values>; draft: StoredValue<Values> } {
   const { keyValues } = useSession();
   const [draft] = useState(() => keyValues.getEntry<Values>(`draft:${draftKey}`));
-  const [initialValues] = useState(() => ({ ...defaultValues, ...draft.get() }));
+  const [initialValues] = useState(() => Object.assign({}, defaultValues, draft.get()));
   const form = useValidatedForm(schema, initialValues);
 
   useEffect(

@@ -87,6 +87,6 @@ export interface Food {
   countries: Country[];
   tags: FoodTag[];
   source: FoodSource;
-  /** True when the figures come from a recipe instead of a USDA row for this food. */
+  /** True when the figures come from a recipe, or from the USDA row of a similar food. */
   isEstimate: boolean;
 }

@@ -4,11 +4,13 @@ import { getNutrients, scaleNutrients, sumNutrients } from './nutrients';
 import type { FoodUnit } from './units';
 
 type GetFood = (id: string) => Food;
-type Composition = Pick<Food, 'source' | 'per100g' | 'tags'>;
+type Composition = Pick<Food, 'source' | 'per100g' | 'tags' | 'isEstimate'>;
 type Columns = [string, string, string, string, string, string, string];
 
 const COLUMN_COUNT = 7;
 const EMPTY_COLUMN = '-';
+/** Marks a source id whose USDA row describes a similar food. */
+const SIMILAR_FOOD_PREFIX = '~';
 const MEAL_CODES: Record<FoodMeal, string> = { breakfast: 'B', lunch: 'L', dinner: 'D', snack: 'S' };
 const MEALS = Object.keys(MEAL_CODES) as FoodMeal[];
 
@@ -39,6 +41,7 @@ function composeRecipe(ingredients: Ingredient[], getFood: GetFood): Composition
     source: { kind: 'recipe', ingredients },
     per100g: scaleNutrients(total, 100 / totalGrams),
     tags: ingredients.flatMap(({ foodId }) => getFood(foodId).tags),
+    isEstimate: true,
   };
 }
 
@@ -48,11 +51,12 @@ function parseSource(column: string, getFood: GetFood): Composition {
   if (kind === 'recipe') return composeRecipe(values.map(parseIngredient), getFood);
   if (kind !== 'fndds' && kind !== 'sr28') throw new Error(`Unknown source kind in "${column}"`);
 
-  const [sourceId = '', kcal, proteinG, carbsG, fatG] = values;
+  const [citation = '', kcal, proteinG, carbsG, fatG] = values;
   return {
-    source: { kind, sourceId },
+    source: { kind, sourceId: citation.replace(SIMILAR_FOOD_PREFIX, '') },
     per100g: { kcal: Number(kcal), proteinG: Number(proteinG), carbsG: Number(carbsG), fatG: Number(fatG) },
     tags: [],
+    isEstimate: citation.startsWith(SIMILAR_FOOD_PREFIX),
   };
 }
 
@@ -69,7 +73,7 @@ export function parseRow(row: string, group: FoodGroup, getFood: GetFood): Food 
   const servingMeasure = parseMeasure(firstMeasure);
   const servingGrams = Number(quantity) * servingMeasure.grams;
   const declaredTags = tagColumn === EMPTY_COLUMN ? [] : (tagColumn.split(' ') as FoodTag[]);
-  const { source, per100g, tags: inheritedTags } = parseSource(sourceColumn, getFood);
+  const { source, per100g, tags: inheritedTags, isEstimate } = parseSource(sourceColumn, getFood);
   const { rank, meals, countries } = parseUsage(usage);
 
   return {
@@ -90,6 +94,6 @@ export function parseRow(row: string, group: FoodGroup, getFood: GetFood): Food 
     countries,
     tags: [...new Set([...declaredTags, ...inheritedTags])],
     source,
-    isEstimate: source.kind === 'recipe',
+    isEstimate,
   };
 }

@@ -1,0 +1,77 @@
+import { MAX_SET_COUNT, type Exercise } from '@triada/domain/workouts/records';
+import { listValidSets, type WorkoutFormValues } from '@triada/domain/workouts/workout-form';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useFieldArray, useWatch, type Control } from 'react-hook-form';
+import { useLocale, useStrings } from '../../../i18n/strings';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { NewRecordBadge } from '../exercise-history';
+import { exerciseStrings } from '../exercise-strings';
+import { muscleStrings } from '../muscle-strings';
+import { useExerciseSessions } from '../workout-queries';
+import { ExerciseMenu, type ExerciseActions } from './exercise-menu';
+import { SetHeaderRow, SetRow } from './set-row';
+
+interface ExerciseCardProps extends ExerciseActions {
+  control: Control<WorkoutFormValues>;
+  exercise: Exercise;
+  exerciseIndex: number;
+  savedStartedAt: string | undefined;
+}
+
+export function ExerciseCard({
+  control,
+  exercise,
+  exerciseIndex,
+  savedStartedAt,
+  ...actions
+}: ExerciseCardProps): ReactNode {
+  const t = useStrings(exerciseStrings);
+  const tMuscles = useStrings(muscleStrings);
+  const { exerciseId, muscleGroup } = exercise;
+  const name = exercise.name[useLocale()];
+  const sets = useFieldArray({ control, name: `exercises.${exerciseIndex}.sets` });
+  const setValues = useWatch({
+    control,
+    compute: (values: WorkoutFormValues) => values.exercises[exerciseIndex]?.sets ?? [],
+  });
+  const lastSession = useExerciseSessions(exerciseId, savedStartedAt)?.[0];
+
+  return (
+    <Card>
+      <Column role="group" aria-label={name} gap={4}>
+        <Row gap={0} style={{ marginRight: -12 }}>
+          <Column fill gap={0}>
+            <Text role="heading" variant="subheading">
+              {name}
+            </Text>
+            <Text variant="caption">{tMuscles(`muscle.${muscleGroup}`)}</Text>
+          </Column>
+          <ExerciseMenu exerciseId={exerciseId} name={name} {...actions} />
+        </Row>
+        <SetHeaderRow />
+        {sets.fields.map((set, setIndex) => (
+          <SetRow
+            key={set.id}
+            control={control}
+            name={`exercises.${exerciseIndex}.sets.${setIndex}`}
+            setNumber={setIndex + 1}
+            previousSet={lastSession?.sets[setIndex]}
+            onRemove={sets.fields.length > 1 ? () => sets.remove(setIndex) : actions.onRemove}
+          />
+        ))}
+        <Button
+          variant="text"
+          icon={Plus}
+          label={t('addSet')}
+          disabled={sets.fields.length >= MAX_SET_COUNT}
+          onPress={() => sets.append(setValues.slice(-1), { shouldFocus: false })}
+        />
+        <NewRecordBadge exerciseId={exerciseId} sets={listValidSets(setValues)} startedAt={savedStartedAt} />
+      </Column>
+    </Card>
+  );
+}

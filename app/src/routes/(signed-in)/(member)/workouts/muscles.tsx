@@ -1,0 +1,1 @@
+export { MuscleMapScreen as default } from '../../../../features/workouts/muscle-map-screen';

@@ -25,8 +25,8 @@ function SetColumns({ setNumber, previousSet, load, reps, action }: SetCells): R
   return (
     <Row gap={4} style={{ marginRight: -12 }}>
       <View style={{ width: 18 * fontScale }}>{setNumber}</View>
-      {fontScale <= MAX_FONT_SCALE_FOR_PREVIOUS_SET && <View style={{ flex: 7 }}>{previousSet}</View>}
-      <View style={{ flex: 10 }}>{load}</View>
+      {fontScale <= MAX_FONT_SCALE_FOR_PREVIOUS_SET && <View style={{ flex: 9 }}>{previousSet}</View>}
+      <View style={{ flex: 9 }}>{load}</View>
       <View style={{ flex: 8 }}>{reps}</View>
       <View style={{ width: MIN_TARGET_SIZE }}>{action}</View>
     </Row>
@@ -66,7 +66,7 @@ export function SetRow({ control, name, setNumber, previousSet, onRemove }: SetR
   const t = useStrings(exerciseStrings);
   const { weight } = useDisplayUnits();
   const formatSet = useSetFormatter('compact');
-  const inputProps = { control, isLabelHidden: true, trailing: null };
+  const inputProps = { control, isLabelHidden: true, isCompact: true, trailing: null };
 
   return (
     <SetColumns

@@ -2,13 +2,15 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
-import { CONTROL_RADIUS, createStyles, useColors } from './theme';
+import { CONTROL_RADIUS, createStyles, MIN_TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
 import { TEXT_STYLES } from './typography';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   label: string;
   isInvalid?: boolean;
+  /** Centres a short value with little padding, for a table cell. */
+  isCompact?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -17,6 +19,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 export function Input({
   label,
   isInvalid,
+  isCompact,
   leading,
   trailing,
   onFocus,
@@ -27,13 +30,20 @@ export function Input({
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <View
+      style={[
+        styles.frame,
+        isCompact && styles.compactFrame,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
       {leading}
       <TextInput
         {...props}
         aria-label={label}
         placeholderTextColor={colors.muted}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, isCompact && styles.compactInput, props.multiline && styles.multiline]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -95,6 +105,8 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  compactFrame: { minHeight: 0, paddingHorizontal: 4, borderRadius: 12, backgroundColor: colors.background },
+  compactInput: { minHeight: MIN_TARGET_SIZE, paddingVertical: 8, textAlign: 'center' },
   multiline: { minHeight: 132, textAlignVertical: 'top' },
   value: { flex: 1, paddingVertical: 8 },
 }));

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode, type RefAttributes } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -64,7 +64,7 @@ export function ListScreen<Item>({
   header,
   footer,
   ...listProps
-}: ScreenProps & FlashListProps<Item>): ReactNode {
+}: ScreenProps & FlashListProps<Item> & RefAttributes<FlashListRef<Item>>): ReactNode {
   const styles = useStyles();
   return (
     <ScreenFrame header={header} footer={footer}>

@@ -9,7 +9,7 @@ import type { FoodUnit } from './units';
 // prettier-ignore
 export const FOOD_TAGS = [
   'milk', 'egg', 'fish', 'shellfish', 'peanut', 'treeNut', 'wheat', 'soy', 'sesame', 'lactose', 'gluten',
-  'redMeat', 'beef', 'pork', 'poultry', 'gelatin', 'honey', 'insect', 'alcohol', 'raw', 'highMercury', 'liver',
+  'redMeat', 'beef', 'pork', 'poultry', 'gelatin', 'honey', 'alcohol', 'raw', 'highMercury', 'liver',
 ] as const;
 export type FoodTag = (typeof FOOD_TAGS)[number];
 

@@ -1,7 +1,7 @@
 import type { Diet, DietFlag } from '../profile/records';
 import type { FoodTag } from './food';
 
-const LAND_ANIMAL_TAGS = ['redMeat', 'poultry', 'gelatin', 'insect'] as const;
+const LAND_ANIMAL_TAGS = ['redMeat', 'poultry', 'gelatin'] as const;
 const ANIMAL_TAGS = [...LAND_ANIMAL_TAGS, 'fish', 'shellfish'] as const;
 
 const FORBIDDEN_TAGS: Record<DietFlag, readonly FoodTag[]> = {

@@ -123,7 +123,7 @@ veggie-pizza | Pizza vegetariana | Veggie pizza | 2 LD | 2 slice=97 | milk lacto
 calzone | Calzone | Calzone; stromboli | 3 LD | 1 piece=280 | milk lactose egg wheat gluten soy beef pork redMeat | fndds 58108010 343 14.84 31.31 17.69
 pizza-pocket | Empanada de pizza | Pizza pocket | 3 LD US | 1 piece=130 | milk lactose egg wheat gluten soy beef pork redMeat | fndds 58126150 260 10.26 27.9 11.92
 chicken-pot-pie | Pay de pollo | Chicken pot pie; pot pie | 2 LD US | 1 piece=250 cup=200 | milk lactose egg wheat gluten soy poultry | fndds 27347100 255 9.24 23.95 13.54
-quiche | Quiche | Quiche | 3 BL | 1 slice=192 | milk lactose egg wheat gluten pork redMeat | fndds 58125110 387 15.5 12.12 30.63
+quiche | Quiche | Quiche | 3 BL | 1 slice=192 | milk lactose egg fish wheat gluten pork redMeat poultry | fndds 58125110 387 15.5 12.12 30.63
 spinach-quiche | Quiche de espinacas | Spinach quiche | 3 BL | 1 slice=143 | milk lactose egg wheat gluten pork redMeat | fndds 58125120 299 10.29 11.68 23.51
 fish-and-chips | Pescado con papas fritas | Fish and chips | 2 LD US | 1 plate=340 | - | recipe fried-fish=170 french-fries=150 tartar-sauce=20
 shrimp-and-grits | Camarones con sémola | Shrimp and grits | 3 LD US | 1 bowl=380 | - | recipe shrimp=110 grits=240 cheddar-cheese=20 bacon=10

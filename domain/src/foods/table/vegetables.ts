@@ -20,7 +20,7 @@ loaded-baked-potato | Papa rellena | Loaded baked potato | 3 LD | 1 piece=315 | 
 potato-skins | Cáscaras de papa | Potato skins | 3 LD US | 3 piece=45 | milk lactose pork redMeat | fndds 71411000 215 7.64 15.52 13.68
 cheese-fries | Papas con queso | Cheese fries | 3 LD | 1 serving=170 cup=92 | milk lactose soy | fndds 71402500 260 3.33 29.76 14.22
 poutine | Poutine | Poutine | 3 LD US | 1 plate=330 | - | recipe french-fries=200 mozzarella=50 gravy=80
-sweet-potato-fries | Camote frito | Sweet potato fries | 3 LD | 1 serving=115 cup=60 | soy | fndds 73410200 192 2.27 37.45 9.39
+sweet-potato-fries | Camote frito | Sweet potato fries | 3 LD | 1 serving=115 cup=60 | soy | fndds 73410340 156 1.49 16.35 9.42
 mashed-sweet-potato | Puré de camote | Mashed sweet potato; sweet potato casserole | 3 LD | 0.5 cup=250 | milk lactose egg treeNut | fndds 73409000 99 1.89 17.22 2.56
 plantain | Plátano macho | Plantain | 2 LD | 0.5 piece=235 cup=200 slice=25 | - | fndds 71900100 122 1.3 31.8 0.35
 cassava | Yuca | Cassava | 3 LD | 1 cup=160 tbsp=10 | - | fndds 71930120 191 1.42 39.62 3.03

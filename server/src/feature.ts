@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Config } from './config';
 import type { Transaction } from './db/database';
+import type { Ledger } from './db/ledger';
 import type { AccessTokens } from './http/access-tokens';
 import type { RateLimiter } from './http/rate-limiter';
 import type { Router } from './http/router';
@@ -22,6 +23,8 @@ export interface ServerFeature {
   recordListeners?: RecordListener[];
   /** For listeners that need the server's context. */
   createRecordListeners?: (context: ServerContext) => RecordListener[];
+  /** Replayed before the server accepts requests. */
+  ledger?: Ledger;
   /** Purges expired data, in a system transaction. Must be idempotent. */
   sweep?: (tx: Transaction, context: ServerContext) => Promise<void>;
 }

@@ -2,9 +2,11 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Config } from './config';
 import { createDatabase } from './db/database';
+import { replayLedger } from './db/ledger';
 import { runAsSystem } from './db/transactions';
 import type { ServerContext } from './feature';
 import { loadAccount } from './features/accounts/load-account';
+import { recordOpen } from './features/invites/user-status';
 import { SERVER_FEATURES } from './features/registry';
 import { createAccessTokens } from './http/access-tokens';
 import { registerErrorHandlers } from './http/error-handlers';
@@ -23,7 +25,12 @@ declare module 'fastify' {
 }
 
 export async function buildServer(config: Config, ports: Ports): Promise<FastifyInstance> {
-  const server = Fastify({ logger: { level: config.LOG_LEVEL }, bodyLimit: DEFAULT_MAX_BODY_BYTES });
+  const server = Fastify({
+    logger: { level: config.LOG_LEVEL },
+    bodyLimit: DEFAULT_MAX_BODY_BYTES,
+    // The default of 10 s would also limit the replay of the ledgers.
+    pluginTimeout: 0,
+  });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(server);
@@ -48,9 +55,14 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
     ...(feature.recordListeners ?? []),
     ...(feature.createRecordListeners?.(context) ?? []),
   ]);
-  registerSyncRoutes(router, { loadAccount, recordListeners });
+  registerSyncRoutes(router, { loadAccount, recordListeners, recordOpen });
   for (const feature of SERVER_FEATURES) feature.registerRoutes?.(router, context);
 
+  server.addHook('onReady', async () => {
+    for (const { ledger } of SERVER_FEATURES) {
+      if (ledger) await replayLedger(db, config, ledger, ports.getNow());
+    }
+  });
   scheduleSweep(server, context);
   return server;
 }

@@ -2,6 +2,8 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { getDeviceTime } from '../time/clock';
+import { recordOpen } from './app-opens';
 import { createQueryClient, refreshLocalQueries } from './query-client';
 import type { Session } from './session';
 import { SessionContext } from './session-context';
@@ -12,6 +14,7 @@ export function SessionProvider({ session, children }: { session: Session; child
   const queryClient = useMemo(() => createQueryClient(session.database), [session]);
 
   useEffect(() => {
+    void recordOpen(session.keyValues, getDeviceTime());
     const scheduler = startSyncScheduler(session.synchronize);
     const unsubscribeFromStore = session.store.subscribe((event) => {
       if (event.origin === 'local') scheduler.requestSync();
@@ -19,7 +22,9 @@ export function SessionProvider({ session, children }: { session: Session; child
     });
     const appStateSubscription = AppState.addEventListener('change', (status) => {
       focusManager.setFocused(status === 'active');
-      if (status === 'active') scheduler.requestSync();
+      if (status !== 'active') return;
+      void recordOpen(session.keyValues, getDeviceTime());
+      scheduler.requestSync();
     });
     const networkSubscription = addNetworkStateListener(({ isConnected = true }) => {
       onlineManager.setOnline(isConnected);

@@ -75,7 +75,7 @@ export async function openSession(options: SessionOptions): Promise<Session> {
   async function runQueuedSync(): Promise<void> {
     queuedSync = null;
     try {
-      await synchronizeRecords({ api, database, store }, updateState);
+      await synchronizeRecords({ api, database, keyValues, store }, updateState);
       await hasPulledEntry.set(true);
       state.setState({ hasPulled: true, hasLastSyncFailed: false });
     } catch (error) {

@@ -9,7 +9,9 @@ import {
 } from '@triada/domain/sync/protocol';
 import { SaveBlocker } from '@triada/domain/sync/save-blocker';
 import type { ApiClient } from '../api/api-client';
+import type { KeyValueStore } from '../db/key-value-store';
 import type { LocalDatabase } from '../db/local-database';
+import { sendWithLastOpen } from './app-opens';
 import {
   listConfirmedRecords,
   readSyncPosition,
@@ -26,6 +28,7 @@ const SYNC_TIMEOUT_MS = 60_000;
 interface SyncDependencies {
   api: ApiClient;
   database: LocalDatabase;
+  keyValues: KeyValueStore;
   store: RecordStore;
 }
 
@@ -52,13 +55,15 @@ function splitIntoBatches<Item>(items: Item[], countChanges: (item: Item) => num
 
 /** Pushes `saves` and pulls every page. Returns the last response. */
 async function exchangeBatch(
-  { api, database, store }: SyncDependencies,
+  { api, database, keyValues, store }: SyncDependencies,
   saves: Save[],
 ): Promise<SyncResponse> {
   let { cursor } = await readSyncPosition(database);
   for (;;) {
     const input = { cursor, saves };
-    const response = await api.callEndpoint(syncEndpoint, { input, timeoutMs: SYNC_TIMEOUT_MS });
+    const response = await sendWithLastOpen(keyValues, (lastOpen) =>
+      api.callEndpoint(syncEndpoint, { input: { ...input, lastOpen }, timeoutMs: SYNC_TIMEOUT_MS }),
+    );
     await store.commitWrite('server', (connection) => storeSyncResponse(connection, saves, response));
     if (!response.hasMore) return response;
     cursor = response.cursor;

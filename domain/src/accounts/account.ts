@@ -17,6 +17,8 @@ export const accountSchema = z.object({
   subscriptions: z.array(subscriptionSchema),
   /** The name of the linked ambassador. */
   coachName: z.string().nullable(),
+  /** True from when a coach removes the user until the user dismisses the notice. */
+  hasRemovalNotice: z.boolean(),
   /** A seat in a coach's subscription, which may have ended. `endsAt` is null while no end is known. */
   coverage: z.object({ endsAt: instantSchema.nullable() }).nullable(),
 });

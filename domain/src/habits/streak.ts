@@ -1,7 +1,7 @@
 import { getEpochDay } from '../time/calendar';
 
 /** Travelling west can put a complete date up to two days ahead. Later dates come from a wrong clock. */
-const MAX_DAYS_AHEAD = 2;
+export const MAX_DAYS_AHEAD = 2;
 
 export interface Streak {
   current: number;

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { accountSchema } from '../accounts/account';
 import { defineEndpoint } from '../api/endpoint';
-import { instantSchema } from '../time/calendar';
+import { instantSchema, MS_PER_DAY, timeZoneSchema } from '../time/calendar';
 
 /** Also the limit for one save, which is never split across requests. */
 export const MAX_CHANGES_PER_REQUEST = 2000;
 export const MAX_RECORDS_PER_PAGE = 1000;
 export const MAX_RECORDS_PER_LIST = 100;
 export const MAX_RECORD_JSON_LENGTH = 200_000;
+export const MAX_OPEN_AGE_MS = 3650 * MS_PER_DAY;
 const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
 
 const identifierSchema = z.string().regex(/^[a-z][A-Za-z0-9]{0,39}$/);
@@ -63,6 +64,15 @@ const saveResultSchema = z.object({
 export type SaveResult = z.infer<typeof saveResultSchema>;
 export type SaveStatus = SaveResult['status'];
 
+/** The last time that the app came to the foreground. */
+const appOpenSchema = z.object({
+  /** The time elapsed since then, which is right even on a device whose clock is wrong. */
+  ageMs: z.int().min(0).max(MAX_OPEN_AGE_MS),
+  /** A zone that the server doesn't know must not fail the sync. */
+  timeZone: timeZoneSchema.catch('UTC'),
+});
+export type AppOpen = z.infer<typeof appOpenSchema>;
+
 function countChanges(saves: readonly Save[]): number {
   return saves.reduce((total, save) => total + save.changes.length, 0);
 }
@@ -78,6 +88,7 @@ export const syncEndpoint = defineEndpoint({
       .array(saveSchema)
       .max(MAX_CHANGES_PER_REQUEST)
       .refine((saves) => countChanges(saves) <= MAX_CHANGES_PER_REQUEST),
+    lastOpen: appOpenSchema.optional(),
   }),
   output: z.object({
     /** One result per save, in the same order. */

@@ -5,26 +5,30 @@ import {
   MAX_RECORDS_PER_LIST,
   restoreEndpoint,
   syncEndpoint,
+  type AppOpen,
 } from '@triada/domain/sync/protocol';
 import type { NotNull } from 'kysely';
 import type { Transaction } from '../db/database';
 import type { Router } from '../http/router';
 import { pushAndPull } from './push-and-pull';
-import type { RecordListener } from './record-listener';
+import type { RecordListener, SyncContext } from './record-listener';
 import { restoreRecords } from './restore';
 
 interface SyncRouteOptions {
   loadAccount: (tx: Transaction, userId: string, now: Date) => Promise<Account>;
   recordListeners: RecordListener[];
+  recordOpen: (context: SyncContext, open: AppOpen) => Promise<void>;
 }
 
-export function registerSyncRoutes(router: Router, { loadAccount, recordListeners }: SyncRouteOptions): void {
+export function registerSyncRoutes(router: Router, options: SyncRouteOptions): void {
+  const { loadAccount, recordListeners, recordOpen } = options;
+
   router.addUserRoute(syncEndpoint, ({ input, now, runAsUser }) =>
-    runAsUser(async (tx, actor) => ({
-      ...(await pushAndPull({ tx, actor, now }, input, recordListeners)),
-      account: await loadAccount(tx, actor.id, now),
-      serverTime: now.toISOString(),
-    })),
+    runAsUser(async (tx, actor) => {
+      const page = await pushAndPull({ tx, actor, now }, input, recordListeners);
+      if (input.lastOpen) await recordOpen({ tx, actor, now }, input.lastOpen);
+      return { ...page, account: await loadAccount(tx, actor.id, now), serverTime: now.toISOString() };
+    }),
   );
 
   router.addUserRoute(restoreEndpoint, ({ input, now, runAsUser }) =>

@@ -9,6 +9,7 @@ function formatInstant(expression: string): RawBuilder<string> {
 
 const SELECT_ACCOUNT = sql`
   select users.id, email, users.name, role, trial_used as "trialUsed", coach.name as "coachName",
+    has_removal_notice as "hasRemovalNotice",
     ${formatInstant('ambassador_since')} as "ambassadorSince",
     ${formatInstant('greatest(coach.coverage_end, covered_until)')} as "coverageEnd",
     coach.is_open_ended is true as "isCoverageOpenEnded",

@@ -1,0 +1,13 @@
+import type { z } from 'zod';
+import { planMealsMethod } from '../meal-plans/plan-meals-method';
+
+// prettier-ignore
+export const AI_METHODS = {
+  planMeals: planMealsMethod,
+};
+
+export type AiMethodName = keyof typeof AI_METHODS;
+export type AiInput<Name extends AiMethodName> = z.output<(typeof AI_METHODS)[Name]['input']>;
+export type AiOutput<Name extends AiMethodName> = z.output<(typeof AI_METHODS)[Name]['output']>;
+
+export const AI_METHOD_NAMES = Object.keys(AI_METHODS) as AiMethodName[];

@@ -8,6 +8,7 @@ import { parseConfig, type Environment } from '@triada/server/config';
 import type { Ports } from '@triada/server/ports/ports';
 import { buildServer } from '@triada/server/server';
 import type { FastifyInstance } from 'fastify';
+import { createLocalAiService } from '../ai/local-ai-service';
 import { PretendStore } from '../store/pretend-store';
 import { startInbox, type Inbox } from './inbox';
 
@@ -48,6 +49,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const getNow = options.ports?.getNow ?? ((): Date => new Date());
   const pretendStore = new PretendStore(getNow, options.dataDirectory);
   const fastify = await buildServer(config, {
+    aiService: createLocalAiService(),
     getNow,
     mailer: createSmtpMailer(config),
     stores: { apple: pretendStore, google: pretendStore },

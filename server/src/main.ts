@@ -1,3 +1,4 @@
+import { createHttpAiService } from './adapters/http-ai-service';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { ConfigError, parseConfig } from './config';
 import { migrateDatabase } from './db/migrate';
@@ -6,6 +7,7 @@ import { buildServer } from './server';
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
   const server = await buildServer(config, {
+    aiService: createHttpAiService(config),
     getNow: () => new Date(),
     mailer: createSmtpMailer(config),
     stores: {},

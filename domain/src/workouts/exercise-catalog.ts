@@ -5,6 +5,7 @@ type CatalogRow = [exerciseId: string, englishName: string, spanishName: string,
 /**
  * Ids and primary muscles come from yuhonas/free-exercise-db (Unlicense). Its lats and middle back are `back`
  * here, and its abductors are `glutes`. Workouts store the ids, so they never change.
+ * Within a group, the most common exercises come first, and search keeps that order.
  */
 // prettier-ignore
 export const EXERCISE_CATALOG: Record<MuscleGroup, CatalogRow[]> = {

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import MiniSearch from 'minisearch';
 import { foldText } from '../input/fold-text';
 import { EXERCISE_CATALOG } from './exercise-catalog';
@@ -44,9 +45,13 @@ function stemWord(word: string): string {
   return word.length > 2 ? word.replace(/e?s?$/, '') : word;
 }
 
+function getNameKey(text: string): string {
+  return splitQuery(text).map(stemWord).join(' ');
+}
+
 /**
- * Indexes `exercises` by their names in both languages and by muscle. The returned function lists the best
- * matches first, and all of `exercises`, in order, for a blank query.
+ * Indexes `exercises` by their names in both languages and by muscle. The returned function lists an exact
+ * name first, and other matches in their given order. A blank query matches everything.
  */
 export function createExerciseSearch(
   exercises: readonly Exercise[],
@@ -56,7 +61,7 @@ export function createExerciseSearch(
     fields: ['es', 'en', 'aliases', 'muscle'],
     tokenize: splitWords,
     processTerm: stemWord,
-    searchOptions: { combineWith: 'AND', prefix: true, tokenize: splitQuery, boost: { aliases: 0.5 } },
+    searchOptions: { combineWith: 'AND', prefix: true, tokenize: splitQuery },
   });
   searchIndex.addAll(
     exercises.map(({ exerciseId, name, muscleGroup }, index) => ({
@@ -74,6 +79,9 @@ export function createExerciseSearch(
       exactResults.length > 0
         ? exactResults
         : searchIndex.search(query, { fuzzy: (term) => term.length >= MIN_FUZZY_TERM_LENGTH && 0.25 });
-    return results.flatMap(({ id }) => exercises[Number(id)] ?? []);
+    const matchedIndexes = new Set(results.map(({ id }) => Number(id)));
+    const matches = exercises.filter((_, index) => matchedIndexes.has(index));
+    const queryKey = getNameKey(query);
+    return sortBy(matches, [({ name }) => (Object.values(name).map(getNameKey).includes(queryKey) ? 0 : 1)]);
   };
 }

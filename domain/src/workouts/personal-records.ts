@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit/array';
 import type { ExerciseSet } from './records';
 
 /** Ignores the rounding difference of a load that was retyped in the other unit. */
-const MIN_IMPROVEMENT = 0.1;
+const MIN_IMPROVEMENT_RATIO = 1.002;
 
 /** In priority order. */
 const RECORD_KINDS = ['load', 'oneRepMax', 'reps'] as const;
@@ -37,7 +37,9 @@ export function findNewRecord(
   return listPersonalRecords(sets).find(({ kind, set }) => {
     const earlierRecord = earlierRecords.find((record) => record.kind === kind);
     const getScore = SCORE_FUNCTIONS[kind];
-    return earlierRecord !== undefined && getScore(set) - getScore(earlierRecord.set) >= MIN_IMPROVEMENT;
+    return (
+      earlierRecord !== undefined && getScore(set) / getScore(earlierRecord.set) >= MIN_IMPROVEMENT_RATIO
+    );
   });
 }
 

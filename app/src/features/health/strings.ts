@@ -3,6 +3,7 @@ import { defineStrings } from '../../i18n/strings';
 export const healthStrings = defineStrings({
   namespace: 'health',
   en: {
+    title: 'Health data',
     'platform.healthKit': 'Apple Health',
     'platform.healthConnect': 'Health Connect',
     importedFrom: 'From {{platform}}',
@@ -18,12 +19,13 @@ export const healthStrings = defineStrings({
     'problem.failed': "We couldn't sync with {{platform}}. Nothing was lost, and we will try again.",
   },
   es: {
+    title: 'Datos de salud',
     'platform.healthKit': 'Salud de Apple',
     'platform.healthConnect': 'Health Connect',
     importedFrom: 'De {{platform}}',
     toggle: 'Sincronizar con {{platform}}',
     description: 'Tu peso y tu ejercicio van y vienen, solo para tu cuenta en este teléfono.',
-    lastSync: 'Última sincronización: {{date}}, {{time}}',
+    lastSync: 'Última vez: {{date}}, {{time}}',
     syncNow: 'Sincronizar datos de salud',
     'only.weight': 'Solo el peso tiene permiso. Puedes permitir el ejercicio en {{platform}}.',
     'only.workout': 'Solo el ejercicio tiene permiso. Puedes permitir el peso en {{platform}}.',

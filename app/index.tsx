@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { expoDatabases } from './src/adapters/expo-databases';
 import { expoPhotoFiles } from './src/adapters/expo-photo-files';
 import { expoPhotoPicker } from './src/adapters/expo-photo-picker';
+import { nativeHealthPlatform } from './src/adapters/health-platform';
 import { nativeDateTimePicker } from './src/adapters/native-date-time-picker';
 import { nativeShare } from './src/adapters/native-share';
 import { secureStore } from './src/adapters/secure-store';
@@ -17,6 +18,7 @@ const ports: Ports = {
   apiConnection: { apiUrl, fetch },
   databases: expoDatabases,
   dateTimePicker: nativeDateTimePicker,
+  health: nativeHealthPlatform,
   photoFiles: expoPhotoFiles,
   photoPicker: expoPhotoPicker,
   secrets: secureStore,

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { API_URL } from './api-url';
 import { DevPanel } from './panel/dev-panel';
 import { browserDateTimePicker } from './stand-ins/date-time-picker';
+import { browserHealth } from './stand-ins/health';
 import { browserPhotoFiles } from './stand-ins/photo-files';
 import { browserPhotoPicker } from './stand-ins/photo-picker';
 import { browserSecrets } from './stand-ins/secrets';
@@ -14,6 +15,7 @@ const ports: Ports = {
   apiConnection: { apiUrl: API_URL, fetch },
   databases: expoDatabases,
   dateTimePicker: browserDateTimePicker,
+  health: browserHealth.platform,
   photoFiles: browserPhotoFiles,
   photoPicker: browserPhotoPicker,
   secrets: browserSecrets,

@@ -1,7 +1,9 @@
 import type { RecordRule } from '../sync/record-rule';
 import { markPhysicalDays } from './habits/physical-rule';
+import { mergeDuplicateImports } from './health/duplicates-rule';
 
 // prettier-ignore
 export const RECORD_RULES: RecordRule[] = [
   markPhysicalDays,
+  mergeDuplicateImports,
 ];

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { ApiConnection } from '../api/send-request';
 import type { DateTimePicker } from './date-time-picker';
+import type { HealthPlatform } from './health';
 import type { PhotoFiles } from './photo-files';
 import type { PhotoPicker } from './photo-picker';
 import type { Secrets } from './secrets';
@@ -12,6 +13,7 @@ export interface Ports {
   apiConnection: ApiConnection;
   databases: SqlDatabases;
   dateTimePicker: DateTimePicker;
+  health: HealthPlatform;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   secrets: Secrets;

@@ -2,6 +2,7 @@ import { request as httpRequest } from 'node:http';
 import { buffer as readBuffer, json as readJson } from 'node:stream/consumers';
 import { createMemoryDatabases } from '@triada/dev/devices/memory-databases';
 import { createMemoryPhotoFiles } from '@triada/dev/devices/memory-photo-files';
+import { createSimulatedHealth } from '@triada/dev/devices/simulated-health';
 import { nativeDateTimePicker } from '../adapters/native-date-time-picker';
 
 /** The React Native test environment has no working `fetch`. */
@@ -25,6 +26,7 @@ export function createTestPorts(apiUrl) {
     apiConnection: { apiUrl, fetch: fetchOverHttp },
     databases: createMemoryDatabases(),
     dateTimePicker: nativeDateTimePicker,
+    health: createSimulatedHealth().platform,
     share: { deleteSharedFiles: () => undefined },
     photoFiles: createMemoryPhotoFiles(),
     photoPicker: { recoverPickedImage: async () => null },

@@ -1,5 +1,6 @@
 import { useState, type CSSProperties, type ReactNode } from 'react';
 import { CameraSection } from './camera-section';
+import { HealthSection } from './health-section';
 import { MailSection } from './mail-section';
 import { ShareSection } from './share-section';
 
@@ -42,6 +43,7 @@ export function DevPanel(): ReactNode {
           <MailSection />
           <ShareSection />
           <CameraSection />
+          <HealthSection />
         </div>
       )}
     </aside>

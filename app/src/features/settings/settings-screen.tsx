@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { SignOutButton } from '../accounts/sign-out-button';
+import { HealthSettings } from '../health/health-settings';
 import { LanguageControl } from '../profile/language-control';
 import { useOptionalProfile } from '../profile/profile-context';
 import { profileStrings } from '../profile/strings';
@@ -43,6 +44,7 @@ export function SettingsScreen(): ReactNode {
           />
         </Field>
       )}
+      {profile && <HealthSettings />}
       <Card>
         <Text variant="strong">{t('disclaimer')}</Text>
         <Text color="muted">{tProfile('consent.disclaimer.detail')}</Text>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { HealthEffects } from '../health/health-effects';
 import { PhotoEffects } from '../photos/photo-effects';
 import { useOptionalProfile } from '../profile/profile-context';
 import { ProfileEffects } from '../profile/profile-effects';
@@ -10,6 +11,7 @@ export function SessionEffects(): ReactNode {
     <>
       <PhotoEffects />
       <ProfileEffects />
+      <HealthEffects />
     </>
   );
 }

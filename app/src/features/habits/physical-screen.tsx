@@ -1,4 +1,6 @@
+import { addDays } from '@triada/domain/time/calendar';
 import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
@@ -7,6 +9,7 @@ import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { EnergyCard } from '../meals/energy-card';
 import { MealsSection } from '../meals/meals-section';
 import { mealStrings } from '../meals/strings';
 import { WorkoutsSection } from '../workouts/workouts-section';
@@ -38,7 +41,19 @@ export function PhysicalScreen(): ReactNode {
       {day && (
         <>
           <PhysicalStatus day={day} />
-          <MealsSection date={day.today} />
+          <EnergyCard date={day.today} />
+          <MealsSection
+            date={day.today}
+            trailing={
+              <Button
+                variant="text"
+                color="body"
+                icon={CalendarDays}
+                label={tMeals('pastDays')}
+                onPress={() => router.navigate(`/meals/day/${addDays(day.today, -1)}`)}
+              />
+            }
+          />
           <WorkoutsSection date={day.today} />
         </>
       )}

@@ -1,40 +1,61 @@
 import { sumKcal } from '@triada/domain/meals/records';
+import { getMealAtTime } from '@triada/domain/meals/usual-foods';
+import type { RecordOf } from '@triada/domain/sync/record-registry';
 import { sortBy } from 'es-toolkit/array';
+import { router } from 'expo-router';
+import Apple from 'lucide-react-native/icons/apple';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Moon from 'lucide-react-native/icons/moon';
+import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/formatters';
 import { useLocale, useStrings } from '../../i18n/strings';
-import { DeleteRecordButton } from '../../sync/delete-record-button';
 import { useRecords } from '../../sync/record-queries';
 import { ListCard } from '../../ui/card';
+import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
-import { Text } from '../../ui/text';
 import { mealStrings } from './strings';
+import { useItemText } from './use-item-text';
 
-export function MealsSection({ date }: { date: string }): ReactNode {
+const MEAL_ICONS = { breakfast: Coffee, lunch: Utensils, dinner: Moon, snack: Apple };
+
+function MealRow({ meal }: { meal: RecordOf<'mealLog'> }): ReactNode {
   const t = useStrings(mealStrings);
   const locale = useLocale();
-  const { formatNumber, formatTime } = useFormatters();
+  const { formatTime } = useFormatters();
+  const { formatKcal } = useItemText();
+  const mealOfDay = getMealAtTime(meal.time);
+
+  return (
+    <ListRow
+      leading={<IconTile icon={MEAL_ICONS[mealOfDay]} tone="body" />}
+      title={meal.items.map((item) => item.name[locale]).join(', ')}
+      subtitle={[formatTime(meal.time), t(`meal.${mealOfDay}`), formatKcal(sumKcal(meal.items))].join(' · ')}
+      onPress={() => router.navigate(`/meals/${meal.id}`)}
+    />
+  );
+}
+
+export function MealsSection({ date, trailing }: { date: string; trailing?: ReactNode }): ReactNode {
+  const t = useStrings(mealStrings);
   const meals = useRecords('mealLog', { dates: [date] });
   if (!meals) return null;
 
   return (
     <>
-      <SectionHeader title={t('meals')} />
-      {meals.length === 0 && <Text color="muted">{t('noMeals')}</Text>}
+      <SectionHeader title={t('meals')} trailing={trailing} />
       <ListCard>
-        {sortBy(meals, ['time']).map((meal) => {
-          const title = meal.items.map((item) => item.name[locale]).join(', ');
-          return (
-            <ListRow
-              key={meal.id}
-              title={title}
-              subtitle={formatTime(meal.time)}
-              value={t('kcal', { kcal: formatNumber(sumKcal(meal.items)) })}
-              trailing={<DeleteRecordButton type="mealLog" id={meal.id} name={title} />}
-            />
-          );
-        })}
+        {meals.length === 0 && (
+          <ListRow
+            leading={<IconTile icon={Utensils} tone="neutral" />}
+            title={t('noMeals')}
+            subtitle={t('noMealsDetail')}
+          />
+        )}
+        {sortBy(meals, ['time']).map((meal) => (
+          <MealRow key={meal.id} meal={meal} />
+        ))}
       </ListCard>
     </>
   );

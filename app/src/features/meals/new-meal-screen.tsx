@@ -1,61 +1,53 @@
-import {
-  foodNameSchema,
-  MAX_FOOD_NAME_LENGTH,
-  MAX_ITEM_KCAL,
-  mealItemSchema,
-} from '@triada/domain/meals/records';
 import { buildCreate } from '@triada/domain/sync/changes';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
-import { NumberField } from '../../forms/number-field';
-import { TextField } from '../../forms/text-field';
+import { useWatch } from 'react-hook-form';
 import { useDraftForm } from '../../forms/use-validated-form';
-import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
+import { useDayLabel } from '../../i18n/use-day-label';
 import { useSession } from '../../sync/session-context';
-import { getDeviceTime } from '../../time/clock';
-import { Button } from '../../ui/button';
+import { getDeviceTime, useToday } from '../../time/clock';
+import { Badge } from '../../ui/badge';
 import { Header } from '../../ui/header';
 import { navigateBack } from '../../ui/navigation';
-import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { MealEditor, type EditedMeal } from './editor/meal-editor';
+import { EMPTY_MEAL_FORM, mealFormSchema } from './editor/meal-form';
 import { mealStrings } from './strings';
-
-const mealFormSchema = mealItemSchema.extend({ name: foodNameSchema });
+import { usePastDateParameter } from './use-past-date-parameter';
 
 export function NewMealScreen(): ReactNode {
   const t = useStrings(mealStrings);
-  const tCommon = useStrings(commonStrings);
   const { store } = useSession();
-  const { form, draft } = useDraftForm('meal', mealFormSchema, { name: '' });
+  const today = useToday();
+  const getDayLabel = useDayLabel();
+  const pastDate = usePastDateParameter();
+  const { form, draft } = useDraftForm(`meal:${pastDate ?? 'today'}`, mealFormSchema, {
+    ...EMPTY_MEAL_FORM,
+    date: pastDate,
+  });
+  const date = useWatch({ control: form.control, name: 'date' }) ?? today;
+  const isBackDated = date < today;
 
-  const saveMeal = form.handleSubmit(async ({ name, kcal }) => {
-    const { date, time } = getDeviceTime();
-    const items = [{ name: { es: name, en: name }, kcal }];
-    await store.saveChanges([
-      buildCreate('mealLog', randomUUID(), { date, loggedOn: date, time, source: 'manual', items }),
-    ]);
+  async function saveMeal(meal: EditedMeal): Promise<void> {
+    const mealLog = { ...meal, loggedOn: getDeviceTime().date, source: 'manual' } as const;
+    await store.saveChanges([buildCreate('mealLog', randomUUID(), mealLog)]);
     await draft.clear();
     navigateBack();
-  });
+  }
 
   return (
-    <Screen
-      header={<Header title={t('addMeal')} />}
-      footer={<Button label={tCommon('save')} onPress={saveMeal} />}
+    <MealEditor
+      form={form}
+      header={
+        <Header
+          title={t('addMeal')}
+          trailing={isBackDated && <Badge tone="streak" label={getDayLabel(date)} />}
+        />
+      }
+      onSave={saveMeal}
     >
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('food')}
-        errorText={t('foodError')}
-        maxLength={MAX_FOOD_NAME_LENGTH}
-      />
-      <NumberField
-        control={form.control}
-        name="kcal"
-        label={t('calories')}
-        errorText={t('caloriesError', { max: MAX_ITEM_KCAL })}
-      />
-    </Screen>
+      {isBackDated && <Text variant="caption">{t('backDated')}</Text>}
+    </MealEditor>
   );
 }

@@ -1,0 +1,56 @@
+import { buildEdit } from '@triada/domain/sync/changes';
+import type { RecordOf } from '@triada/domain/sync/record-registry';
+import { useLocalSearchParams } from 'expo-router';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useState, type ReactNode } from 'react';
+import { DiscardGuard } from '../../forms/discard-guard';
+import { useValidatedForm } from '../../forms/use-validated-form';
+import { useLocale, useStrings } from '../../i18n/strings';
+import { DeleteRecordButton } from '../../sync/delete-record-button';
+import { useRecord } from '../../sync/record-queries';
+import { useSession } from '../../sync/session-context';
+import { Header } from '../../ui/header';
+import { navigateBack } from '../../ui/navigation';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
+import { MealEditor, type EditedMeal } from './editor/meal-editor';
+import { EMPTY_MEAL_FORM, mealFormSchema } from './editor/meal-form';
+import { mealStrings } from './strings';
+
+function EditMealForm({ meal: { id, date, time, items } }: { meal: RecordOf<'mealLog'> }): ReactNode {
+  const t = useStrings(mealStrings);
+  const locale = useLocale();
+  const { store } = useSession();
+  const [initialMeal] = useState({ date, time, items });
+  const form = useValidatedForm(mealFormSchema, { ...EMPTY_MEAL_FORM, date, time, addedItems: items });
+
+  async function saveMeal(editedMeal: EditedMeal): Promise<void> {
+    await store.saveChanges([buildEdit('mealLog', id, initialMeal, editedMeal)]);
+    navigateBack();
+  }
+
+  const name = items.map((item) => item.name[locale]).join(', ');
+  const deleteButton = <DeleteRecordButton type="mealLog" id={id} name={name} onDeleted={navigateBack} />;
+  return (
+    <MealEditor
+      form={form}
+      header={<Header title={t('editMeal')} trailing={deleteButton} />}
+      onSave={saveMeal}
+    >
+      <DiscardGuard control={form.control} />
+    </MealEditor>
+  );
+}
+
+export function EditMealScreen(): ReactNode {
+  const t = useStrings(mealStrings);
+  const { mealLogId } = useLocalSearchParams<{ mealLogId: string }>();
+  const meal = useRecord('mealLog', mealLogId);
+  if (meal) return <EditMealForm meal={meal} />;
+
+  return (
+    <Screen header={<Header title={t('editMeal')} />}>
+      {meal === null && <EmptyState icon={Utensils} title={t('mealNotFound')} />}
+    </Screen>
+  );
+}

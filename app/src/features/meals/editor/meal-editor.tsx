@@ -1,0 +1,104 @@
+import { MAX_ITEMS_PER_MEAL, sumKcal, type MealLog } from '@triada/domain/meals/records';
+import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useState, type ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { commonStrings } from '../../../i18n/common-strings';
+import { useFormatters } from '../../../i18n/formatters';
+import { useStrings } from '../../../i18n/strings';
+import { getDeviceTime, useDeviceTime } from '../../../time/clock';
+import { Button } from '../../../ui/button';
+import { Divider } from '../../../ui/card';
+import { Chip } from '../../../ui/chip';
+import { Row } from '../../../ui/layout';
+import { Screen } from '../../../ui/screen';
+import { Sheet } from '../../../ui/sheet';
+import { Text } from '../../../ui/text';
+import { mealStrings } from '../strings';
+import { CaloriesButton } from './calories-button';
+import type { MealFormValues } from './meal-form';
+import { MealItemsCard } from './meal-items-card';
+import { MealTextBox } from './meal-text-box';
+import { MealTimeFields } from './meal-time-fields';
+import { TextFeedback } from './text-feedback';
+import { useMealEditor } from './use-meal-editor';
+import { UsualFoods } from './usual-foods';
+
+export type EditedMeal = Pick<MealLog, 'date' | 'time' | 'items'>;
+
+interface MealEditorProps {
+  form: UseFormReturn<MealFormValues>;
+  header: ReactNode;
+  /** An icon button inside the text box. */
+  inputAccessory?: ReactNode;
+  onSave: (meal: EditedMeal) => Promise<void>;
+  /** Rendered above the text box. */
+  children?: ReactNode;
+}
+
+/** The screen on which a meal is typed, searched for and corrected. */
+export function MealEditor({ form, header, inputAccessory, onSave, children }: MealEditorProps): ReactNode {
+  const t = useStrings(mealStrings);
+  const tCommon = useStrings(commonStrings);
+  const { formatNumber } = useFormatters();
+  const now = useDeviceTime();
+  const [date = now.date, time = now.time] = useWatch({ control: form.control, name: ['date', 'time'] });
+  const editor = useMealEditor(form.control);
+  const [hasTriedSaving, setHasTriedSaving] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const items = editor.editableItems.map(({ item }) => item);
+
+  function findError(): string | undefined {
+    if (items.length === 0) return t('emptyMealError');
+    return items.length > MAX_ITEMS_PER_MEAL
+      ? t('tooManyItemsError', { max: MAX_ITEMS_PER_MEAL })
+      : undefined;
+  }
+
+  const saveMeal = form.handleSubmit((values) => {
+    const deviceTime = getDeviceTime();
+    setIsConfirming(false);
+    return onSave({ date: values.date ?? deviceTime.date, time: values.time ?? deviceTime.time, items });
+  });
+
+  async function requestSave(): Promise<void> {
+    setHasTriedSaving(true);
+    if (findError() !== undefined) return;
+    if (editor.input.unrecognized.length > 0) setIsConfirming(true);
+    else await saveMeal();
+  }
+
+  const saveLabel =
+    items.length > 0 ? t('saveWithKcal', { kcal: formatNumber(sumKcal(items)) }) : tCommon('save');
+  return (
+    <Screen header={header} footer={<Button label={saveLabel} onPress={requestSave} />}>
+      {children}
+      <MealTextBox
+        text={editor.text}
+        error={hasTriedSaving ? findError() : undefined}
+        autoFocus={items.length === 0}
+        accessory={inputAccessory}
+        onChangeText={editor.setText}
+      />
+      <MealItemsCard editor={editor} />
+      <TextFeedback editor={editor} />
+      <UsualFoods date={date} time={time} currentItems={items} onAdd={editor.addItems} />
+      <Divider />
+      <Row wrap gap={8}>
+        <CaloriesButton label={t('caloriesOnly')} onAdd={(item) => editor.addItems([item])} />
+        <Chip icon={Bookmark} label={t('myFoods')} onPress={() => router.navigate('/meals/foods')} />
+      </Row>
+      <MealTimeFields control={form.control} date={date} time={time} />
+
+      {isConfirming && (
+        <Sheet title={t('saveAnywayTitle')} onClose={() => setIsConfirming(false)}>
+          {editor.input.unrecognized.map(({ start, end }) => (
+            <Text key={start}>{t('unrecognized', { text: editor.text.slice(start, end) })}</Text>
+          ))}
+          <Button label={tCommon('keepEditing')} onPress={() => setIsConfirming(false)} />
+          <Button variant="secondary" label={t('saveAnyway')} onPress={saveMeal} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import type { MealEntry, RecognizedEntry } from '@triada/domain/meals/parser/parse-meal';
+import { readMealInput, removeEntryText, type MealInput } from '@triada/domain/meals/parser/read-input';
+import type { MealItem } from '@triada/domain/meals/records';
+import { useEffect, useMemo } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useLocale } from '../../../i18n/strings';
+import type { MealItemEditorProps } from '../items/meal-item-sheet';
+import { useFoodCatalog } from '../use-food-catalog';
+import type { MealFormValues } from './meal-form';
+
+/** Lets the screen render before the index is built, which still ends before the first keystroke. */
+const INDEX_BUILD_DELAY_MS = 100;
+
+const EMPTY_INPUT: MealInput = { recognized: [], unrecognized: [], excluded: [], suggestions: [] };
+
+export interface EditableItem extends MealItemEditorProps {
+  key: string;
+  /** Set while the item is as it was read from the text. */
+  entry?: RecognizedEntry;
+}
+
+export interface MealEditorState {
+  text: string;
+  input: MealInput;
+  editableItems: EditableItem[];
+  setText: (text: string) => void;
+  /** Adds `items`, and removes the text of the entry that they replace. */
+  addItems: (items: MealItem[], replacedEntry?: MealEntry) => void;
+}
+
+/** The key survives edits elsewhere in the text, and changes with the entry's food or amount. */
+function getEntryKey(entries: readonly RecognizedEntry[], entry: RecognizedEntry): string {
+  const describeEntry = ({ item }: RecognizedEntry): string =>
+    [item.name.en, item.qty, item.unit, item.kcal].join('|');
+  const equalEntries = entries.filter((other) => describeEntry(other) === describeEntry(entry));
+  return `${describeEntry(entry)}|${equalEntries.indexOf(entry)}`;
+}
+
+function useMealInput(text: string): MealInput {
+  const locale = useLocale();
+  const { getIndex } = useFoodCatalog();
+
+  useEffect(() => {
+    const timer = setTimeout(getIndex, INDEX_BUILD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [getIndex]);
+
+  return useMemo(
+    () => (text === '' ? EMPTY_INPUT : readMealInput(text, locale, getIndex())),
+    [text, locale, getIndex],
+  );
+}
+
+/** Derives a meal's items from the form: those read from the text, with the user's edits, then the added ones. */
+export function useMealEditor(control: Control<MealFormValues>): MealEditorState {
+  const { value: text, onChange: changeText } = useController({ control, name: 'text' }).field;
+  const { value: overrides, onChange: setOverrides } = useController({ control, name: 'overrides' }).field;
+  const { value: addedItems, onChange: setAddedItems } = useController({ control, name: 'addedItems' }).field;
+  const input = useMealInput(text);
+
+  function setText(newText: string): void {
+    changeText(newText);
+    if (newText === '') setOverrides([]);
+  }
+
+  function addItems(items: MealItem[], replacedEntry?: MealEntry): void {
+    setAddedItems([...addedItems, ...items]);
+    if (replacedEntry) setText(removeEntryText(text, replacedEntry));
+  }
+
+  function buildTextItem(entry: RecognizedEntry, index: number): EditableItem {
+    const entryKey = getEntryKey(input.recognized, entry);
+    const override = overrides.find((candidate) => candidate.entryKey === entryKey);
+    const otherOverrides = overrides.filter((candidate) => candidate !== override);
+    return {
+      key: `text-${index}`,
+      item: override?.item ?? entry.item,
+      entry: override ? undefined : entry,
+      onChange: (item) => setOverrides([...otherOverrides, { entryKey, item }]),
+      onRemove() {
+        setOverrides(otherOverrides);
+        setText(removeEntryText(text, entry));
+      },
+    };
+  }
+
+  function buildAddedItem(item: MealItem, index: number): EditableItem {
+    const replaceItem = (...newItems: MealItem[]): void =>
+      setAddedItems([...addedItems.slice(0, index), ...newItems, ...addedItems.slice(index + 1)]);
+    return { key: `added-${index}`, item, onChange: replaceItem, onRemove: () => replaceItem() };
+  }
+
+  const editableItems = [...input.recognized.map(buildTextItem), ...addedItems.map(buildAddedItem)];
+  return { text, input, editableItems, setText, addItems };
+}

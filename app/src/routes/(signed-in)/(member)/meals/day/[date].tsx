@@ -1,0 +1,1 @@
+export { MealDayScreen as default } from '../../../../../features/meals/meal-day-screen';

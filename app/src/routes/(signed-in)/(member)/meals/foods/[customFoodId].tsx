@@ -1,0 +1,1 @@
+export { EditCustomFoodScreen as default } from '../../../../../features/meals/custom-foods/edit-custom-food-screen';

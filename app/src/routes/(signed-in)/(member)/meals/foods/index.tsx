@@ -1,0 +1,1 @@
+export { CustomFoodsScreen as default } from '../../../../../features/meals/custom-foods/custom-foods-screen';

@@ -1,0 +1,1 @@
+export { NewCustomFoodScreen as default } from '../../../../../features/meals/custom-foods/new-custom-food-screen';

@@ -1,0 +1,64 @@
+import { readAmount, type Amount } from './amounts';
+import type { Meaning } from './lexicon';
+import { hasRole, type Term } from './terms';
+
+/** A run of terms that is either an amount or the words that may name foods. */
+export interface ClausePart {
+  terms: Term[];
+  amount?: Amount;
+  /** True for the amount of "un bistec de 200 g". */
+  describesPrevious?: boolean;
+}
+
+/** The text between two connectors or punctuation marks. */
+export interface Clause {
+  /** The role of the term before the clause. */
+  connector: Meaning['role'];
+  parts: ClausePart[];
+}
+
+function readWords(terms: readonly Term[], startIndex: number): Term[] {
+  let endIndex = startIndex;
+  while (hasRole(terms[endIndex], 'content', 'modifier', 'of', 'link')) endIndex += 1;
+  return terms.slice(startIndex, endIndex);
+}
+
+function startsClause(term: Term, nextTerm: Term | undefined): boolean {
+  if (hasRole(term, 'origin')) return hasRole(nextTerm, 'content');
+  return hasRole(term, 'with', 'and', 'or', 'separator', 'negation');
+}
+
+/** The article of "a quick lunch" is not a quantity. */
+function isFillerArticle({ meaning }: Term, nextTerm: Term | undefined): boolean {
+  return meaning.role === 'number' && meaning.form === 'article' && hasRole(nextTerm, 'filler');
+}
+
+/** Groups `terms` into clauses, and drops the fillers. */
+export function splitClauses(terms: readonly Term[]): Clause[] {
+  let clause: Clause = { connector: 'separator', parts: [] };
+  const clauses = [clause];
+  let nextIndex = 0;
+
+  for (const [index, term] of terms.entries()) {
+    if (index < nextIndex || isFillerArticle(term, terms[index + 1])) continue;
+    if (startsClause(term, terms[index + 1])) {
+      const continuesNegation = clause.connector === 'negation' && hasRole(term, 'or');
+      clause = { connector: continuesNegation ? 'negation' : term.meaning.role, parts: [] };
+      clauses.push(clause);
+      continue;
+    }
+
+    const amount = readAmount(terms, index);
+    const partTerms = amount ? terms.slice(index, amount.nextIndex) : readWords(terms, index);
+    nextIndex = index + partTerms.length;
+    if (amount) {
+      const previousTerm = terms[index - 1];
+      const describesPrevious =
+        hasRole(previousTerm, 'of') && clause.parts.at(-1)?.terms.at(-1) === previousTerm;
+      clause.parts.push({ terms: partTerms, amount: amount.value, describesPrevious });
+    } else if (partTerms.some((partTerm) => hasRole(partTerm, 'content'))) {
+      clause.parts.push({ terms: partTerms });
+    }
+  }
+  return clauses;
+}

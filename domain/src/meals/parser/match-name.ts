@@ -1,0 +1,88 @@
+import type { Locale } from '../../i18n/locale';
+import type { LoggableFood } from '../loggable-food';
+import type { FoodIndex, IndexedFood, IndexedName } from './food-index';
+import { hasRole, type Term } from './terms';
+
+export interface MatchContext {
+  index: FoodIndex;
+  locale: Locale;
+}
+
+export interface NameMatch {
+  food: LoggableFood;
+  /** 0 for a perfect match. Splitting the words into one more food costs 1. */
+  cost: number;
+  /** False if the name has a noun that the words lack. */
+  isComplete: boolean;
+}
+
+const COSTS = {
+  wordOfOtherName: 0.2,
+  unusedModifier: 0.4,
+  missingModifier: 0.3,
+  missingNoun: 0.6,
+  missingHead: 1.2,
+  missingConnector: 1.2,
+  otherWordOrder: 0.3,
+  otherInflection: 0.02,
+  otherLocale: 0.04,
+  alias: 0.005,
+  perRank: 0.015,
+};
+
+function getMissingTermCost(term: Term, name: IndexedName): number {
+  if (hasRole(term, 'modifier')) return COSTS.missingModifier;
+  if (hasRole(term, 'with', 'and')) return COSTS.missingConnector;
+  return term.key === name.headKey ? COSTS.missingHead : COSTS.missingNoun;
+}
+
+function getWordsCost(words: readonly Term[], name: IndexedName, { keys }: IndexedFood): number {
+  let cost = 0;
+  let previousPosition = -1;
+  for (const word of words) {
+    const position = name.terms.findIndex((term) => term.key === word.key);
+    if (position === -1) {
+      cost += keys.has(word.key) ? COSTS.wordOfOtherName : COSTS.unusedModifier;
+      continue;
+    }
+    if (position < previousPosition) cost += COSTS.otherWordOrder;
+    if (name.terms[position]?.text !== word.text) cost += COSTS.otherInflection;
+    previousPosition = position;
+  }
+  return cost;
+}
+
+/**
+ * Finds the food that has every noun of `words` in its names, in any order and either language. Unless
+ * `isHeadOptional`, the words must include the name's head, so that "a la mexicana" is not "huevo a la mexicana".
+ */
+export function matchName(
+  words: readonly Term[],
+  { index, locale }: MatchContext,
+  isHeadOptional: boolean,
+): NameMatch | undefined {
+  const nouns = words.filter((word) => hasRole(word, 'content'));
+  let bestMatch: NameMatch | undefined;
+
+  for (const candidate of index.foodsByKey.get(nouns[0]?.key ?? '') ?? []) {
+    if (!nouns.every((noun) => candidate.keys.has(noun.key))) continue;
+
+    for (const name of candidate.names) {
+      if (!nouns.some((noun) => name.terms.some((term) => term.key === noun.key))) continue;
+      const missingTerms = name.terms.filter((term) => !words.some((word) => word.key === term.key));
+      const isMostlyMissing = missingTerms.length * 2 > name.terms.length;
+      if (missingTerms.some((term) => term.key === name.headKey) && (!isHeadOptional || isMostlyMissing))
+        continue;
+
+      let cost = getWordsCost(words, name, candidate) + candidate.food.rank * COSTS.perRank;
+      for (const term of missingTerms) cost += getMissingTermCost(term, name);
+      if (name.locale !== locale) cost += COSTS.otherLocale;
+      if (name.isAlias) cost += COSTS.alias;
+      if (bestMatch && cost >= bestMatch.cost) continue;
+
+      const isComplete = missingTerms.every((term) => hasRole(term, 'modifier'));
+      bestMatch = { food: candidate.food, cost, isComplete };
+    }
+  }
+  return bestMatch;
+}

@@ -1,0 +1,120 @@
+import type { Locale } from '../../i18n/locale';
+import { buildCaloriesItem, buildMealItem, isItemWithinLimits, resizeItem } from '../items';
+import type { LoggableFood } from '../loggable-food';
+import { foodNameSchema, type MealItem } from '../records';
+import { findSize, type Amount } from './amounts';
+import { analyzeText } from './analyze-text';
+import { mergeCompounds } from './compounds';
+import { getTableIndex, type FoodIndex } from './food-index';
+import type { MatchContext } from './match-name';
+import { splitPhrases, type Phrase } from './phrases';
+import { resolvePortion } from './portions';
+import { splitSegments } from './segments';
+import type { TypoTolerance } from './spelling';
+import { mergeSpans, type TextSpan } from './tokenize';
+
+export const MAX_MEAL_TEXT_LENGTH = 1000;
+
+/** Nearly every word of a meal is about food, so short words are corrected too. */
+export const MEAL_TYPO_TOLERANCE: TypoTolerance = [4, 8];
+
+const MILK_SPLASH: Amount = { quantity: 0.25, unit: 'cup' };
+
+/** A part of the text that names one food. The span includes its amount. */
+export interface MealEntry extends TextSpan {
+  /** The words that name the food, as typed. */
+  foodText: string;
+  amount: Amount;
+}
+
+export interface RecognizedEntry extends MealEntry {
+  item: MealItem;
+  /** Set if the food is only the closest one, or if the amount didn't apply and the usual serving replaced it. */
+  doubt?: 'food' | 'amount';
+}
+
+export interface ParsedMeal {
+  recognized: RecognizedEntry[];
+  /** Words that match no food, and foods with an impossible amount. */
+  unrecognized: MealEntry[];
+  /** Foods that were not eaten: "sin azúcar". */
+  excluded: MealEntry[];
+}
+
+interface Candidate {
+  entry: MealEntry;
+  food?: LoggableFood;
+  isApproximate: boolean;
+  connector: Phrase['connector'];
+}
+
+function listCandidates(text: string, phrase: Phrase, context: MatchContext): Candidate[] {
+  const { terms, amountTerms, connector } = phrase;
+  if (terms.length === 0) {
+    const entry = { ...mergeSpans(amountTerms), foodText: '', amount: phrase.amount };
+    const isStrayWord = phrase.amount.unit === undefined && !/\d/.test(text.slice(entry.start, entry.end));
+    return isStrayWord ? [] : [{ entry, isApproximate: false, connector }];
+  }
+
+  const segments = mergeCompounds(splitSegments(terms, context), terms);
+  const foodSegments = segments.filter((segment) => segment.food);
+  const measuredSegment = (foodSegments.length > 0 ? foodSegments : segments).at(
+    phrase.isAmountTrailing ? -1 : 0,
+  );
+
+  return segments.map((segment, segmentIndex) => {
+    const { words, food, isApproximate } = segment;
+    const foodSpan = mergeSpans(words);
+    const amount = segment === measuredSegment ? phrase.amount : {};
+    const isNextToAmount =
+      segment === measuredSegment && segment === segments.at(phrase.isAmountTrailing ? -1 : 0);
+    const entry = {
+      ...(isNextToAmount ? mergeSpans([foodSpan, ...amountTerms]) : foodSpan),
+      foodText: text.slice(foodSpan.start, foodSpan.end),
+      amount: { ...amount, size: amount.size ?? findSize(words) },
+    };
+    return { entry, food, isApproximate, connector: segmentIndex === 0 ? connector : 'separator' };
+  });
+}
+
+/** Builds the item for `amount` of `food`. Stated calories override the table's, and scale the other figures. */
+export function buildAmountItem(food: LoggableFood, amount: Amount): MealItem {
+  const item = buildMealItem(food, resolvePortion(food, amount));
+  if (amount.kcal === undefined) return item;
+  const scaledItem = item.kcal > 0 ? resizeItem(item, (item.qty * amount.kcal) / item.kcal) : item;
+  return { ...(isItemWithinLimits(scaledItem) ? scaledItem : item), qty: item.qty, kcal: amount.kcal };
+}
+
+function recognizeEntry(candidate: Candidate, previous: Candidate | undefined): RecognizedEntry | undefined {
+  const { entry, food, isApproximate, connector } = candidate;
+  const { amount, foodText } = entry;
+  if (!food) {
+    if (amount.kcal === undefined) return undefined;
+    return { ...entry, item: buildCaloriesItem(amount.kcal, foodNameSchema.safeParse(foodText).data) };
+  }
+
+  const isMilkInDrink = connector === 'with' && food.group === 'milk' && previous?.food?.group === 'drink';
+  const isSplash = isMilkInDrink && amount.quantity === undefined && amount.unit === undefined;
+  const item = buildAmountItem(food, isSplash ? MILK_SPLASH : amount);
+  if (!resolvePortion(food, amount)) return { ...entry, item, doubt: 'amount' };
+  return isApproximate ? { ...entry, item, doubt: 'food' } : { ...entry, item };
+}
+
+/** Reads a meal in Spanish, English or a mix of both. `locale` only decides between equally good matches. */
+export function parseMeal(text: string, locale: Locale, index: FoodIndex = getTableIndex()): ParsedMeal {
+  const phrases = splitPhrases(analyzeText(text, index, MEAL_TYPO_TOLERANCE));
+  const candidates = phrases.flatMap((phrase) => listCandidates(text, phrase, { index, locale }));
+  const meal: ParsedMeal = { recognized: [], unrecognized: [], excluded: [] };
+
+  for (const [candidateIndex, candidate] of candidates.entries()) {
+    const { entry, connector } = candidate;
+    if ((connector === 'negation' || connector === 'origin') && entry.amount.quantity === undefined) {
+      meal.excluded.push(entry);
+      continue;
+    }
+    const recognizedEntry = recognizeEntry(candidate, candidates[candidateIndex - 1]);
+    if (recognizedEntry && isItemWithinLimits(recognizedEntry.item)) meal.recognized.push(recognizedEntry);
+    else meal.unrecognized.push(entry);
+  }
+  return meal;
+}

@@ -1,0 +1,64 @@
+import { roundToDecimals } from '../../input/numbers';
+import { getServingPortion } from '../items';
+import type { LoggableFood } from '../loggable-food';
+import type { Portion } from '../quantities';
+import {
+  findMeasureGrams,
+  getUnitGrams,
+  isLiquid,
+  isStandardUnit,
+  SIZE_FACTORS,
+  type MealUnit,
+  type PortionSize,
+} from '../units';
+import type { Amount } from './amounts';
+import { MIN_BARE_WEIGHT } from './phrases';
+
+/** A serving in one of these units is not one countable thing, as a slice or a can is. */
+const BULK_UNITS: readonly MealUnit[] = ['cup', 'ladle', 'tbsp', 'tsp', 'handful', 'serving'];
+const MAX_SERVING_COUNT = 4;
+const MAX_COUNTED_GRAMS = 400;
+
+/** Resolves a number without a unit. Returns undefined for "10 moras" if the weight of one is unknown. */
+function resolveCount(food: LoggableFood, count: number): Portion | undefined {
+  const { unit: servingUnit, quantity: servingQuantity } = food.serving;
+  const hasPieces = servingUnit !== 'large' && findMeasureGrams(food, 'piece') !== undefined;
+  const unit = hasPieces ? 'piece' : servingUnit;
+
+  if (count >= MIN_BARE_WEIGHT && count * getUnitGrams(food, unit) > MAX_COUNTED_GRAMS)
+    return resolveMeasure(food, count, isLiquid(food) ? 'ml' : 'g');
+  if (!BULK_UNITS.includes(unit) || isLiquid(food)) return { qty: count, unit };
+  // "2 de azúcar" counts spoons.
+  if (unit === 'tsp') return { qty: count, unit };
+  return count <= MAX_SERVING_COUNT ? { qty: count * servingQuantity, unit } : undefined;
+}
+
+function resolveMeasure(food: LoggableFood, qty: number, unit: MealUnit): Portion | undefined {
+  if (food.isWeightUnknown) return isStandardUnit(unit) ? undefined : { qty, unit: 'serving' };
+  if (unit === 'oz' && isLiquid(food)) return { qty, unit: 'flOz' };
+  if (unit !== 'piece') return { qty, unit };
+  // A piece of pizza is a slice.
+  return food.serving.unit === 'slice' ? { qty, unit: 'slice' } : resolveCount(food, qty);
+}
+
+function applySize(food: LoggableFood, { qty, unit }: Portion, size: PortionSize): Portion {
+  if (isStandardUnit(unit)) return { qty, unit };
+  const isPiece = unit === 'piece' || unit === 'large' || unit === 'small';
+  const hasSizedServing = unit === 'serving' && findMeasureGrams(food, size) !== undefined;
+  return isPiece || hasSizedServing ? { qty, unit: size } : { qty: qty * SIZE_FACTORS[size], unit };
+}
+
+/** Converts an amount into a portion of `food`. Returns undefined if the amount doesn't apply to that food. */
+export function resolvePortion(
+  food: LoggableFood,
+  { quantity, unit, size, isSmall }: Amount,
+): Portion | undefined {
+  let portion: Portion | undefined = getServingPortion(food);
+  if (unit !== undefined) portion = resolveMeasure(food, quantity ?? 1, unit);
+  else if (quantity !== undefined) portion = resolveCount(food, quantity);
+  else if (isSmall) portion.qty /= 2;
+  if (!portion) return undefined;
+
+  const sizedPortion = size ? applySize(food, portion, size) : portion;
+  return { ...sizedPortion, qty: roundToDecimals(sizedPortion.qty, 3) };
+}

@@ -8,7 +8,7 @@ import {
   saleRecord,
 } from '../business/records';
 import { dayMarksRecord } from '../habits/records';
-import { mealLogRecord } from '../meals/records';
+import { customFoodRecord, mealLogRecord } from '../meals/records';
 import { consentRecord, dietRecord, profileRecord } from '../profile/records';
 import { journalEntryRecord, moneyEntryRecord } from '../programme/records';
 import { bodyEntryRecord } from '../progress/records';
@@ -23,6 +23,7 @@ export const RECORD_REGISTRY = {
   consent: consentRecord,
   customer: customerRecord,
   customExercise: customExerciseRecord,
+  customFood: customFoodRecord,
   dayMarks: dayMarksRecord,
   diet: dietRecord,
   journalEntry: journalEntryRecord,

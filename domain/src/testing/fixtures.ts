@@ -1,3 +1,4 @@
+import { buildCaloriesItem } from '../meals/items';
 import { buildCreate } from '../sync/changes';
 import { addDays, listDates } from '../time/calendar';
 
@@ -37,7 +38,7 @@ export function buildMealLog(overrides = {}) {
     loggedOn: '2027-03-10',
     time: '08:00',
     source: 'manual',
-    items: [{ name: { es: 'Huevo', en: 'Egg' }, kcal: 143 }],
+    items: [{ ...buildCaloriesItem(143), name: { es: 'Huevo', en: 'Egg' } }],
     ...overrides,
   };
 }

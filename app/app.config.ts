@@ -15,6 +15,7 @@ const config: ExpoConfig = {
     ['expo-router', { root: './src/routes' }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
+    'expo-notifications',
     'expo-sqlite',
   ],
 };

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { expoDatabases } from './src/adapters/expo-databases';
+import { expoNotifications } from './src/adapters/expo-notifications';
 import { expoPhotoFiles } from './src/adapters/expo-photo-files';
 import { expoPhotoPicker } from './src/adapters/expo-photo-picker';
 import { nativeHealthPlatform } from './src/adapters/health-platform';
@@ -19,6 +20,7 @@ const ports: Ports = {
   databases: expoDatabases,
   dateTimePicker: nativeDateTimePicker,
   health: nativeHealthPlatform,
+  notifications: expoNotifications,
   photoFiles: expoPhotoFiles,
   photoPicker: expoPhotoPicker,
   secrets: secureStore,

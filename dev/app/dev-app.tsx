@@ -6,6 +6,7 @@ import { API_URL } from './api-url';
 import { DevPanel } from './panel/dev-panel';
 import { browserDateTimePicker } from './stand-ins/date-time-picker';
 import { browserHealth } from './stand-ins/health';
+import { browserNotifications } from './stand-ins/notifications';
 import { browserPhotoFiles } from './stand-ins/photo-files';
 import { browserPhotoPicker } from './stand-ins/photo-picker';
 import { browserSecrets } from './stand-ins/secrets';
@@ -16,6 +17,7 @@ const ports: Ports = {
   databases: expoDatabases,
   dateTimePicker: browserDateTimePicker,
   health: browserHealth.platform,
+  notifications: browserNotifications,
   photoFiles: browserPhotoFiles,
   photoPicker: browserPhotoPicker,
   secrets: browserSecrets,

@@ -13,6 +13,7 @@ export async function cleanUpSession(
 ): Promise<void> {
   dismissToast();
   ports.share.deleteSharedFiles();
+  await ports.notifications.clearNotifications();
   if (shouldKeepData) return;
 
   await ports.photoFiles.deleteDirectory(databaseName);

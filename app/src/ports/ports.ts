@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import type { ApiConnection } from '../api/send-request';
 import type { DateTimePicker } from './date-time-picker';
 import type { HealthPlatform } from './health';
+import type { Notifications } from './notifications';
 import type { PhotoFiles } from './photo-files';
 import type { PhotoPicker } from './photo-picker';
 import type { Secrets } from './secrets';
@@ -14,6 +15,7 @@ export interface Ports {
   databases: SqlDatabases;
   dateTimePicker: DateTimePicker;
   health: HealthPlatform;
+  notifications: Notifications;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   secrets: Secrets;

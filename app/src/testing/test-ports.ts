@@ -28,6 +28,14 @@ export function createTestPorts(apiUrl) {
     dateTimePicker: nativeDateTimePicker,
     health: createSimulatedHealth().platform,
     share: { deleteSharedFiles: () => undefined },
+    notifications: {
+      getPermission: async () => 'denied',
+      showNotification: async () => undefined,
+      replaceSchedule: async () => undefined,
+      dismissNotification: async () => undefined,
+      clearNotifications: async () => undefined,
+      subscribeToTaps: () => () => undefined,
+    },
     photoFiles: createMemoryPhotoFiles(),
     photoPicker: { recoverPickedImage: async () => null },
     secrets: {

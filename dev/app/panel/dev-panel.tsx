@@ -2,6 +2,7 @@ import { useState, type CSSProperties, type ReactNode } from 'react';
 import { CameraSection } from './camera-section';
 import { HealthSection } from './health-section';
 import { MailSection } from './mail-section';
+import { NotificationsSection } from './notifications-section';
 import { ShareSection } from './share-section';
 
 const HANDLE_STYLE: CSSProperties = {
@@ -41,6 +42,7 @@ export function DevPanel(): ReactNode {
       {isOpen && (
         <div style={PANEL_STYLE}>
           <MailSection />
+          <NotificationsSection />
           <ShareSection />
           <CameraSection />
           <HealthSection />

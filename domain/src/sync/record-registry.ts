@@ -9,6 +9,7 @@ import {
 } from '../business/records';
 import { dayMarksRecord } from '../habits/records';
 import { customFoodRecord, mealLogRecord } from '../meals/records';
+import { medalAwardRecord } from '../medals/records';
 import { consentRecord, dietRecord, profileRecord } from '../profile/records';
 import { journalEntryRecord, moneyEntryRecord } from '../programme/records';
 import { bodyEntryRecord } from '../progress/records';
@@ -28,6 +29,7 @@ export const RECORD_REGISTRY = {
   diet: dietRecord,
   journalEntry: journalEntryRecord,
   mealLog: mealLogRecord,
+  medalAward: medalAwardRecord,
   moneyEntry: moneyEntryRecord,
   payment: paymentRecord,
   product: productRecord,

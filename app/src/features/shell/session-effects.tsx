@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { HealthEffects } from '../health/health-effects';
+import { NotificationEffects } from '../notifications/notification-effects';
 import { PhotoEffects } from '../photos/photo-effects';
 import { useOptionalProfile } from '../profile/profile-context';
 import { ProfileEffects } from '../profile/profile-effects';
@@ -9,6 +10,7 @@ export function SessionEffects(): ReactNode {
   if (!useOptionalProfile()) return null;
   return (
     <>
+      <NotificationEffects />
       <PhotoEffects />
       <ProfileEffects />
       <HealthEffects />

@@ -1,8 +1,9 @@
 import { sortBy } from 'es-toolkit/array';
+import type { ClientStatus } from '../invites/client-status';
 import { buildCreate } from '../sync/changes';
 import type { Change } from '../sync/protocol';
 import { addDays, getEpochDay } from '../time/calendar';
-import type { Customer, LinkedClient } from './customers';
+import type { Customer } from './customers';
 import type { AlertState } from './records';
 import type { Supply } from './supplies';
 
@@ -40,7 +41,7 @@ interface AlertSources {
   statusDate: string;
 }
 
-export function isClientInactive(client: LinkedClient): boolean {
+export function isClientInactive(client: ClientStatus): boolean {
   return client.daysSinceLastOpen > ACTIVE_WINDOW_DAYS;
 }
 

@@ -1,6 +1,7 @@
 import { sortBy, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Currency } from '../profile/country';
+import type { DateRange } from '../time/calendar';
 import type { CustomerCard, Payment, Sale } from './records';
 import { getSaleTotals } from './sale-figures';
 import { sortSales } from './sales-summary';
@@ -67,4 +68,17 @@ export function listBalances(ledger: CustomerLedger): Balance[] {
       sumBy(debts, (debt) => debt.amountCents) - sumBy(payments, (payment) => payment.amountCents);
     return owedCents === 0 ? [] : { currency, owedCents, debts: listUnsettledDebts(debts, owedCents) };
   });
+}
+
+/** What remains to be paid of one sale, given its customer's `balances`. */
+export function getUnpaidCents(balances: readonly Balance[], saleId: string): number {
+  return balances.flatMap(({ debts }) => debts).find((debt) => debt.saleId === saleId)?.amountCents ?? 0;
+}
+
+/** What remains to be paid of the sales dated in `range`. All of `balances` must be in one currency. */
+export function sumUnpaidSales(balances: readonly Balance[], { from, to }: DateRange): number {
+  const debts = balances
+    .flatMap((balance) => balance.debts)
+    .filter(({ saleId, date }) => saleId !== undefined && date >= from && date <= to);
+  return sumBy(debts, (debt) => debt.amountCents);
 }

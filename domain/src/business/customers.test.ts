@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getClientCardId, indexCustomers, listCustomers, searchCustomers } from './customers';
+import { buildJoin, getClientCardId, indexCustomers, listCustomers, searchCustomers } from './customers';
 
 const ROSA = { id: '1', name: 'Rosa', openedToday: true, streak: 3, daysSinceLastOpen: 0 };
 const LUIS = { id: '2', name: 'Luis Peña', openedToday: false, streak: 0, daysSinceLastOpen: 4 };
@@ -36,4 +36,13 @@ test('a joined card resolves to its client', () => {
 test.each(['pena', 'PEÑA luis', '55 1234'])('searching for %j finds Luis Peña', (query) => {
   const customers = buildCustomers([{ id: getClientCardId('2'), name: 'Luis Peña', phone: '+525512345678' }]);
   expect(listNames(searchCustomers(customers, query))).toEqual(['Luis Peña']);
+});
+
+test("a join gives the client's new card what the seller typed, and nothing from the account", () => {
+  const typedCard = { id: 'typed', name: 'Don Luis', phone: '+525512345678' };
+  const [luis] = buildCustomers([typedCard]);
+  expect(buildJoin(typedCard, luis)).toEqual([
+    { type: 'customer', id: 'client-2', fields: { name: 'Don Luis', phone: '+525512345678' } },
+    { type: 'customer', id: 'typed', fields: { joinedToId: 'client-2' } },
+  ]);
 });

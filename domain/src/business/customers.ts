@@ -1,20 +1,14 @@
 import { orderBy } from 'es-toolkit/array';
 import { foldText } from '../input/fold-text';
+import type { ClientStatus } from '../invites/client-status';
+import { buildEdit, buildPatch } from '../sync/changes';
+import type { Change } from '../sync/protocol';
 import { listBalances, type Balance, type CustomerLedger } from './balances';
 import type { CustomerCard } from './records';
-import { summarizeSales, type CurrencyTotals } from './sales-summary';
+import { sortSales, summarizeSales, type CurrencyTotals } from './sales-summary';
 import { listSupplies, type Supply } from './supplies';
 
 const CLIENT_CARD_PREFIX = 'client-';
-
-/** What a seller may see of a linked client. */
-export interface LinkedClient {
-  id: string;
-  name: string;
-  openedToday: boolean;
-  streak: number;
-  daysSinceLastOpen: number;
-}
 
 export interface CustomerSummary {
   balances: Balance[];
@@ -35,7 +29,7 @@ export interface Customer extends CustomerSummary {
   /** The typed cards that were joined to this customer. */
   joinedCards: CustomerCard[];
   /** Absent for a customer who is not a linked client. */
-  client?: LinkedClient;
+  client?: ClientStatus;
 }
 
 const EMPTY_SUMMARY: CustomerSummary = { balances: [], supplies: [], totals: [] };
@@ -53,14 +47,14 @@ export function isClientCardId(cardId: string): boolean {
 export function summarizeCustomer(ledger: CustomerLedger): CustomerSummary {
   return {
     balances: listBalances(ledger),
-    supplies: listSupplies(ledger.sales),
+    supplies: listSupplies(sortSales(ledger.sales)),
     totals: summarizeSales(ledger.sales).map(({ products, ...totals }) => totals),
   };
 }
 
 interface CustomerSources {
   cards: readonly CustomerCard[];
-  clients: readonly LinkedClient[];
+  clients: readonly ClientStatus[];
   summariesById: ReadonlyMap<string, CustomerSummary>;
   /** For a customer whose card was deleted on one device while another recorded a sale. */
   fallbackName: string;
@@ -103,4 +97,25 @@ export function searchCustomers(customers: readonly Customer[], query: string): 
 
 export function listOwedBalances({ balances }: CustomerSummary): Balance[] {
   return balances.filter((balance) => balance.owedCents > 0);
+}
+
+/** A join pairs a typed card with a client. */
+export function listJoinCandidates(customer: Customer, customers: readonly Customer[]): Customer[] {
+  const hasTypedCard = ({ id, card }: Customer): boolean => card !== undefined && !isClientCardId(id);
+  if (isClientCardId(customer.id)) return customers.filter(hasTypedCard);
+  return hasTypedCard(customer) ? customers.filter(({ client }) => client !== undefined) : [];
+}
+
+/** Points `typedCard` at the client's card, which takes the name, phone and language that it lacks. */
+export function buildJoin(typedCard: CustomerCard, client: Customer): Change[] {
+  const { name, phone, locale } = client.card ?? {};
+  const mergedFields = {
+    name: name ?? typedCard.name,
+    phone: phone ?? typedCard.phone,
+    locale: locale ?? typedCard.locale,
+  };
+  return [
+    buildEdit('customer', client.id, { name, phone, locale }, mergedFields),
+    buildPatch('customer', typedCard.id, { joinedToId: client.id }),
+  ];
 }

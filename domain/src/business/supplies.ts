@@ -2,7 +2,6 @@ import { sortBy } from 'es-toolkit/array';
 import type { Currency } from '../profile/country';
 import { addDays } from '../time/calendar';
 import type { Sale, SaleLine } from './records';
-import { sortSales } from './sales-summary';
 
 /** A customer's latest purchase of one product. */
 export interface Supply {
@@ -12,14 +11,14 @@ export interface Supply {
   lastLine: SaleLine;
 }
 
-export function getRunOutDate(startDate: string, line: SaleLine): string {
+function getRunOutDate(startDate: string, line: SaleLine): string {
   return addDays(startDate, line.daysSupply * line.qty);
 }
 
-/** Lists the supplies in one customer's `sales`, by run-out date. Same-day lines of a product add up. */
-export function listSupplies(sales: readonly Sale[]): Supply[] {
+/** Lists the supplies in one customer's `sales` (oldest first) by run-out date. Same-day lines add up. */
+export function listSupplies(sales: readonly Pick<Sale, 'date' | 'currency' | 'lines'>[]): Supply[] {
   const suppliesByProduct = new Map<string, Supply>();
-  for (const { date, currency, lines } of sortSales(sales).reverse()) {
+  for (const { date, currency, lines } of [...sales].reverse()) {
     for (const line of lines) {
       const supply = suppliesByProduct.get(line.productId) ?? {
         soldOn: date,
@@ -35,4 +34,8 @@ export function listSupplies(sales: readonly Sale[]): Supply[] {
     }
   }
   return sortBy([...suppliesByProduct.values()], ['runOutDate']);
+}
+
+export function findSupply(supplies: readonly Supply[], productId: string): Supply | undefined {
+  return supplies.find(({ lastLine }) => lastLine.productId === productId);
 }

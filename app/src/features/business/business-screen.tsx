@@ -1,0 +1,48 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../i18n/strings';
+import { IconButton } from '../../ui/button';
+import { TabHeader } from '../../ui/header';
+import { Row } from '../../ui/layout';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { AlertsButton } from './alerts/alerts-button';
+import { ClientsView } from './customers/clients-view';
+import { SalesView } from './sales/sales-view';
+import { businessStrings } from './strings';
+
+/** Each view renders a whole screen around the `header` that it receives. The first is the default. */
+const SEGMENTS = [
+  { name: 'clients', View: ClientsView },
+  { name: 'sales', View: SalesView },
+] as const;
+
+/** The Business tab. The `view` search parameter selects the segment. */
+export function BusinessScreen(): ReactNode {
+  const t = useStrings(businessStrings);
+  const { view } = useLocalSearchParams<{ view?: string }>();
+  const segment = SEGMENTS.find(({ name }) => name === view) ?? SEGMENTS[0];
+
+  const actions = (
+    <Row gap={8}>
+      <AlertsButton />
+      <IconButton
+        variant="outlined"
+        icon={Package}
+        label={t('products')}
+        onPress={() => router.navigate('/business/products')}
+      />
+    </Row>
+  );
+  const header = (
+    <TabHeader title={t('title')} trailing={actions}>
+      <SegmentedControl
+        label={t('section')}
+        options={SEGMENTS.map(({ name }) => ({ value: name, label: t(`view.${name}`) }))}
+        value={segment.name}
+        onChange={(name) => router.setParams({ view: name })}
+      />
+    </TabHeader>
+  );
+  return <segment.View header={header} />;
+}

@@ -1,0 +1,174 @@
+import type { Alert } from '@triada/domain/business/alerts';
+import { searchCustomers, type Customer } from '@triada/domain/business/customers';
+import { router, useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useStrings } from '../../../i18n/strings';
+import { Button, IconButton } from '../../../ui/button';
+import { CardSegment } from '../../../ui/card';
+import { ChipGroup } from '../../../ui/chip';
+import { Column, Row } from '../../../ui/layout';
+import { ListScreen, Screen } from '../../../ui/screen';
+import { SearchInput } from '../../../ui/search-input';
+import { StatTiles } from '../../../ui/stat-tiles';
+import { EmptyState, LoadingState } from '../../../ui/states';
+import { SCREEN_PADDING } from '../../../ui/theme';
+import { BusinessNotice } from '../business-notice';
+import { ListHeader } from '../list-header';
+import { openNewSale } from '../navigation';
+import { useAlerts, useCanEditBusiness, useCustomerDirectory } from '../queries';
+import { businessStrings } from '../strings';
+import { CLIENT_FILTERS, filterCustomers, indexAlerts, type ClientFilter } from './client-filters';
+import { CustomerRow } from './customer-row';
+import { customerStrings } from './strings';
+import { useCustomerMessages } from './use-customer-messages';
+
+interface ClientStatsProps {
+  customers: Customer[];
+  alertsByCustomerId: Map<string, Alert>;
+}
+
+function ClientStats({ customers, alertsByCustomerId }: ClientStatsProps): ReactNode {
+  const t = useStrings(customerStrings);
+  const countMatches = (filter: ClientFilter): number =>
+    filterCustomers(customers, filter, alertsByCustomerId).length;
+  const stats = [
+    {
+      name: 'openedToday',
+      color: 'money',
+      count: customers.filter(({ client }) => client?.openedToday).length,
+    },
+    { name: 'inactive', color: 'body', count: countMatches('inactive') },
+    { name: 'repurchases', color: 'streak', count: countMatches('repurchase') },
+  ] as const;
+  return (
+    <StatTiles
+      stats={stats.map(({ name, color, count }) => ({
+        color,
+        value: String(count),
+        label: t(`stat.${name}`, { count }),
+      }))}
+    />
+  );
+}
+
+function FilterChips({ filter }: { filter: ClientFilter }): ReactNode {
+  const t = useStrings(customerStrings);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -SCREEN_PADDING }}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING }}
+    >
+      <ChipGroup
+        label={t('filter')}
+        options={CLIENT_FILTERS.map((value) => ({ value, label: t(`filter.${value}`) }))}
+        value={filter}
+        onChange={(value) => router.setParams({ filter: value })}
+      />
+    </ScrollView>
+  );
+}
+
+function ClientsFooter(): ReactNode {
+  const t = useStrings(customerStrings);
+  const tBusiness = useStrings(businessStrings);
+  return (
+    <Row gap={8}>
+      <Column fill>
+        <Button label={tBusiness('newSale')} onPress={() => openNewSale()} />
+      </Column>
+      <IconButton
+        variant="outlined"
+        icon={UserPlus}
+        label={t('addCustomer')}
+        onPress={() => router.navigate('/business/customers/new')}
+      />
+    </Row>
+  );
+}
+
+function EmptyClients({ hasCustomers }: { hasCustomers: boolean }): ReactNode {
+  const t = useStrings(customerStrings);
+  const canEdit = useCanEditBusiness();
+  if (hasCustomers)
+    return <EmptyState icon={SearchX} title={t('noMatches')} message={t('noMatchesMessage')} />;
+
+  const action = { label: t('pasteList'), onPress: () => router.navigate('/business/customers/import') };
+  return (
+    <EmptyState
+      icon={Users}
+      tone="mind"
+      title={t('emptyTitle')}
+      message={t('emptyMessage')}
+      action={canEdit ? action : undefined}
+    />
+  );
+}
+
+/** The `filter` search parameter selects one of `CLIENT_FILTERS`. */
+export function ClientsView({ header }: { header: ReactNode }): ReactNode {
+  const t = useStrings(customerStrings);
+  const params = useLocalSearchParams<{ filter?: string }>();
+  const [query, setQuery] = useState('');
+  const canEdit = useCanEditBusiness();
+  const directory = useCustomerDirectory();
+  const alerts = useAlerts(directory);
+  const alertsByCustomerId = useMemo(() => alerts && indexAlerts(alerts), [alerts]);
+  const { sendMessage, confirmationSheet } = useCustomerMessages();
+
+  if (!directory || !alertsByCustomerId) {
+    return (
+      <Screen header={header}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+
+  const { customers } = directory;
+  const filter = CLIENT_FILTERS.find((name) => name === params.filter) ?? 'all';
+  const matches = searchCustomers(filterCustomers(customers, filter, alertsByCustomerId), query);
+
+  return (
+    <>
+      <ListScreen
+        header={header}
+        footer={canEdit && <ClientsFooter />}
+        data={matches}
+        keyExtractor={(customer) => customer.id}
+        ListHeaderComponent={
+          <ListHeader>
+            <BusinessNotice />
+            {customers.length > 0 && (
+              <>
+                <ClientStats customers={customers} alertsByCustomerId={alertsByCustomerId} />
+                <SearchInput label={t('search')} value={query} onChangeText={setQuery} />
+                <FilterChips filter={filter} />
+              </>
+            )}
+          </ListHeader>
+        }
+        ListEmptyComponent={<EmptyClients hasCustomers={customers.length > 0} />}
+        renderItem={({ item: customer, index }) => {
+          const alert = alertsByCustomerId.get(customer.id);
+          const messageCustomer = (): Promise<void> => sendMessage(customer, alert ?? { kind: 'greeting' });
+          return (
+            <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
+              <CustomerRow
+                customer={customer}
+                alert={alert}
+                onMessage={canEdit ? messageCustomer : undefined}
+              />
+            </CardSegment>
+          );
+        }}
+      />
+      {confirmationSheet}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ParsedCustomer } from '@triada/domain/business/customer-line';
+import { MAX_LIST_LINES, parseCustomerList, type ListedLine } from '@triada/domain/business/customer-list';
+import { buildCreate } from '@triada/domain/sync/changes';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { TextField } from '../../../forms/text-field';
+import { SERVER_ERROR_TYPE } from '../../../forms/use-form-field';
+import { useDraftForm } from '../../../forms/use-validated-form';
+import { useStrings } from '../../../i18n/strings';
+import { useSession } from '../../../sync/session-context';
+import { Button } from '../../../ui/button';
+import { Header } from '../../../ui/header';
+import { navigateBack } from '../../../ui/navigation';
+import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { showToast } from '../../../ui/toast-store';
+import { EditGate } from '../fallback-screens';
+import { useBusinessCountry } from '../queries';
+import { buildOpeningBalance } from './customer-form';
+import { ImportReview } from './import-review';
+import { importStrings } from './import-strings';
+
+const listFormSchema = z.object({ text: z.string().regex(/\p{L}/u) });
+
+export function ImportCustomersScreen(): ReactNode {
+  const t = useStrings(importStrings);
+  const { store } = useSession();
+  const country = useBusinessCountry();
+  const { form, draft } = useDraftForm('customerList', listFormSchema, { text: '' });
+  const [lines, setLines] = useState<ListedLine[]>();
+
+  const reviewList = form.handleSubmit(async ({ text }) => {
+    const parsedLines = parseCustomerList(text, country, await store.listRecords('customer'));
+    if (parsedLines) setLines(parsedLines);
+    else form.setError('text', { type: SERVER_ERROR_TYPE, message: t('sizeError', { max: MAX_LIST_LINES }) });
+  });
+
+  async function saveCustomers(customers: ParsedCustomer[], invalidLines: ListedLine[]): Promise<void> {
+    await store.saveChanges(
+      customers.map(({ owedCents, ...contact }) =>
+        buildCreate('customer', randomUUID(), {
+          ...contact,
+          openingBalance: buildOpeningBalance(owedCents, country),
+        }),
+      ),
+    );
+    showToast({ message: t('saved', { count: customers.length }) });
+
+    if (invalidLines.length > 0) {
+      form.setValue('text', invalidLines.map((line) => line.text).join('\n'));
+      setLines(undefined);
+    } else {
+      await draft.clear();
+      navigateBack();
+    }
+  }
+
+  return (
+    <EditGate title={t('title')}>
+      {lines ? (
+        <ImportReview lines={lines} onSave={saveCustomers} onBack={() => setLines(undefined)} />
+      ) : (
+        <Screen
+          header={<Header title={t('title')} />}
+          footer={<Button label={t('review')} onPress={reviewList} />}
+        >
+          <Text color="muted">{t('intro')}</Text>
+          <TextField
+            multiline
+            autoCorrect={false}
+            control={form.control}
+            name="text"
+            label={t('list')}
+            hint={t('listHint')}
+            placeholder={t('example')}
+            errorText={t('emptyError')}
+          />
+        </Screen>
+      )}
+    </EditGate>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Sale } from '@triada/domain/business/records';
+import { listSellableProducts } from '@triada/domain/business/sale-lines';
+import { buildEdit } from '@triada/domain/sync/changes';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { DiscardGuard } from '../../../forms/discard-guard';
+import { useValidatedForm } from '../../../forms/use-validated-form';
+import { useStrings } from '../../../i18n/strings';
+import { useRecord } from '../../../sync/record-queries';
+import { useSession } from '../../../sync/session-context';
+import { navigateBack } from '../../../ui/navigation';
+import { MissingRecordScreen } from '../fallback-screens';
+import { useCustomerDirectory, useProducts } from '../queries';
+import { SetupGate } from '../setup-screen';
+import { SaleForm, type SaleFormSources } from './sale-form';
+import { convertToFormValues, convertToSale, saleFormSchema } from './sale-form-values';
+import { saleStrings } from './strings';
+
+function EditSaleForm({ sale, ...sources }: SaleFormSources & { sale: Sale }): ReactNode {
+  const t = useStrings(saleStrings);
+  const { store } = useSession();
+  const [initialValues] = useState(() => convertToFormValues(sale));
+  const form = useValidatedForm(saleFormSchema, initialValues);
+  const lines = useWatch({ control: form.control, name: 'lines' });
+
+  const saveSale = form.handleSubmit(async (values) => {
+    await store.saveChanges([
+      buildEdit('sale', sale.id, convertToSale(initialValues, sale.date), convertToSale(values, sale.date)),
+    ]);
+    navigateBack();
+  });
+
+  return (
+    <>
+      <SaleForm {...sources} title={t('editSale')} form={form} lines={lines} onSave={saveSale} />
+      <DiscardGuard control={form.control} />
+    </>
+  );
+}
+
+export function EditSaleScreen(): ReactNode {
+  const t = useStrings(saleStrings);
+  const { saleId } = useLocalSearchParams<{ saleId: string }>();
+  const sale = useRecord('sale', saleId);
+  const products = useProducts()?.filter((product) => product.currency === sale?.currency);
+  const directory = useCustomerDirectory();
+  if (sale === null) return <MissingRecordScreen title={t('editSale')} />;
+  if (!sale || !products || !directory) return null;
+
+  return (
+    <SetupGate title={t('editSale')}>
+      {(settings) => (
+        <EditSaleForm
+          sale={sale}
+          settings={settings}
+          products={listSellableProducts(products, settings)}
+          directory={directory}
+        />
+      )}
+    </SetupGate>
+  );
+}

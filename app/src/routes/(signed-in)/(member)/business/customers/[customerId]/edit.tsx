@@ -1,0 +1,1 @@
+export { EditCustomerScreen as default } from '../../../../../../features/business/customers/edit-customer-screen';

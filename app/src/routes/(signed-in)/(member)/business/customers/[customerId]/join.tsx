@@ -1,0 +1,1 @@
+export { JoinCustomerScreen as default } from '../../../../../../features/business/customers/join-customer-screen';

@@ -1,0 +1,1 @@
+export { NewPaymentScreen as default } from '../../../../../../features/business/customers/new-payment-screen';

@@ -1,0 +1,1 @@
+export { NewCustomerScreen as default } from '../../../../../features/business/customers/new-customer-screen';

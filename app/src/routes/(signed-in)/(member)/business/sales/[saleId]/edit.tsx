@@ -1,0 +1,1 @@
+export { EditSaleScreen as default } from '../../../../../../features/business/sales/edit-sale-screen';

@@ -1,5 +1,6 @@
 import type { DevServer } from '../server/dev-server';
 import { startPlan } from '../store/plans';
+import { seedBusiness } from './business';
 import { createModeratorAccount, createPersonaAccount, type DemoAccounts } from './demo-accounts';
 import { MODERATOR_EMAIL, PERSONAS } from './personas';
 
@@ -13,5 +14,6 @@ export async function seedDemoData(server: DevServer): Promise<DemoAccounts> {
   };
   await startPlan(server, accounts.member, 'member_monthly');
   await startPlan(server, accounts.ambassador, 'amb_elite');
+  await seedBusiness(server.url, accounts.ambassador);
   return accounts;
 }

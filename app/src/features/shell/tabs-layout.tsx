@@ -1,4 +1,5 @@
 import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { Icon, type IconSource } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { useOptionalProfile } from '../profile/profile-context';
+import { useAccess } from '../subscriptions/use-access';
 import { shellStrings } from './strings';
 
 const TAB_BAR_HEIGHT = 64;
@@ -31,6 +33,7 @@ export function TabsLayout(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const hasProfile = useOptionalProfile() !== null;
+  const hasBusiness = useAccess().capabilities.businessRead;
 
   return (
     <Tabs
@@ -47,6 +50,9 @@ export function TabsLayout(): ReactNode {
     >
       <Tabs.Protected guard={hasProfile}>
         <Tabs.Screen name="index" options={buildTabOptions(t('tab.today'), Sun)} />
+      </Tabs.Protected>
+      <Tabs.Protected guard={hasProfile && hasBusiness}>
+        <Tabs.Screen name="business" options={buildTabOptions(t('tab.business'), Briefcase)} />
       </Tabs.Protected>
       <Tabs.Screen name="me" options={buildTabOptions(t('tab.me'), CircleUserRound)} />
     </Tabs>

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { isUpgrade, TRIAL_DAYS, type Plan } from '@triada/domain/subscriptions/plans';
+import { isUpgrade, type Plan } from '@triada/domain/subscriptions/plans';
 import { GRACE_DAYS, type StoreName } from '@triada/domain/subscriptions/subscription';
 import { MS_PER_DAY } from '@triada/domain/time/calendar';
 import type { StorePurchase } from '@triada/server/ports/store';
-import { PRETEND_PRICE_CENTS, type StoreEvent } from './catalog';
+import { PRETEND_PRICE_CENTS, TRIAL_DAYS, type StoreEvent } from './catalog';
 
 const PERIOD_DAYS = 30;
 const BILLING_GRACE_DAYS = 3;

@@ -12,8 +12,6 @@ export const PLAN_SEAT_COUNTS: Record<Plan, number> = {
   amb_premium: 500,
 };
 
-export const TRIAL_DAYS = 14;
-
 export function isAmbassadorPlan(plan: Plan): boolean {
   return PLAN_SEAT_COUNTS[plan] > 0;
 }

@@ -1,3 +1,4 @@
+import type { Plan } from '@triada/domain/subscriptions/plans';
 import type { StoreName, Subscription } from '@triada/domain/subscriptions/subscription';
 
 /** Identifies a subscription in a store. */
@@ -6,8 +7,8 @@ export interface PurchaseReference {
   id: string;
   /** Selects Apple's sandbox API. Google has one API for both. */
   isSandbox?: boolean;
-  /** When a notification says that the purchase was revoked. Google's API reports that as a plain expiry. */
-  revokedAt?: string;
+  /** A refund that a notification reported, of `orderId` or else of the whole purchase. Google's API omits it. */
+  refund?: { refundedAt: string; orderId?: string };
 }
 
 /** A subscription as its store has it now. */
@@ -23,6 +24,11 @@ export interface StorePurchase extends Subscription {
   needsAcknowledgement: boolean;
 }
 
+export interface NotificationRequest {
+  body: unknown;
+  authorization?: string;
+}
+
 /** A receipt or notification is unsigned, malformed, unknown to the store, or for another app. */
 export class StoreVerificationError extends Error {}
 
@@ -30,10 +36,11 @@ export class StoreVerificationError extends Error {}
 export interface Store {
   verifyReceipt(receipt: string): Promise<PurchaseReference>;
   /** Returns null for an authentic notification that concerns no subscription. */
-  verifyNotification(request: { body: unknown; authorization?: string }): Promise<PurchaseReference | null>;
+  verifyNotification(request: NotificationRequest): Promise<PurchaseReference | null>;
   /** Returns null for a purchase whose first payment has not completed. */
   fetchPurchase(reference: PurchaseReference): Promise<StorePurchase | null>;
   acknowledgePurchase?(purchase: StorePurchase): Promise<void>;
+  signTrialRefusal?(plan: Plan, appTransactionId: string): string;
 }
 
 /** Purchases from an absent store are refused. */

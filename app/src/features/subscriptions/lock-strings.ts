@@ -18,7 +18,6 @@ export const lockStrings = defineStrings({
       'You can still see and export everything. Making changes needs an ambassador plan.',
     coverageEnded: "Your seat in your coach's subscription is no longer active.",
     seePlans: 'See plans',
-    haveInvitation: 'I have an invitation',
   },
   es: {
     'title.newMealPlan': 'Para crear otro plan necesitas una suscripción',
@@ -36,6 +35,5 @@ export const lockStrings = defineStrings({
     'detail.businessWrite': 'Puedes ver y exportar todo. Para hacer cambios necesitas un plan de embajador.',
     coverageEnded: 'Tu lugar en la suscripción de tu coach ya no está activo.',
     seePlans: 'Ver planes',
-    haveInvitation: 'Tengo una invitación',
   },
 });

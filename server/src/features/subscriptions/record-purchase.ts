@@ -1,5 +1,9 @@
 import { isAmbassadorPlan } from '@triada/domain/subscriptions/plans';
-import { getCoverageEnd, shortenCoverage } from '@triada/domain/subscriptions/subscription';
+import {
+  getCoverageEnd,
+  getSubscriptionStatus,
+  shortenCoverage,
+} from '@triada/domain/subscriptions/subscription';
 import { sql, type Selectable } from 'kysely';
 import { z } from 'zod';
 import type { Transaction } from '../../db/database';
@@ -39,12 +43,23 @@ async function findBuyerId(tx: Transaction, { accountId }: StorePurchase): Promi
   return buyer?.id;
 }
 
-/** Google reports a revocation only in one notification, so it holds until a later period is paid. */
-function getRevokedAt(purchase: StorePurchase, previousRow: PurchaseRow | undefined): string | null {
-  if (purchase.store !== 'google' || previousRow?.id !== purchase.id) return purchase.revokedAt;
-  if (!previousRow.revoked_at || new Date(purchase.periodEnd) > previousRow.period_end)
-    return purchase.revokedAt;
-  return previousRow.revoked_at.toISOString();
+/** Google reports a refund only in notifications, so the earliest one holds until a later period is paid. */
+function applyStoredRefund(purchase: StorePurchase, row: PurchaseRow | undefined): StorePurchase {
+  if (purchase.store !== 'google' || row?.id !== purchase.id || !row.revoked_at) return purchase;
+  if (new Date(purchase.periodEnd) > row.period_end) return purchase;
+
+  const revokedAt = row.revoked_at.toISOString();
+  if (purchase.revokedAt !== null && purchase.revokedAt < revokedAt) return purchase;
+  return { ...purchase, revokedAt, isRenewing: false };
+}
+
+/** True if `row` holds a later fetch of the purchase. No fetch replaces Google's report of a refund. */
+function isOutdated(purchase: StorePurchase, fetchedAt: Date, row: PurchaseRow): boolean {
+  const reportsRefund =
+    purchase.store === 'google' &&
+    purchase.revokedAt !== null &&
+    new Date(purchase.periodEnd) >= row.period_end;
+  return row.id === purchase.id && row.fetched_at > fetchedAt && !reportsRefund;
 }
 
 /** After a change from an ambassador plan to the member plan, clients still get their grace period. */
@@ -78,13 +93,14 @@ export async function recordPurchase(
   // One lock for all purchases, because a write depends on the rows of linked purchases and takes milliseconds.
   await sql`select pg_advisory_xact_lock(hashtext('record-purchase'))`.execute(tx);
   const previousRow = await findPreviousRow(tx, fetchedPurchase);
-  const ownerId = (await findBuyerId(tx, fetchedPurchase)) ?? previousRow?.user_id ?? claimantId;
+  if (previousRow && isOutdated(fetchedPurchase, fetchedAt, previousRow)) return previousRow.user_id;
+
+  // The buyer comes first, because Apple reuses an id when another account subscribes with the same Apple ID.
+  const buyerId = await findBuyerId(tx, fetchedPurchase);
+  const ownerId = buyerId ?? previousRow?.user_id ?? claimantId;
   if (ownerId === undefined) return null;
 
-  const purchase = { ...fetchedPurchase, revokedAt: getRevokedAt(fetchedPurchase, previousRow) };
-  const isStale = previousRow?.id === purchase.id && previousRow.fetched_at > fetchedAt;
-  if (isStale && purchase.revokedAt === null) return previousRow.user_id;
-
+  const purchase = applyStoredRefund(fetchedPurchase, previousRow);
   const state = {
     user_id: ownerId,
     plan: purchase.plan,
@@ -107,6 +123,7 @@ export async function recordPurchase(
 
   // The trial is for first-time subscribers, so a paid purchase uses it up too.
   await tx.updateTable('users').set({ trial_used: true }).where('id', '=', ownerId).execute();
-  if (isAmbassadorPlan(purchase.plan)) await promoteToAmbassador(tx, ownerId, fetchedAt);
+  const hasHeldPlan = ownerId === buyerId || getSubscriptionStatus(purchase, fetchedAt) !== 'expired';
+  if (isAmbassadorPlan(purchase.plan) && hasHeldPlan) await promoteToAmbassador(tx, ownerId, fetchedAt);
   return ownerId;
 }

@@ -19,7 +19,7 @@ interface ConfirmPurchaseSheetProps {
   plan: Plan;
   /** The subscription that `plan` replaces. */
   current: Subscription | null;
-  onConfirm: () => void;
+  onConfirm: () => Promise<void>;
   onClose: () => void;
 }
 

@@ -36,9 +36,9 @@ function OfferButton({ offer, isChange, actions }: OfferButtonProps): ReactNode 
   const startLabel = isTrial ? t('startTrial', { days: offer.trialDays }) : t('subscribe');
   const price = offer.currency === 'USD' ? t('plusTax', { price: offer.displayPrice }) : offer.displayPrice;
 
-  function startPurchase(): void {
+  function startPurchase(): Promise<void> {
     setIsConfirming(false);
-    void actions.buyOffer(offer);
+    return actions.buyOffer(offer);
   }
 
   return (

@@ -1,9 +1,12 @@
+import type { Subscription } from '@triada/domain/subscriptions/subscription';
+import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { describeError } from '../../api/describe-error';
 import { useStrings } from '../../i18n/strings';
 import { usePorts } from '../../ports/ports';
 import type { StoreOffer } from '../../ports/purchases';
-import { useSession } from '../../sync/session-context';
+import { useAccount, useSession } from '../../sync/session-context';
 import type { Tone } from '../../ui/theme';
 import { buyPlan, restorePlan, type PurchaseOutcome } from './purchase-flow';
 import { purchaseStrings } from './purchase-strings';
@@ -22,9 +25,14 @@ const OUTCOME_TONES: Record<PurchaseOutcome, Tone> = {
   refused: 'danger',
 };
 
+interface ActionNotice {
+  message: string;
+  tone: Tone;
+}
+
 export interface PurchaseActions {
-  /** The result of the latest action. */
-  notice: { message: string; tone: Tone } | null;
+  /** The result of the latest action, until the subscription changes again. */
+  notice: ActionNotice | null;
   isBusy: boolean;
   buyOffer: (offer: StoreOffer) => Promise<void>;
   restorePurchases: () => Promise<void>;
@@ -33,33 +41,39 @@ export interface PurchaseActions {
 
 export function usePurchaseActions(): PurchaseActions {
   const t = useStrings(purchaseStrings);
-  const dependencies = { session: useSession(), purchases: usePorts().purchases };
-  const [notice, setNotice] = useState<PurchaseActions['notice']>(null);
+  const session = useSession();
+  const { purchases } = usePorts();
+  const { subscriptions } = useAccount();
+  const [result, setResult] = useState<{ notice: ActionNotice; subscriptions: Subscription[] } | null>(null);
   const [isBusy, setIsBusy] = useState(false);
+
+  function describeOutcome(outcome: PurchaseOutcome): ActionNotice {
+    const store = STORE_LABELS[purchases.storeName];
+    return { message: t(`outcome.${outcome}`, { store }), tone: OUTCOME_TONES[outcome] };
+  }
+
+  function describeFailure(error: unknown): ActionNotice {
+    return {
+      message: describeError(error, { store_not_configured: t('storeNotConfigured') }),
+      tone: 'danger',
+    };
+  }
 
   async function runAction(action: () => Promise<PurchaseOutcome>): Promise<void> {
     if (isBusy) return;
-    setNotice(null);
+    setResult(null);
     setIsBusy(true);
-    try {
-      const outcome = await action();
-      const store = STORE_LABELS[dependencies.purchases.storeName];
-      setNotice({ message: t(`outcome.${outcome}`, { store }), tone: OUTCOME_TONES[outcome] });
-    } catch (error) {
-      setNotice({
-        message: describeError(error, { store_not_configured: t('storeNotConfigured') }),
-        tone: 'danger',
-      });
-    } finally {
-      setIsBusy(false);
-    }
+    const notice = await action().then(describeOutcome, describeFailure);
+    setResult({ notice, subscriptions: session.state.getState().account.subscriptions });
+    setIsBusy(false);
+    AccessibilityInfo.announceForAccessibility(notice.message);
   }
 
   return {
-    notice,
+    notice: result && isEqual(result.subscriptions, subscriptions) ? result.notice : null,
     isBusy,
-    buyOffer: (offer) => runAction(() => buyPlan(dependencies, offer)),
-    restorePurchases: () => runAction(() => restorePlan(dependencies)),
-    clearNotice: () => setNotice(null),
+    buyOffer: (offer) => runAction(() => buyPlan({ session, purchases }, offer)),
+    restorePurchases: () => runAction(() => restorePlan({ session, purchases })),
+    clearNotice: () => setResult(null),
   };
 }

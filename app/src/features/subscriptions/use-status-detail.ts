@@ -15,7 +15,7 @@ export function useStatusDetail(subscription: CurrentSubscription): string {
   if (revokedAt !== null) return t('detail.refunded', { date });
   if (status === 'grace' && billingGraceEnd !== null)
     return t('detail.paymentFailed', { date, store: STORE_LABELS[store] });
-  if (status === 'active' && nextPlan !== null)
+  if (subscription.isRenewing && nextPlan !== null)
     return t('detail.changing', { date, plan: t(`plan.${nextPlan}`) });
   return t(`detail.${status}`, { date });
 }

@@ -1,6 +1,8 @@
 import { sendStoreEvent, startPlan } from '@triada/dev/store/plans';
 import { startTestServer } from '@triada/dev/testing/test-server';
 import { getAccess } from '@triada/domain/subscriptions/access';
+import { buildCreate } from '@triada/domain/sync/changes';
+import { buildWorkout } from '@triada/domain/testing/fixtures';
 import { MS_PER_DAY } from '@triada/domain/time/calendar';
 import { describe, expect, test } from 'vitest';
 import { loadAccount } from '../accounts/load-account';
@@ -64,6 +66,20 @@ test('the guard follows the database, whatever the age of the access token', asy
   await sendStoreEvent(server, user, 'refund');
   await expect(checkPosting()).rejects.toMatchObject({ status: 403, code: 'plan_required' });
 });
+
+test.each(['renew', 'expire'])(
+  'every role writes and reads its own records after the event %s',
+  async (event) => {
+    const member = await createSubscriber('member_monthly');
+    const { coach, client } = await createCoachAndClient();
+    for (const buyer of [member, coach]) await sendStoreEvent(server, buyer, event);
+
+    for (const user of [member, coach, client]) {
+      const { records } = await server.pushChanges(user, [buildCreate('workout', 'a', buildWorkout())]);
+      expect(records).toMatchObject([{ type: 'workout', id: 'a' }]);
+    }
+  },
+);
 
 test('an account reads the same until a fact changes', async () => {
   const { coach, client } = await createCoachAndClient();

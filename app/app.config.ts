@@ -13,6 +13,7 @@ const config: ExpoConfig = {
   android: { package: 'com.example.triada' },
   plugins: [
     ['expo-router', { root: './src/routes' }],
+    'expo-iap',
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-notifications',

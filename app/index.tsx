@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { expoDatabases } from './src/adapters/expo-databases';
 import { expoNotifications } from './src/adapters/expo-notifications';
 import { expoPhotoFiles } from './src/adapters/expo-photo-files';
@@ -9,6 +10,7 @@ import { nativeHealthPlatform } from './src/adapters/health-platform';
 import { nativeDateTimePicker } from './src/adapters/native-date-time-picker';
 import { nativeShare } from './src/adapters/native-share';
 import { secureStore } from './src/adapters/secure-store';
+import { createStorePurchases } from './src/adapters/store-purchases';
 import type { Ports } from './src/ports/ports';
 import { Root } from './src/root';
 
@@ -23,6 +25,7 @@ const ports: Ports = {
   notifications: expoNotifications,
   photoFiles: expoPhotoFiles,
   photoPicker: expoPhotoPicker,
+  purchases: createStorePurchases(Platform.OS === 'ios' ? 'apple' : 'google'),
   secrets: secureStore,
   share: nativeShare,
 };

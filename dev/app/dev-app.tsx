@@ -9,6 +9,7 @@ import { browserHealth } from './stand-ins/health';
 import { browserNotifications } from './stand-ins/notifications';
 import { browserPhotoFiles } from './stand-ins/photo-files';
 import { browserPhotoPicker } from './stand-ins/photo-picker';
+import { browserPurchases } from './stand-ins/purchases';
 import { browserSecrets } from './stand-ins/secrets';
 import { browserShare } from './stand-ins/share';
 
@@ -20,6 +21,7 @@ const ports: Ports = {
   notifications: browserNotifications,
   photoFiles: browserPhotoFiles,
   photoPicker: browserPhotoPicker,
+  purchases: browserPurchases,
   secrets: browserSecrets,
   share: browserShare,
 };

@@ -10,6 +10,7 @@ import { buildServer } from '@triada/server/server';
 import type { FastifyInstance } from 'fastify';
 import { createLocalAiService } from '../ai/local-ai-service';
 import { PretendStore } from '../store/pretend-store';
+import { registerPretendStoreRoutes } from '../store/routes';
 import { startInbox, type Inbox } from './inbox';
 
 export interface DevServerOptions {
@@ -57,6 +58,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   });
   await fastify.register(cors, { origin: options.appOrigins ?? false, methods: 'GET,POST,PUT,DELETE' });
   fastify.get('/dev/mail', () => inbox.messages);
+  registerPretendStoreRoutes(fastify, pretendStore);
 
   return {
     url: await fastify.listen({ host: config.HOST, port: config.PORT }),

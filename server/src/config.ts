@@ -9,6 +9,7 @@ const configSchema = z.object({
   MAIL_FROM: z.email(),
   AI_URL: z.url({ protocol: /^https?$/ }).optional(),
   AI_TOKEN: z.string().min(1).optional(),
+  ALLOW_TEST_PURCHASES: z.stringbool().default(false),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

@@ -1,5 +1,6 @@
 import { createHttpAiService } from './adapters/http-ai-service';
 import { createSmtpMailer } from './adapters/smtp-mailer';
+import { createConfiguredStores } from './adapters/stores/configured-stores';
 import { ConfigError, parseConfig } from './config';
 import { migrateDatabase } from './db/migrate';
 import { buildServer } from './server';
@@ -10,7 +11,7 @@ async function startServer(): Promise<void> {
     aiService: createHttpAiService(config),
     getNow: () => new Date(),
     mailer: createSmtpMailer(config),
-    stores: {},
+    stores: await createConfiguredStores(process.env),
   });
 
   await migrateDatabase(config.DATABASE_URL);

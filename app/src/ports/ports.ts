@@ -5,6 +5,7 @@ import type { HealthPlatform } from './health';
 import type { Notifications } from './notifications';
 import type { PhotoFiles } from './photo-files';
 import type { PhotoPicker } from './photo-picker';
+import type { Purchases } from './purchases';
 import type { Secrets } from './secrets';
 import type { Share } from './share';
 import type { SqlDatabases } from './sql-databases';
@@ -18,6 +19,7 @@ export interface Ports {
   notifications: Notifications;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
+  purchases: Purchases;
   secrets: Secrets;
   share: Share;
 }

@@ -4,6 +4,7 @@ import { createMemoryDatabases } from '@triada/dev/devices/memory-databases';
 import { createMemoryPhotoFiles } from '@triada/dev/devices/memory-photo-files';
 import { createSimulatedHealth } from '@triada/dev/devices/simulated-health';
 import { nativeDateTimePicker } from '../adapters/native-date-time-picker';
+import { testPurchases } from './test-purchases';
 
 /** The React Native test environment has no working `fetch`. */
 function fetchOverHttp(url, { method, headers, body }) {
@@ -38,6 +39,7 @@ export function createTestPorts(apiUrl) {
     },
     photoFiles: createMemoryPhotoFiles(),
     photoPicker: { recoverPickedImage: async () => null },
+    purchases: testPurchases,
     secrets: {
       getSecret: async (key) => secretsByKey.get(key) ?? null,
       setSecret: async (key, value) => void secretsByKey.set(key, value),

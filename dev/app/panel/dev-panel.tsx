@@ -4,6 +4,7 @@ import { HealthSection } from './health-section';
 import { MailSection } from './mail-section';
 import { NotificationsSection } from './notifications-section';
 import { ShareSection } from './share-section';
+import { StoreSection } from './store-section';
 
 const HANDLE_STYLE: CSSProperties = {
   position: 'fixed',
@@ -43,6 +44,7 @@ export function DevPanel(): ReactNode {
         <div style={PANEL_STYLE}>
           <MailSection />
           <NotificationsSection />
+          <StoreSection />
           <ShareSection />
           <CameraSection />
           <HealthSection />

@@ -3,6 +3,7 @@ import { accountsFeature } from './accounts/feature';
 import { invitesFeature } from './invites/feature';
 import { photosFeature } from './photos/feature';
 import { teamFeature } from './team/feature';
+import { subscriptionsFeature } from './subscriptions/feature';
 
 // prettier-ignore
 export const SERVER_FEATURES: ServerFeature[] = [
@@ -10,4 +11,5 @@ export const SERVER_FEATURES: ServerFeature[] = [
   invitesFeature,
   photosFeature,
   teamFeature,
+  subscriptionsFeature,
 ];

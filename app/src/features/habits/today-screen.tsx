@@ -5,6 +5,7 @@ import { useToday } from '../../time/clock';
 import { TabHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { useProfile } from '../profile/profile-context';
+import { SubscriptionPrompt } from '../subscriptions/subscription-prompt';
 import { SyncNotices, UnsentWorkButton } from '../sync-status/sync-indicators';
 import { DayStatus } from './day-status';
 import { ModuleCards } from './module-cards';
@@ -30,6 +31,7 @@ export function TodayScreen(): ReactNode {
           <DayStatus day={day} />
           <WeekStrip day={day} />
           <ModuleCards day={day} />
+          <SubscriptionPrompt />
         </>
       )}
     </Screen>

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { StreakStats } from '../habits/streak-stats';
 import { useOptionalProfile } from '../profile/profile-context';
+import { SubscriptionRow } from '../subscriptions/subscription-row';
 import { SyncStatusRow } from '../sync-status/sync-indicators';
 import { settingsStrings } from './strings';
 
@@ -45,6 +46,7 @@ export function MeScreen(): ReactNode {
             onPress={() => router.navigate('/profile')}
           />
         )}
+        {profile && <SubscriptionRow />}
         <ListRow
           leading={<Icon icon={Settings} />}
           title={t('settings')}

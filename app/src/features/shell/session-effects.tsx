@@ -4,6 +4,7 @@ import { NotificationEffects } from '../notifications/notification-effects';
 import { PhotoEffects } from '../photos/photo-effects';
 import { useOptionalProfile } from '../profile/profile-context';
 import { ProfileEffects } from '../profile/profile-effects';
+import { PurchaseEffects } from '../subscriptions/purchase-effects';
 
 /** Mounts each feature's background work while an onboarded user is signed in. */
 export function SessionEffects(): ReactNode {
@@ -14,6 +15,7 @@ export function SessionEffects(): ReactNode {
       <PhotoEffects />
       <ProfileEffects />
       <HealthEffects />
+      <PurchaseEffects />
     </>
   );
 }

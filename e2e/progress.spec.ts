@@ -116,9 +116,9 @@ test.describe('entries', () => {
     ];
     await openProgress(page, await createUser({ changes }), 'Photos');
     await clickButton(page, /^Before and after/);
-    await expectText(page, '−3.5 kg in 40 days');
+    await expectText(page, '−3.5 kg over 40 days');
     await page.getByRole('radiogroup', { name: 'Before' }).getByRole('radio').nth(1).click();
-    await expectText(page, '−1.5 kg in 10 days');
+    await expectText(page, '−1.5 kg over 10 days');
   });
 
   test('a new photo needs a plan', async ({ page, createUser }) => {

@@ -4,18 +4,28 @@ import { addDays } from '../time/calendar';
 import { buildDateAxis, buildValueAxis } from './axes';
 
 test.each([
-  { values: [179.6, 186], ticks: [177, 180, 183, 186] },
+  { values: [179.6, 186], ticks: [180, 183, 186] },
   { values: [72.5], ticks: [72, 72.5, 73] },
-  { values: [70.2, 70.4], ticks: [70, 70.5] },
+  { values: [70, 70], ticks: [69, 70, 71] },
 ])('values $values get the ticks $ticks', ({ values, ticks }) => {
   expect(buildValueAxis(values).ticks).toEqual(ticks);
 });
 
+const valuesArbitrary = fc.array(fc.double({ min: 3, max: 772, noNaN: true }), { minLength: 1 });
+
 test('the value axis encloses every value', () => {
   fc.assert(
-    fc.property(fc.array(fc.double({ min: 3, max: 772, noNaN: true }), { minLength: 1 }), (values) => {
+    fc.property(valuesArbitrary, (values) => {
       const { min, max } = buildValueAxis(values);
       expect(values.filter((value) => value < min || value > max)).toEqual([]);
+    }),
+  );
+});
+
+test('the value axis has two to four ticks', () => {
+  fc.assert(
+    fc.property(valuesArbitrary, (values) => {
+      expect([2, 3, 4]).toContain(buildValueAxis(values).ticks.length);
     }),
   );
 });

@@ -1,8 +1,8 @@
 import { addDays, getEpochDay, getMonthRange, type DateRange } from '../time/calendar';
 
 const MAX_TICK_COUNT = 4;
-const VALUE_STEPS = [0.5, 1, 2, 3, 5, 10, 15, 20, 30, 50, 100, 200];
-const LARGEST_VALUE_STEP = 500;
+const VALUE_STEPS = [0.5, 1, 2, 3, 5, 10, 20, 25, 50, 100];
+const LARGEST_VALUE_STEP = 200;
 const MONTH_STEPS = [1, 2, 3, 4, 6];
 const MIN_DAYS_FOR_MONTH_TICKS = 70;
 const DAYS_PER_MONTH = 30.5;
@@ -18,22 +18,16 @@ export interface DateAxis {
   precision: 'day' | 'month' | 'year';
 }
 
-/** Returns two to four round ticks that enclose `values`, which must not be empty. */
+/** Returns an axis that fits `values`, which must not be empty, with two to four round ticks. */
 export function buildValueAxis(values: readonly number[]): ValueAxis {
-  const [minValue, maxValue] = [Math.min(...values), Math.max(...values)];
-  const countIntervals = (step: number): number => Math.ceil(maxValue / step) - Math.floor(minValue / step);
-  const step =
-    VALUE_STEPS.find((candidate) => countIntervals(candidate) < MAX_TICK_COUNT) ?? LARGEST_VALUE_STEP;
+  const [lowerBound, upperBound] = [Math.floor(Math.min(...values)), Math.ceil(Math.max(...values))];
+  const padding = lowerBound === upperBound ? 1 : 0;
+  const [min, max] = [lowerBound - padding, upperBound + padding];
 
-  // A constant series that lies on a tick gets one more tick on each side.
-  const padding = countIntervals(step) === 0 ? step : 0;
-  const min = Math.floor(minValue / step) * step - padding;
-  const max = Math.ceil(maxValue / step) * step + padding;
-  return {
-    min,
-    max,
-    ticks: Array.from({ length: (max - min) / step + 1 }, (_, index) => min + index * step),
-  };
+  const step = VALUE_STEPS.find((candidate) => max - min < candidate * MAX_TICK_COUNT) ?? LARGEST_VALUE_STEP;
+  const firstTick = Math.ceil(min / step) * step;
+  const tickCount = Math.floor((max - firstTick) / step) + 1;
+  return { min, max, ticks: Array.from({ length: tickCount }, (_, index) => firstTick + index * step) };
 }
 
 /** Lists the first days of every `monthStep`-th month in `range`, counting from January. */

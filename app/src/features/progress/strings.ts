@@ -30,7 +30,7 @@ export const progressStrings = defineStrings({
     'source.healthConnect': 'From Health Connect',
     trend: 'Trend',
     trendValue: 'Trend {{value}}',
-    changeOver: '{{change}} in {{duration}}',
+    changeOver: '{{change}} over {{duration}}',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
     months: '{{monthCount}} months',

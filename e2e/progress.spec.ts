@@ -71,7 +71,7 @@ test.describe('entries', () => {
     for (let index = 0; index < 10; index += 1) {
       const isMetric = index % 2 === 0;
       await openSettings(page);
-      await selectOption(page, isMetric ? /kg/ : /lb/);
+      await selectOption(page, isMetric ? 'Kilos and cm' : 'Pounds and feet');
       await clickButton(page, 'Back');
       await openTab(page, 'Progress');
       await clickButton(page, isMetric ? 'Today 85 kg' : 'Today 187.4 lb');

@@ -1,5 +1,6 @@
 import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
@@ -50,6 +51,7 @@ export function TabsLayout(): ReactNode {
     >
       <Tabs.Protected guard={hasProfile}>
         <Tabs.Screen name="index" options={buildTabOptions(t('tab.today'), Sun)} />
+        <Tabs.Screen name="progress" options={buildTabOptions(t('tab.progress'), ChartLine)} />
       </Tabs.Protected>
       <Tabs.Protected guard={hasProfile && hasBusiness}>
         <Tabs.Screen name="business" options={buildTabOptions(t('tab.business'), Briefcase)} />

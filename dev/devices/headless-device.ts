@@ -42,6 +42,8 @@ export async function uploadChanges(
   const device = await openHeadlessDevice(apiUrl, credentials, { databases });
   for (const batch of chunk(changes, CHANGES_PER_SAVE)) await device.store.saveChanges(batch);
   await device.synchronize();
+  // Sends what the record rules derived from the records that the first sync pulled.
+  await device.synchronize();
 
   const unsentSaves = await device.database.selectRows<{ status: string }>('select status from outbox_saves');
   await databases.deleteDatabase(device.databaseName);

@@ -3,6 +3,7 @@ import type { ClientStatus } from '@triada/domain/invites/client-status';
 import { listClientsEndpoint, removeClientEndpoint } from '@triada/domain/invites/endpoints';
 import { useSession } from '../../sync/session-context';
 import { useAccess } from '../subscriptions/use-access';
+import { INVITE_QUERY_KEY } from './use-invite';
 
 const CLIENTS_QUERY_KEY = ['remote', 'clients'];
 
@@ -21,6 +22,7 @@ export function useRemoveClient(): (clientId: string) => Promise<void> {
   const queryClient = useQueryClient();
   return async (clientId) => {
     await api.callEndpoint(removeClientEndpoint, { params: { userId: clientId } });
+    void queryClient.invalidateQueries({ queryKey: INVITE_QUERY_KEY });
     await queryClient.invalidateQueries({ queryKey: CLIENTS_QUERY_KEY, refetchType: 'all' });
   };
 }

@@ -77,7 +77,12 @@ export function SignUpDetailsStep({ onSubmit }: SignUpDetailsStepProps): ReactNo
     >
       <NameField control={form.control} name="name" />
       <EmailField control={form.control} name="email" hint={t('emailHint')} />
-      <InviteCodeField control={form.control} name="inviteCode" label={tJoin('optionalCode')} hint={tJoin('optionalCodeHint')} />
+      <InviteCodeField
+        control={form.control}
+        name="inviteCode"
+        label={tJoin('optionalCode')}
+        hint={tJoin('optionalCodeHint')}
+      />
       {form.formState.errors.inviteCode && (
         <Button variant="secondary" label={tJoin('skipCode')} onPress={submitWithoutCode} />
       )}

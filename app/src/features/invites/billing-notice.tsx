@@ -9,7 +9,8 @@ import { coachStrings } from './coach-strings';
 export function BillingNotice({ onManage }: { onManage?: () => void }): ReactNode {
   const t = useStrings(coachStrings);
   const { subscription } = useAccess();
-  const isBilled = subscription !== null && subscription.status !== 'canceled' && subscription.status !== 'expired';
+  const isBilled =
+    subscription !== null && subscription.status !== 'canceled' && subscription.status !== 'expired';
   if (!isBilled) return null;
 
   const action = onManage && { label: t('manageSubscription'), onPress: onManage };

@@ -3,7 +3,7 @@ import { getOwnStatusEndpoint, leaveCoachEndpoint } from '@triada/domain/invites
 import { getInvitePath } from '@triada/domain/invites/invite-code';
 import { router } from 'expo-router';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { useAccount, useSession } from '../../sync/session-context';
 import { Avatar } from '../../ui/avatar';
@@ -29,7 +29,10 @@ function EnterCodeScreen({ onValidCode, onBack }: EnterCodeScreenProps): ReactNo
   const t = useStrings(coachStrings);
   const isAmbassador = useAccount().role === 'ambassador';
   return (
-    <CodeEntryScreen header={<Header title={t('haveInvitation')} onBack={onBack} />} onValidCode={onValidCode}>
+    <CodeEntryScreen
+      header={<Header title={t('haveInvitation')} onBack={onBack} />}
+      onValidCode={onValidCode}
+    >
       <InviteHeading
         image={<IconTile icon={MailOpen} tone="mind" size={64} />}
         title={t('enterTitle')}
@@ -59,7 +62,11 @@ function LinkedCoachScreen({ name, onChangeCoach }: { name: string; onChangeCoac
 
   return (
     <Screen header={<Header title={t('myCoach')} />}>
-      <InviteHeading image={<Avatar name={name} size={64} />} title={name} detail={t(isCovered ? 'seatActive' : 'seatInactive')} />
+      <InviteHeading
+        image={<Avatar name={name} size={64} />}
+        title={name}
+        detail={t(isCovered ? 'seatActive' : 'seatInactive')}
+      />
       {isCovered && <BillingNotice onManage={() => router.navigate('/subscription')} />}
       <SharedStatusList title={t('sees')} status={statusQuery.data?.status ?? undefined} />
       <RemoteDataAge query={statusQuery} />
@@ -85,6 +92,7 @@ export function CoachScreen(): ReactNode {
   }
 
   if (coachName === null) return <EnterCodeScreen onValidCode={openInvite} />;
-  if (isChangingCoach) return <EnterCodeScreen onValidCode={openInvite} onBack={() => setIsChangingCoach(false)} />;
+  if (isChangingCoach)
+    return <EnterCodeScreen onValidCode={openInvite} onBack={() => setIsChangingCoach(false)} />;
   return <LinkedCoachScreen name={coachName} onChangeCoach={() => setIsChangingCoach(true)} />;
 }

@@ -49,7 +49,8 @@ export const coachStrings = defineStrings({
       'Tu coach puede darte un lugar en su suscripción. Antes de aceptar verás qué vas a compartir.',
     'enterDetail.ambassador': 'Escribe el código de quien te invitó para aparecer en su equipo.',
     seatActive: 'Tienes un lugar en su suscripción.',
-    seatInactive: 'Su suscripción terminó y tu lugar no está activo. Tus hábitos diarios siguen siendo gratis.',
+    seatInactive:
+      'Su suscripción terminó y tu lugar no está activo. Tus hábitos diarios siguen siendo gratis.',
     sees: 'Lo único que ve tu coach',
     'field.name': 'Tu nombre',
     'field.openedToday': 'Si hoy abriste la app',

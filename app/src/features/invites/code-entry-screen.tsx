@@ -17,7 +17,12 @@ interface CodeEntryScreenProps {
   onValidCode: (code: string) => void;
 }
 
-export function CodeEntryScreen({ header, children, secondaryAction, onValidCode }: CodeEntryScreenProps): ReactNode {
+export function CodeEntryScreen({
+  header,
+  children,
+  secondaryAction,
+  onValidCode,
+}: CodeEntryScreenProps): ReactNode {
   const t = useStrings(joinStrings);
   const { apiConnection } = usePorts();
   const form = useValidatedForm(lookUpInviteEndpoint.input, { code: '' });

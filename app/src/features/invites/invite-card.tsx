@@ -30,7 +30,12 @@ export function InviteCard(): ReactNode {
         </Column>
       </Row>
       {invite && <ShareInviteButton variant="secondary" invite={invite} />}
-      <Button variant="text" icon={QrCode} label={t('showQrCode')} onPress={() => router.navigate('/business/invite')} />
+      <Button
+        variant="text"
+        icon={QrCode}
+        label={t('showQrCode')}
+        onPress={() => router.navigate('/business/invite')}
+      />
     </Card>
   );
 }

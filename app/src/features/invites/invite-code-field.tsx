@@ -11,7 +11,13 @@ import { joinStrings } from './join-strings';
 export function InviteCodeField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactNode {
   const t = useStrings(joinStrings);
   return (
-    <TextField {...props} errorText={t('codeFormat')} autoCapitalize="characters" autoComplete="off" autoCorrect={false} />
+    <TextField
+      {...props}
+      errorText={t('codeFormat')}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+    />
   );
 }
 

@@ -27,8 +27,16 @@ export function InviteConfirmation({ initialCode, onClose }: InviteConfirmationP
     onClose();
   }
 
-  if (previewQuery.data) return <InviteDecisionScreen code={code} preview={previewQuery.data} onClose={finishInvite} />;
-  return <InviteFallback query={previewQuery} onValidCode={setCode} onDiscard={finishInvite} onPostpone={onClose} />;
+  if (previewQuery.data)
+    return <InviteDecisionScreen code={code} preview={previewQuery.data} onClose={finishInvite} />;
+  return (
+    <InviteFallback
+      query={previewQuery}
+      onValidCode={setCode}
+      onDiscard={finishInvite}
+      onPostpone={onClose}
+    />
+  );
 }
 
 /** Asks about a code that arrived before sign-in, and then renders `children`. */

@@ -13,7 +13,12 @@ import { InviteHeading } from './invite-heading';
 import { joinStrings } from './join-strings';
 
 /** A code's validity changes at any time, so the answer is never cached, nor refreshed under the user's eyes. */
-export const INVITE_CHECK_OPTIONS = { gcTime: 0, staleTime: Infinity, retry: false, networkMode: 'always' } as const;
+export const INVITE_CHECK_OPTIONS = {
+  gcTime: 0,
+  staleTime: Infinity,
+  retry: false,
+  networkMode: 'always',
+} as const;
 
 interface InviteFallbackProps {
   query: UseQueryResult;
@@ -25,9 +30,15 @@ interface InviteFallbackProps {
 }
 
 /** The screen of an invitation that is loading, unreachable or invalid. */
-export function InviteFallback({ query, onValidCode, onDiscard, onPostpone }: InviteFallbackProps): ReactNode {
+export function InviteFallback({
+  query,
+  onValidCode,
+  onDiscard,
+  onPostpone,
+}: InviteFallbackProps): ReactNode {
   const t = useStrings(joinStrings);
-  const isCodeInvalid = hasErrorCode(query.error, 'invalid_invite') || hasErrorCode(query.error, 'invalid_request');
+  const isCodeInvalid =
+    hasErrorCode(query.error, 'invalid_invite') || hasErrorCode(query.error, 'invalid_request');
 
   if (isCodeInvalid) {
     return (
@@ -36,7 +47,11 @@ export function InviteFallback({ query, onValidCode, onDiscard, onPostpone }: In
         secondaryAction={<Button variant="text" label={t('skipCode')} onPress={onDiscard} />}
         onValidCode={onValidCode}
       >
-        <InviteHeading image={<IconTile icon={MailX} tone="streak" size={64} />} title={t('invalidTitle')} detail={t('invalidDetail')} />
+        <InviteHeading
+          image={<IconTile icon={MailX} tone="streak" size={64} />}
+          title={t('invalidTitle')}
+          detail={t('invalidDetail')}
+        />
       </CodeEntryScreen>
     );
   }

@@ -16,7 +16,11 @@ export function InviteLinkScreen(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <SessionContext value={session}>
-        {session ? <InviteConfirmation key={code} initialCode={code} onClose={navigateBack} /> : <VisitorInvite code={code} />}
+        {session ? (
+          <InviteConfirmation key={code} initialCode={code} onClose={navigateBack} />
+        ) : (
+          <VisitorInvite code={code} />
+        )}
       </SessionContext>
     </QueryClientProvider>
   );

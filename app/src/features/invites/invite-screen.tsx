@@ -115,3 +115,10 @@ export function InviteScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  qrCode: { borderRadius: CONTROL_RADIUS, overflow: 'hidden' },
+  code: { marginTop: 4, letterSpacing: 3 },
+  hint: { marginVertical: 4 },
+  actions: { marginTop: -4, marginBottom: -12 },
+});

@@ -14,8 +14,10 @@ export const joinStrings = defineStrings({
     checkCode: 'See the invitation',
     skipCode: 'Continue without a code',
     invalidTitle: "This invitation doesn't work",
-    invalidDetail: 'It may have expired or been replaced. Ask for a new code, and enter it now or later from Me.',
-    visitorDetail: 'Take a seat in their subscription, and build a small daily habit for body, mind and money.',
+    invalidDetail:
+      'It may have expired or been replaced. Ask for a new code, and enter it now or later from Me.',
+    visitorDetail:
+      'Take a seat in their subscription, and build a small daily habit for body, mind and money.',
     visitorPrivacy: 'Your weight and photos stay private.',
     notNow: 'Not now',
     understood: 'Got it',
@@ -28,7 +30,8 @@ export const joinStrings = defineStrings({
     'accept.move': 'Yes, change coach',
     leavesCoach: "You'll leave {{name}}, who will stop seeing your activity.",
     'title.set_upline': "Join {{name}}'s team?",
-    'detail.set_upline': "Your plan stays as it is. You can join only one team, and you can't change it later.",
+    'detail.set_upline':
+      "Your plan stays as it is. You can join only one team, and you can't change it later.",
     'accept.set_upline': 'Join the team',
     uplineSees:
       '{{name}}, and those above them, will see your name and how many active clients you have, and the same of your team. Never your sales, or who your clients are.',
@@ -57,7 +60,8 @@ export const joinStrings = defineStrings({
     checkCode: 'Ver la invitación',
     skipCode: 'Seguir sin código',
     invalidTitle: 'Esta invitación no funciona',
-    invalidDetail: 'Tal vez venció o la cambiaron. Pide un código nuevo y escríbelo ahora, o después desde Yo.',
+    invalidDetail:
+      'Tal vez venció o la cambiaron. Pide un código nuevo y escríbelo ahora, o después desde Yo.',
     visitorDetail: 'Toma un lugar en su suscripción y empieza un hábito al día para cuerpo, mente y dinero.',
     visitorPrivacy: 'Tu peso y tus fotos son solo tuyos.',
     notNow: 'Ahora no',

@@ -61,7 +61,11 @@ export function VisitorInvite({ code }: { code: string }): ReactNode {
       footer={
         <>
           <Button label={tAccounts('createAccount')} onPress={() => router.replace('/sign-up')} />
-          <Button variant="text" label={tAccounts('haveAccount')} onPress={() => router.replace('/sign-in')} />
+          <Button
+            variant="text"
+            label={tAccounts('haveAccount')}
+            onPress={() => router.replace('/sign-in')}
+          />
         </>
       }
     >

@@ -1,6 +1,8 @@
 import type { ServerFeature } from '../../feature';
+import { registerAppLinkFiles } from './app-link-files';
 import { ENDED_LINKS_LEDGER } from './coach-links';
 import { registerInviteRoutes } from './invite-routes';
+import { registerLandingPage } from './landing-page';
 import { registerLinkRoutes } from './link-routes';
 import { updateStreak } from './user-status';
 
@@ -8,6 +10,8 @@ export const invitesFeature: ServerFeature = {
   registerRoutes(router, context) {
     registerInviteRoutes(router, context);
     registerLinkRoutes(router, context);
+    registerLandingPage(router, context);
+    registerAppLinkFiles(router, context.config);
   },
   recordListeners: [updateStreak],
   ledger: ENDED_LINKS_LEDGER,

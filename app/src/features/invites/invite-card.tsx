@@ -11,14 +11,16 @@ import { Text } from '../../ui/text';
 import { useAccess } from '../subscriptions/use-access';
 import { ShareInviteButton } from './share-invite-button';
 import { inviteStrings } from './strings';
+import { useClients } from './use-clients';
 import { useInvite } from './use-invite';
 
-/** For an ambassador with no linked clients. Renders nothing without a live plan. */
+/** Renders only for an ambassador who has a live plan and is known to have no linked clients. */
 export function InviteCard(): ReactNode {
   const t = useStrings(inviteStrings);
   const { capabilities } = useAccess();
   const invite = useInvite().data;
-  if (!capabilities.businessWrite) return null;
+  const clients = useClients().data;
+  if (!capabilities.businessWrite || clients?.length !== 0) return null;
 
   return (
     <Card>

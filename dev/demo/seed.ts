@@ -4,6 +4,7 @@ import { seedBusiness } from './business';
 import { createModeratorAccount, createPersonaAccount, type DemoAccounts } from './demo-accounts';
 import { MODERATOR_EMAIL, PERSONAS } from './personas';
 import { seedProgressPhotos } from './progress-photos';
+import { seedRelationships } from './relationships';
 
 /** Creates the demo accounts and their history through the product's own API and sync engine. */
 export async function seedDemoData(server: DevServer): Promise<DemoAccounts> {
@@ -15,6 +16,7 @@ export async function seedDemoData(server: DevServer): Promise<DemoAccounts> {
   };
   await startPlan(server, accounts.member, 'member_monthly');
   await startPlan(server, accounts.ambassador, 'amb_elite');
+  await seedRelationships(server, accounts);
   await seedBusiness(server.url, accounts.ambassador);
   for (const role of ['member', 'client', 'ambassador'] as const) {
     await seedProgressPhotos(server.url, accounts[role], PERSONAS[role]);

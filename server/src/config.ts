@@ -4,6 +4,15 @@ const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
   DATA_DIRECTORY: z.string().min(1),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  APPLE_TEAM_ID: z.string().min(1).optional(),
+  APP_STORE_BUNDLE_ID: z.string().min(1).optional(),
+  APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
+  PLAY_PACKAGE_NAME: z.string().min(1).optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: z
+    .string()
+    .toUpperCase()
+    .regex(/^[\dA-F:]{95}(,[\dA-F:]{95})*$/, 'Expected SHA-256 fingerprints, separated by commas')
+    .optional(),
   TOKEN_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.email(),

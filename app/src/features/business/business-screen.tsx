@@ -1,11 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { IconButton } from '../../ui/button';
 import { TabHeader } from '../../ui/header';
 import { Row } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { TeamView } from '../team/team-view';
 import { AlertsButton } from './alerts/alerts-button';
 import { ClientsView } from './customers/clients-view';
 import { SalesView } from './sales/sales-view';
@@ -15,6 +17,7 @@ import { businessStrings } from './strings';
 const SEGMENTS = [
   { name: 'clients', View: ClientsView },
   { name: 'sales', View: SalesView },
+  { name: 'team', View: TeamView },
 ] as const;
 
 /** The Business tab. The `view` search parameter selects the segment. */
@@ -31,6 +34,12 @@ export function BusinessScreen(): ReactNode {
         icon={Package}
         label={t('products')}
         onPress={() => router.navigate('/business/products')}
+      />
+      <IconButton
+        variant="outlined"
+        icon={QrCode}
+        label={t('invite')}
+        onPress={() => router.navigate('/business/invite')}
       />
     </Row>
   );

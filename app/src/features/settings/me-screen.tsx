@@ -13,6 +13,7 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { StreakStats } from '../habits/streak-stats';
+import { CoachRow } from '../invites/coach-row';
 import { useOptionalProfile } from '../profile/profile-context';
 import { SubscriptionRow } from '../subscriptions/subscription-row';
 import { SyncStatusRow } from '../sync-status/sync-indicators';
@@ -47,6 +48,7 @@ export function MeScreen(): ReactNode {
           />
         )}
         {profile && <SubscriptionRow />}
+        {account.role !== 'moderator' && <CoachRow />}
         <ListRow
           leading={<Icon icon={Settings} />}
           title={t('settings')}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { HealthEffects } from '../health/health-effects';
 import { NotificationEffects } from '../notifications/notification-effects';
+import { RemovalNotice } from '../invites/removal-notice';
 import { PhotoEffects } from '../photos/photo-effects';
 import { useOptionalProfile } from '../profile/profile-context';
 import { ProfileEffects } from '../profile/profile-effects';
@@ -14,6 +15,7 @@ export function SessionEffects(): ReactNode {
       <NotificationEffects />
       <PhotoEffects />
       <ProfileEffects />
+      <RemovalNotice />
       <HealthEffects />
       <PurchaseEffects />
     </>

@@ -6,6 +6,7 @@ import { useAccount, useSessionState } from '../../sync/session-context';
 import { SessionProvider } from '../../sync/session-provider';
 import { STACK_OPTIONS } from '../../ui/navigation';
 import { useAuthState } from '../accounts/auth-context';
+import { PendingInviteGate } from '../invites/invite-confirmation';
 import { OnboardingScreen } from '../profile/onboarding-screen';
 import { ProfileContext, useOptionalProfile } from '../profile/profile-context';
 import { FirstPullScreen } from './first-pull-screen';
@@ -37,7 +38,9 @@ export function SignedInLayout(): ReactNode {
   if (!session) return null;
   return (
     <SessionProvider session={session}>
-      <FirstPullGate />
+      <PendingInviteGate>
+        <FirstPullGate />
+      </PendingInviteGate>
     </SessionProvider>
   );
 }

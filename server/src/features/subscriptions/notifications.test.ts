@@ -93,7 +93,9 @@ describe.each(['apple', 'google'])('%s', (store) => {
   test('a slow response from the store does not overwrite a later one', async () => {
     const { user, purchase } = await server.createBuyer(store);
     await server.publishPurchase(applyEvent(purchase, 'cancel', new Date()));
-    await server.context.runAsSystem('test', (tx) => recordPurchase(tx, purchase, { fetchedAt: now }));
+    await server.context.runAsSystem('test', (tx) =>
+      recordPurchase(tx, purchase, { config: server.context.config, fetchedAt: now }),
+    );
     expect((await server.loadAccess(user)).subscription.status).toBe('canceled');
   });
 

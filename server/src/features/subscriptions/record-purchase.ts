@@ -6,6 +6,7 @@ import {
 } from '@triada/domain/subscriptions/subscription';
 import { sql, type Selectable } from 'kysely';
 import { z } from 'zod';
+import type { Config } from '../../config';
 import type { Transaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { StorePurchase } from '../../ports/store';
@@ -14,6 +15,7 @@ import { promoteToAmbassador } from './relationships';
 type PurchaseRow = Selectable<Tables['purchases']>;
 
 interface RecordOptions {
+  config: Config;
   /** When the request that read the purchase from the store began. */
   fetchedAt: Date;
   /** The user who sent the receipt. They get the purchase only if it belongs to no other account. */
@@ -88,7 +90,7 @@ async function markReplacedPurchases(
 export async function recordPurchase(
   tx: Transaction,
   fetchedPurchase: StorePurchase,
-  { fetchedAt, claimantId }: RecordOptions,
+  { config, fetchedAt, claimantId }: RecordOptions,
 ): Promise<string | null> {
   // One lock for all purchases, because a write depends on the rows of linked purchases and takes milliseconds.
   await sql`select pg_advisory_xact_lock(hashtext('record-purchase'))`.execute(tx);
@@ -124,6 +126,7 @@ export async function recordPurchase(
   // The trial is for first-time subscribers, so a paid purchase uses it up too.
   await tx.updateTable('users').set({ trial_used: true }).where('id', '=', ownerId).execute();
   const hasHeldPlan = ownerId === buyerId || getSubscriptionStatus(purchase, fetchedAt) !== 'expired';
-  if (isAmbassadorPlan(purchase.plan) && hasHeldPlan) await promoteToAmbassador(tx, ownerId, fetchedAt);
+  if (isAmbassadorPlan(purchase.plan) && hasHeldPlan)
+    await promoteToAmbassador(tx, config, ownerId, fetchedAt);
   return ownerId;
 }

@@ -22,7 +22,7 @@ export async function refreshPurchase(
   if (purchase.isSandbox && !config.ALLOW_TEST_PURCHASES) return { status: 'test_purchase' };
 
   const ownerId = await runAsSystem('record-purchase', (tx) =>
-    recordPurchase(tx, purchase, { fetchedAt, claimantId }),
+    recordPurchase(tx, purchase, { config, fetchedAt, claimantId }),
   );
   // Google refunds a purchase that stays unacknowledged, which is right for one that no account owns.
   if (ownerId !== null && purchase.needsAcknowledgement) await store.acknowledgePurchase?.(purchase);

@@ -1,6 +1,9 @@
 import { shortenCoverage } from '@triada/domain/subscriptions/subscription';
 import { sql } from 'kysely';
+import type { Config } from '../../config';
 import type { Transaction } from '../../db/database';
+import { appendToLedger } from '../../db/ledger';
+import { ENDED_LINKS_LEDGER } from '../invites/coach-links';
 
 // Every function here writes rows of several users, so it needs a system transaction.
 
@@ -22,7 +25,12 @@ export async function assignUpline(tx: Transaction, userId: string, uplineId: st
 }
 
 /** Makes a member or client an ambassador. Their coach, or else their referrer, becomes their upline. */
-export async function promoteToAmbassador(tx: Transaction, userId: string, now: Date): Promise<void> {
+export async function promoteToAmbassador(
+  tx: Transaction,
+  config: Config,
+  userId: string,
+  now: Date,
+): Promise<void> {
   const user = await tx
     .updateTable('users')
     .set({
@@ -41,10 +49,11 @@ export async function promoteToAmbassador(tx: Transaction, userId: string, now: 
     .set({ ended_at: now })
     .where('client_id', '=', userId)
     .where('ended_at', 'is', null)
-    .returning('ambassador_id')
+    .returning(['id', 'ambassador_id'])
     .executeTakeFirst();
   const uplineId = link?.ambassador_id ?? user.referrer_id;
   if (uplineId !== null) await assignUpline(tx, userId, uplineId);
+  if (link) await appendToLedger(config, ENDED_LINKS_LEDGER, link.id);
 }
 
 /**

@@ -16,6 +16,7 @@ import { SearchInput } from '../../../ui/search-input';
 import { StatTiles } from '../../../ui/stat-tiles';
 import { EmptyState, LoadingState } from '../../../ui/states';
 import { SCREEN_PADDING } from '../../../ui/theme';
+import { InviteCard } from '../../invites/invite-card';
 import { BusinessNotice } from '../business-notice';
 import { ListHeader } from '../list-header';
 import { openNewSale } from '../navigation';
@@ -144,6 +145,7 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
         ListHeaderComponent={
           <ListHeader>
             <BusinessNotice />
+            <InviteCard />
             {customers.length > 0 && (
               <>
                 <ClientStats customers={customers} alertsByCustomerId={alertsByCustomerId} />

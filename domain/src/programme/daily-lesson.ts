@@ -5,6 +5,8 @@ import { resolveLessonText, type ProgrammeWeek } from './lesson';
 
 const LESSONS_PER_WEEK = 7;
 
+export const PROGRAMME_LENGTH_DAYS = 13 * LESSONS_PER_WEEK;
+
 export interface DailyLesson {
   programmeDay: number;
   theme: string;

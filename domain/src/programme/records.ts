@@ -17,12 +17,35 @@ export const journalEntrySchema = z.strictObject({
 
 export const journalEntryRecord = defineRecord({ schema: journalEntrySchema });
 
+/** The optional note on a Money lesson's action. */
+export const actionNoteSchema = journalEntrySchema.extend({
+  text: createTextSchema(1, JOURNAL_LENGTH_LIMITS.max),
+});
+
+export const actionNoteRecord = defineRecord({ schema: actionNoteSchema });
+
+const amountCentsSchema = z.int().positive().max(MAX_AMOUNT_CENTS);
+
 export const moneyEntrySchema = z.strictObject({
   date: dateSchema,
   kind: z.enum(['expense', 'saving']),
-  amountCents: z.int().positive().max(MAX_AMOUNT_CENTS),
+  amountCents: amountCentsSchema,
   currency: currencySchema,
   note: createTextSchema(0, MAX_MONEY_NOTE_LENGTH),
 });
+export type MoneyEntry = z.infer<typeof moneyEntrySchema>;
 
 export const moneyEntryRecord = defineRecord({ schema: moneyEntrySchema });
+
+/** The amount behind the money goal. Each currency has its own, so a change of country can't relabel it. */
+export const savingsTargetSchema = z.strictObject({
+  currency: currencySchema,
+  amountCents: amountCentsSchema.optional(),
+  /** Savings dated earlier don't count toward the amount. */
+  startDate: dateSchema.optional(),
+});
+
+export const savingsTargetRecord = defineRecord({
+  schema: savingsTargetSchema,
+  getId: (target) => target.currency,
+});

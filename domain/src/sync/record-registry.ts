@@ -11,13 +11,20 @@ import { dayMarksRecord } from '../habits/records';
 import { customFoodRecord, mealLogRecord } from '../meals/records';
 import { medalAwardRecord } from '../medals/records';
 import { consentRecord, dietRecord, profileRecord } from '../profile/records';
-import { journalEntryRecord, moneyEntryRecord } from '../programme/records';
+import {
+  actionNoteRecord,
+  journalEntryRecord,
+  moneyEntryRecord,
+  savingsTargetRecord,
+} from '../programme/records';
 import { bodyEntryRecord } from '../progress/records';
+import { reminderSettingsRecord } from '../reminders/records';
 import { customExerciseRecord, workoutRecord } from '../workouts/records';
 import type { RecordDefinition } from './record-definition';
 
 /** Every type of private record. The keys are stored, so they are never renamed. */
 export const RECORD_REGISTRY = {
+  actionNote: actionNoteRecord,
   alertState: alertStateRecord,
   bodyEntry: bodyEntryRecord,
   businessSettings: businessSettingsRecord,
@@ -34,7 +41,9 @@ export const RECORD_REGISTRY = {
   payment: paymentRecord,
   product: productRecord,
   profile: profileRecord,
+  reminderSettings: reminderSettingsRecord,
   sale: saleRecord,
+  savingsTarget: savingsTargetRecord,
   workout: workoutRecord,
 };
 

@@ -86,3 +86,13 @@ export async function loadMonthSummaries(database: LocalDatabase): Promise<Month
   const entries = await loadEntries(database, MONTH_SCOPE);
   return entries.flatMap(([month, summaries]) => summaries.map((summary) => ({ ...summary, month })));
 }
+
+/** Recomputes every stale summary ahead of time, so that the next screen doesn't have to. */
+export async function refreshSummaries(database: LocalDatabase): Promise<void> {
+  for (const scope of [CUSTOMER_SCOPE, MONTH_SCOPE]) {
+    let hasStaleKeys = true;
+    while (hasStaleKeys) {
+      hasStaleKeys = await database.runTransaction((connection) => refreshBatch<unknown>(connection, scope));
+    }
+  }
+}

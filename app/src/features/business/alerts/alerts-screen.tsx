@@ -3,12 +3,30 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
 import { Header } from '../../../ui/header';
+import { Notice } from '../../../ui/notice';
 import { ListScreen } from '../../../ui/screen';
 import { EmptyState, LoadingState } from '../../../ui/states';
+import { useNotificationPermission } from '../../notifications/use-notification-permission';
 import { useCustomerMessages } from '../customers/use-customer-messages';
-import { useAlerts, useCustomerDirectory } from '../queries';
+import { ListHeader } from '../list-header';
+import { useAlerts, useCanEditBusiness, useCustomerDirectory } from '../queries';
 import { AlertCard } from './alert-card';
+import { getAlertChannel } from './alert-notifications';
 import { alertStrings } from './strings';
+
+function PermissionNotice(): ReactNode {
+  const t = useStrings(alertStrings);
+  const { permission, requestPermission } = useNotificationPermission();
+  const canEdit = useCanEditBusiness();
+  if (permission !== 'requestable' || !canEdit) return null;
+
+  const action = { label: t('allowNotifications'), onPress: () => requestPermission(getAlertChannel()) };
+  return (
+    <ListHeader>
+      <Notice tone="mind" icon={Bell} message={t('permissionPrompt')} action={action} />
+    </ListHeader>
+  );
+}
 
 export function AlertsScreen(): ReactNode {
   const t = useStrings(alertStrings);
@@ -25,6 +43,7 @@ export function AlertsScreen(): ReactNode {
         data={alerts}
         keyExtractor={(alert) => alert.id}
         getItemType={(alert) => alert.kind}
+        ListHeaderComponent={PermissionNotice}
         ListEmptyComponent={alerts ? emptyState : <LoadingState />}
         renderItem={({ item }) => (
           <View style={{ paddingBottom: 12 }}>

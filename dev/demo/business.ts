@@ -4,6 +4,7 @@ import { getClientCardId } from '@triada/domain/business/customers';
 import { BUSINESS_SETTINGS_ID, type CustomerCard, type Sale } from '@triada/domain/business/records';
 import { getSaleTotals } from '@triada/domain/business/sale-figures';
 import { buildSaleLine } from '@triada/domain/business/sale-lines';
+import type { ClientStatus } from '@triada/domain/invites/client-status';
 import { listClientsEndpoint } from '@triada/domain/invites/endpoints';
 import { buildCreate } from '@triada/domain/sync/changes';
 import type { Change } from '@triada/domain/sync/protocol';
@@ -57,10 +58,14 @@ function buildPurchaseChanges(customerId: string, today: string, random: SeededR
   });
 }
 
+export async function fetchClients(apiUrl: string, ambassador: Credentials): Promise<ClientStatus[]> {
+  const api = createApiClient({ ...ambassador, apiConnection: { apiUrl, fetch } });
+  return (await api.callEndpoint(listClientsEndpoint, {})).clients;
+}
+
 /** Gives the ambassador a catalog, customers and months of sales. Call it after her clients have linked. */
 export async function seedBusiness(apiUrl: string, ambassador: Credentials): Promise<void> {
-  const api = createApiClient({ ...ambassador, apiConnection: { apiUrl, fetch } });
-  const { clients } = await api.callEndpoint(listClientsEndpoint, {});
+  const clients = await fetchClients(apiUrl, ambassador);
   const today = getLocalDate(new Date(), PERSONAS.ambassador.profile.timeZone);
   const random = new SeededRandom(CUSTOMER_COUNT);
   const openingBalance = { date: addDays(today, -200), amountCents: 45_000, currency: 'MXN' } as const;

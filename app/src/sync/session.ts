@@ -17,6 +17,8 @@ export interface SessionState {
   /** False until this device has pulled the account's records once. */
   hasPulled: boolean;
   hasLastSyncFailed: boolean;
+  /** How many syncs have succeeded since the session opened. */
+  syncCount: number;
   /** True if the device's clock is more than a day from the server's. */
   isClockWrong: boolean;
 }
@@ -61,6 +63,7 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     account: options.account,
     hasPulled: hasPulledEntry.get() ?? false,
     hasLastSyncFailed: false,
+    syncCount: 0,
     isClockWrong: false,
   }));
 
@@ -77,7 +80,11 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     try {
       await synchronizeRecords({ api, database, keyValues, store }, updateState);
       await hasPulledEntry.set(true);
-      state.setState({ hasPulled: true, hasLastSyncFailed: false });
+      state.setState({
+        hasPulled: true,
+        hasLastSyncFailed: false,
+        syncCount: state.getState().syncCount + 1,
+      });
     } catch (error) {
       state.setState({ hasLastSyncFailed: true });
       throw error;

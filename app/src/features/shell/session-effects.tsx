@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AlertEffects } from '../business/alerts/alert-effects';
 import { HealthEffects } from '../health/health-effects';
 import { NotificationEffects } from '../notifications/notification-effects';
 import { RemovalNotice } from '../invites/removal-notice';
@@ -18,6 +19,7 @@ export function SessionEffects(): ReactNode {
       <RemovalNotice />
       <HealthEffects />
       <PurchaseEffects />
+      <AlertEffects />
     </>
   );
 }

@@ -25,7 +25,7 @@ export async function logWalk(page, minutes = 25) {
 export async function addExercise(page, name, query = name) {
   await clickButton(page, 'Add exercises');
   await getField(page, 'Search exercises').fill(query);
-  await page.getByRole('checkbox', { name: new RegExp(`^${name}`) }).click();
+  await page.getByRole('checkbox').getByText(name, { exact: true }).click();
   await clickButton(page, 'Add 1 exercise');
   return page.getByRole('group', { name, exact: true });
 }

@@ -6,17 +6,17 @@ import {
 } from '@triada/domain/workouts/muscle-volume';
 import { MUSCLE_GROUPS, type MuscleGroup } from '@triada/domain/workouts/records';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Body, { type Slug } from 'react-native-body-highlighter';
 import { useStrings } from '../../i18n/strings';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
+import { MAX_CONTENT_WIDTH, useColors } from '../../ui/theme';
 import { useProfile } from '../profile/profile-context';
 import { muscleStrings } from './muscle-strings';
 
-/** Two figures of 200 × 400 points at this scale fit a card on a 320-point screen. */
-const FIGURE_SCALE = 0.63;
+const UNSCALED_FIGURE_WIDTH = 200;
+const FIGURE_SHARE_OF_SCREEN = 0.38;
 const HALF_OPACITY_HEX = '80';
 const SIDES = ['front', 'back'] as const;
 
@@ -53,6 +53,8 @@ export function MuscleDiagram({ setCounts }: { setCounts: SetCounts }): ReactNod
   const t = useStrings(muscleStrings);
   const { sex } = useProfile();
   const bandColors = useBandColors();
+  const screenWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const scale = (screenWidth * FIGURE_SHARE_OF_SCREEN) / UNSCALED_FIGURE_WIDTH;
   const bodyParts = [
     ...UNTRACKED_SLUGS.map((slug) => ({ slug, color: bandColors.none })),
     ...MUSCLE_GROUPS.flatMap((muscleGroup) => {
@@ -66,7 +68,7 @@ export function MuscleDiagram({ setCounts }: { setCounts: SetCounts }): ReactNod
       <Row accessible role="img" aria-label={t('diagram')} gap={0} justify="space-evenly">
         {SIDES.map((side) => (
           <Column key={side} aria-hidden gap={0} align="center" style={styles.figure}>
-            <Body data={bodyParts} side={side} gender={sex} scale={FIGURE_SCALE} border="none" />
+            <Body data={bodyParts} side={side} gender={sex} scale={scale} border="none" />
             <Text variant="caption">{t(`side.${side}`)}</Text>
           </Column>
         ))}

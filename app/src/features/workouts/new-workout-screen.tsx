@@ -24,10 +24,9 @@ import { showToast } from '../../ui/toast-store';
 import { exerciseStrings } from './exercise-strings';
 import { reportFutureStart } from './form/start-fields';
 import { WorkoutFields } from './form/workout-fields';
-import { DEFAULT_WORKOUT } from './quick-log';
 import { workoutStrings } from './strings';
 import { WORKOUT_DRAFT_KEY } from './workout-draft';
-import { listExerciseSessions, listSessionSets, useRecentWorkouts } from './workout-queries';
+import { DEFAULT_WORKOUT, listExerciseSessions, listSessionSets, useUsualWorkouts } from './workout-queries';
 
 async function countNewRecords(
   database: LocalDatabase,
@@ -94,12 +93,12 @@ function NewWorkoutForm({ defaultValues }: { defaultValues: WorkoutFormValues })
 export function NewWorkoutScreen(): ReactNode {
   const t = useStrings(workoutStrings);
   const params = useLocalSearchParams<{ activity?: string }>();
-  const loggedWorkouts = useRecentWorkouts()?.filter((workout) => !workout.source);
-  if (!loggedWorkouts) return <Screen header={<Header title={t('logWorkout')} />} />;
+  const usualWorkouts = useUsualWorkouts();
+  if (!usualWorkouts) return <Screen header={<Header title={t('logWorkout')} />} />;
 
   const activity =
-    ACTIVITIES.find((name) => name === params.activity) ?? (loggedWorkouts[0] ?? DEFAULT_WORKOUT).activity;
-  const { minutes } = loggedWorkouts.find((workout) => workout.activity === activity) ?? DEFAULT_WORKOUT;
+    ACTIVITIES.find((name) => name === params.activity) ?? (usualWorkouts[0] ?? DEFAULT_WORKOUT).activity;
+  const { minutes } = usualWorkouts.find((workout) => workout.activity === activity) ?? DEFAULT_WORKOUT;
   return (
     <NewWorkoutForm defaultValues={{ activity, minutes, distanceKm: null, exercises: [], start: null }} />
   );

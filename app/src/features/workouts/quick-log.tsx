@@ -1,8 +1,6 @@
 import { buildCreate, buildDelete } from '@triada/domain/sync/changes';
-import type { Workout } from '@triada/domain/workouts/records';
 import { convertFromFormValues } from '@triada/domain/workouts/workout-form';
 import { isSameSession } from '@triada/domain/workouts/workout-interval';
-import { uniqBy } from 'es-toolkit/array';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { commonStrings } from '../../i18n/common-strings';
@@ -15,12 +13,9 @@ import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast-store';
 import { getActivityIcon } from './activity-icons';
 import { workoutStrings } from './strings';
-import { useRecentWorkouts } from './workout-queries';
-
-type Shortcut = Pick<Workout, 'activity' | 'minutes'>;
+import { useRecentWorkouts, useUsualWorkouts, type UsualWorkout } from './workout-queries';
 
 const MAX_SHORTCUT_COUNT = 3;
-export const DEFAULT_WORKOUT: Shortcut = { activity: 'walking', minutes: 30 };
 
 /** Logs one of the user's recent activities, with its last duration, as having just ended. */
 export function QuickLog(): ReactNode {
@@ -28,12 +23,10 @@ export function QuickLog(): ReactNode {
   const tCommon = useStrings(commonStrings);
   const { store } = useSession();
   const recentWorkouts = useRecentWorkouts();
-  if (!recentWorkouts) return null;
+  const shortcuts = useUsualWorkouts()?.filter(({ activity }) => activity !== 'weights');
+  if (!shortcuts) return null;
 
-  const candidates = recentWorkouts.filter(({ activity, source }) => activity !== 'weights' && !source);
-  const shortcuts = uniqBy([...candidates, DEFAULT_WORKOUT], ({ activity }) => activity);
-
-  async function logWorkout({ activity, minutes }: Shortcut): Promise<void> {
+  async function logWorkout({ activity, minutes }: UsualWorkout): Promise<void> {
     const now = getDeviceTime();
     const workout = convertFromFormValues({ activity, minutes, exercises: [] }, now);
     if (recentWorkouts?.some((recentWorkout) => isSameSession(recentWorkout, workout))) {

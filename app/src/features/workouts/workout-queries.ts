@@ -1,11 +1,14 @@
 import type { RecordOf } from '@triada/domain/sync/record-registry';
-import type { ExerciseSet } from '@triada/domain/workouts/records';
-import { orderBy } from 'es-toolkit/array';
+import type { ExerciseSet, Workout } from '@triada/domain/workouts/records';
+import { orderBy, uniqBy } from 'es-toolkit/array';
 import { selectJsonRows, type LocalDatabase } from '../../db/local-database';
 import { useLocalQuery } from '../../sync/record-queries';
 import type { RecordFilter } from '../../sync/record-store';
 
+export type UsualWorkout = Pick<Workout, 'activity' | 'minutes'>;
+
 const RECENT_WORKOUT_COUNT = 40;
+export const DEFAULT_WORKOUT: UsualWorkout = { activity: 'walking', minutes: 30 };
 
 interface ExerciseSession {
   date: string;
@@ -24,6 +27,12 @@ export function useWorkouts(filter: RecordFilter): RecordOf<'workout'>[] | undef
 
 export function useRecentWorkouts(): RecordOf<'workout'>[] | undefined {
   return useWorkouts({ limit: RECENT_WORKOUT_COUNT });
+}
+
+/** Lists the activities that the user logged recently, newest first, each with its last duration. */
+export function useUsualWorkouts(): UsualWorkout[] | undefined {
+  const loggedWorkouts = useRecentWorkouts()?.filter((workout) => workout.source === undefined);
+  return loggedWorkouts && uniqBy([...loggedWorkouts, DEFAULT_WORKOUT], ({ activity }) => activity);
 }
 
 /** Lists the sessions of one exercise, newest first. With no `startedBefore`, lists all of them. */

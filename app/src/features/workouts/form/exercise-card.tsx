@@ -2,7 +2,7 @@ import { MAX_SET_COUNT, type Exercise } from '@triada/domain/workouts/records';
 import { listValidSets, type WorkoutFormValues } from '@triada/domain/workouts/workout-form';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useFieldArray, useWatch, type Control } from 'react-hook-form';
+import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useLocale, useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -16,29 +16,32 @@ import { ExerciseMenu, type ExerciseActions } from './exercise-menu';
 import { SetHeaderRow, SetRow } from './set-row';
 
 interface ExerciseCardProps extends ExerciseActions {
-  control: Control<WorkoutFormValues>;
+  form: UseFormReturn<WorkoutFormValues>;
   exercise: Exercise;
   exerciseIndex: number;
   savedStartedAt: string | undefined;
 }
 
-export function ExerciseCard({
-  control,
-  exercise,
-  exerciseIndex,
-  savedStartedAt,
-  ...actions
-}: ExerciseCardProps): ReactNode {
+/** Watches the form by itself, so that a keystroke doesn't render every set again. */
+function LiveRecordBadge({ form, exercise, exerciseIndex, savedStartedAt }: ExerciseCardProps): ReactNode {
+  const exercises = useWatch({ control: form.control, name: 'exercises' });
+  const sets = listValidSets(exercises[exerciseIndex]?.sets ?? []);
+  return <NewRecordBadge exerciseId={exercise.exerciseId} sets={sets} startedAt={savedStartedAt} />;
+}
+
+export function ExerciseCard(props: ExerciseCardProps): ReactNode {
+  const { form, exercise, exerciseIndex, savedStartedAt, ...actions } = props;
+  const { control } = form;
   const t = useStrings(exerciseStrings);
   const tMuscles = useStrings(muscleStrings);
   const { exerciseId, muscleGroup } = exercise;
   const name = exercise.name[useLocale()];
   const sets = useFieldArray({ control, name: `exercises.${exerciseIndex}.sets` });
-  const setValues = useWatch({
-    control,
-    compute: (values: WorkoutFormValues) => values.exercises[exerciseIndex]?.sets ?? [],
-  });
   const lastSession = useExerciseSessions(exerciseId, savedStartedAt)?.[0];
+
+  function copyLastSet(): void {
+    sets.append(form.getValues(`exercises.${exerciseIndex}.sets`).slice(-1), { shouldFocus: false });
+  }
 
   return (
     <Card>
@@ -68,9 +71,9 @@ export function ExerciseCard({
           icon={Plus}
           label={t('addSet')}
           disabled={sets.fields.length >= MAX_SET_COUNT}
-          onPress={() => sets.append(setValues.slice(-1), { shouldFocus: false })}
+          onPress={copyLastSet}
         />
-        <NewRecordBadge exerciseId={exerciseId} sets={listValidSets(setValues)} startedAt={savedStartedAt} />
+        <LiveRecordBadge {...props} />
       </Column>
     </Card>
   );

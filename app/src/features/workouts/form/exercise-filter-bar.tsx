@@ -55,6 +55,6 @@ export function ExerciseFilterBar({ filter, onChange }: ExerciseFilterBarProps):
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SCREEN_PADDING },
+  search: { paddingHorizontal: SCREEN_PADDING, paddingTop: 4 },
   chips: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 4 },
 });

@@ -100,7 +100,7 @@ export function ExerciseList({ form, exercises, savedStartedAt }: ExerciseListPr
       {exercises.fields.map((exercise, index) => (
         <ExerciseCard
           key={exercise.id}
-          control={form.control}
+          form={form}
           exercise={exercise}
           exerciseIndex={index}
           savedStartedAt={savedStartedAt}

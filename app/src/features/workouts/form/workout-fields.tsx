@@ -4,6 +4,7 @@ import {
   DISTANCE_ACTIVITIES,
   MAX_DISTANCE_KM,
   WORKOUT_LIMITS_MINUTES,
+  type Activity,
 } from '@triada/domain/workouts/records';
 import type { WorkoutFormValues } from '@triada/domain/workouts/workout-form';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { SegmentedControl } from '../../../ui/segmented-control';
 import { useDisplayUnits } from '../../profile/profile-context';
 import { getActivityIcon } from '../activity-icons';
 import { workoutStrings } from '../strings';
+import { useUsualWorkouts } from '../workout-queries';
 import { ExerciseList } from './exercise-list';
 import { FieldRow } from './field-row';
 import { StartFields } from './start-fields';
@@ -71,6 +73,15 @@ export function WorkoutFields({ form, savedStartedAt }: WorkoutFieldsProps): Rea
   const activity = useWatch({ control, name: 'activity' });
   const exercises = useFieldArray({ control, name: 'exercises' });
   const hasExercises = exercises.fields.length > 0;
+  const usualWorkouts = useUsualWorkouts();
+
+  function applyActivityDefaults(selectedActivity: Activity): void {
+    if (!DISTANCE_ACTIVITIES.includes(selectedActivity)) form.setValue('distanceKm', null);
+
+    const usualWorkout = usualWorkouts?.find((workout) => workout.activity === selectedActivity);
+    const hasOwnDuration = savedStartedAt !== undefined || form.getFieldState('minutes').isDirty;
+    if (usualWorkout && !hasOwnDuration) form.resetField('minutes', { defaultValue: usualWorkout.minutes });
+  }
 
   return (
     <>
@@ -85,9 +96,7 @@ export function WorkoutFields({ form, savedStartedAt }: WorkoutFieldsProps): Rea
             label: t(`activity.${value}`),
             icon: getActivityIcon(value),
           }))}
-          onSelect={(selectedActivity) => {
-            if (!DISTANCE_ACTIVITIES.includes(selectedActivity)) form.setValue('distanceKm', null);
-          }}
+          onSelect={applyActivityDefaults}
         />
       )}
       {(hasExercises || activity === 'weights') && (

@@ -8,7 +8,7 @@ import { blockApi, clickButton, expectText, getButton, getDate, getField, select
 import { test } from './support/fixtures';
 import { addExercise, openWorkoutForm, saveNewWorkout } from './support/workouts';
 
-const BAND_FILLS = { none: '#E6E2D8', moderate: '#B93C1A80', high: '#B93C1A' };
+const BAND_FILLS = { none: '#5B675F40', moderate: '#B93C1A80', high: '#B93C1A' };
 
 function buildBenchWorkout(date, exerciseOptions?) {
   const dates = { date, loggedOn: date, startedAt: `${date}T18:00:00.000Z` };

@@ -17,6 +17,7 @@ import { muscleStrings } from './muscle-strings';
 
 const UNSCALED_FIGURE_WIDTH = 200;
 const FIGURE_SHARE_OF_SCREEN = 0.38;
+const QUARTER_OPACITY_HEX = '40';
 const HALF_OPACITY_HEX = '80';
 const SIDES = ['front', 'back'] as const;
 
@@ -42,7 +43,11 @@ const UNTRACKED_SLUGS: Slug[] = ['ankles', 'feet', 'hair', 'hands', 'head', 'kne
 
 function useBandColors(): Record<VolumeBand, string> {
   const colors = useColors();
-  return { none: colors.line, moderate: `${colors.body}${HALF_OPACITY_HEX}`, high: colors.body };
+  return {
+    none: `${colors.muted}${QUARTER_OPACITY_HEX}`,
+    moderate: `${colors.body}${HALF_OPACITY_HEX}`,
+    high: colors.body,
+  };
 }
 
 export function BandSwatch({ band }: { band: VolumeBand }): ReactNode {

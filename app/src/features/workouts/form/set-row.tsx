@@ -20,15 +20,19 @@ const MAX_FONT_SCALE_FOR_PREVIOUS_SET = 1.3;
 
 type SetCells = Partial<Record<'setNumber' | 'previousSet' | 'load' | 'reps' | 'action', ReactNode>>;
 
-function SetColumns({ setNumber, previousSet, load, reps, action }: SetCells): ReactNode {
+/** Cells align at the top, so that an error under one input doesn't shift the others. */
+function SetColumns({ minHeight, ...cells }: SetCells & { minHeight?: number }): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const cellStyle = { minHeight, justifyContent: 'center' } as const;
   return (
-    <Row gap={4} style={{ marginRight: -12 }}>
-      <View style={{ width: 18 * fontScale }}>{setNumber}</View>
-      {fontScale <= MAX_FONT_SCALE_FOR_PREVIOUS_SET && <View style={{ flex: 9 }}>{previousSet}</View>}
-      <View style={{ flex: 9 }}>{load}</View>
-      <View style={{ flex: 8 }}>{reps}</View>
-      <View style={{ width: MIN_TARGET_SIZE }}>{action}</View>
+    <Row gap={4} align="flex-start" style={{ marginRight: -12 }}>
+      <View style={[cellStyle, { width: 20 * fontScale }]}>{cells.setNumber}</View>
+      {fontScale <= MAX_FONT_SCALE_FOR_PREVIOUS_SET && (
+        <View style={[cellStyle, { flex: 1 }]}>{cells.previousSet}</View>
+      )}
+      <View style={{ flex: 1 }}>{cells.load}</View>
+      <View style={{ flex: 1 }}>{cells.reps}</View>
+      <View style={{ width: MIN_TARGET_SIZE }}>{cells.action}</View>
     </Row>
   );
 }
@@ -70,6 +74,7 @@ export function SetRow({ control, name, setNumber, previousSet, onRemove }: SetR
 
   return (
     <SetColumns
+      minHeight={MIN_TARGET_SIZE}
       setNumber={
         <Text variant="strong" color="body">
           {setNumber}

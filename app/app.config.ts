@@ -1,5 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
 import brand from '../domain/src/i18n/brand.json';
+import permissionTexts from './permission-texts.json';
+
+const HEALTH_PERMISSIONS = ['WEIGHT', 'EXERCISE', 'DISTANCE'].flatMap((dataType) => [
+  `android.permission.health.READ_${dataType}`,
+  `android.permission.health.WRITE_${dataType}`,
+]);
+
+const {
+  NSCameraUsageDescription: cameraPermission,
+  NSPhotoLibraryUsageDescription: photosPermission,
+  ...healthPermissionTexts
+} = permissionTexts.en;
 
 const config: ExpoConfig = {
   name: brand.appName,
@@ -10,7 +22,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'com.example.triada' },
-  android: { package: 'com.example.triada' },
+  android: { package: 'com.example.triada', permissions: HEALTH_PERMISSIONS },
+  locales: { en: { ios: permissionTexts.en }, es: { ios: permissionTexts.es } },
   plugins: [
     ['expo-router', { root: './src/routes' }],
     'expo-iap',
@@ -18,6 +31,12 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-notifications',
     'expo-sqlite',
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['@kingstinct/react-native-healthkit', { ...healthPermissionTexts, background: false }],
+    'react-native-health-connect',
   ],
 };
 

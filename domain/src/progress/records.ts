@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { healthSourceSchema } from '../health/source';
 import { photoIdSchema } from '../photos/photo';
 import { defineRecord } from '../sync/record-definition';
 import { dateSchema, instantSchema } from '../time/calendar';
@@ -38,7 +39,7 @@ export const bodyEntrySchema = z.strictObject({
   photoId: photoIdSchema.optional(),
   pose: z.enum(POSES).optional(),
   /** The health platform that the entry was imported from. Absent if it was entered in the app. */
-  source: z.enum(['healthKit', 'healthConnect']).optional(),
+  source: healthSourceSchema.optional(),
 });
 export type BodyEntry = z.infer<typeof bodyEntrySchema>;
 

@@ -31,6 +31,36 @@ const EXPENSE_NOTES = [
   { en: 'Pharmacy', es: 'Farmacia' },
 ];
 
+const ACTION_NOTES = [
+  {
+    en: 'Fixed costs: rent 1,150, car 320, phone 55, power about 90.',
+    es: 'Fijos: renta 4,500, luz 380, gas 520, celular 200.',
+  },
+  {
+    en: 'Move 40 to savings on payday, before anything else.',
+    es: 'Apartar 300 en cuanto caiga la quincena.',
+  },
+  {
+    en: 'Lunches out add up the most. I will pack two a week.',
+    es: 'Lo que más se me va es en antojos. Voy a llevar fruta.',
+  },
+];
+
+const ACTION_NOTE_INTERVAL_DAYS = 5;
+
+function buildActionNote({ persona, date, dayIndex, random }: HistoryDay): Change {
+  const text = random.pickItem(ACTION_NOTES)[persona.profile.locale];
+  return buildCreate('actionNote', randomUUID(), { date, programmeDay: dayIndex + 1, text });
+}
+
+function buildSavingsTarget({ persona: { profile } }: HistoryDay): Change {
+  const currency = COUNTRY_CURRENCIES[profile.country];
+  return buildCreate('savingsTarget', currency, {
+    currency,
+    amountCents: currency === 'MXN' ? 1_200_000 : 450_000,
+  });
+}
+
 function buildMoneyEntry({ persona: { profile }, date, random }: HistoryDay): Change {
   const isSaving = random.nextBoolean(0.25);
   return buildCreate('moneyEntry', randomUUID(), {
@@ -50,5 +80,7 @@ export function buildProgrammeChanges(day: HistoryDay): Change[] {
     buildMark('mental', { date, instant: getInstantAt('20:30') }),
     buildMark('financial', { date, instant: getInstantAt('20:40') }),
     ...(random.nextBoolean(0.6) ? [buildMoneyEntry(day)] : []),
+    ...(dayIndex % ACTION_NOTE_INTERVAL_DAYS === 0 ? [buildActionNote(day)] : []),
+    ...(dayIndex === 0 ? [buildSavingsTarget(day)] : []),
   ];
 }

@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit/math';
-import { listCompleteDates } from '../habits/completion';
 import type { DayMarks, HabitModule } from '../habits/records';
 import { summarizeMoney, type MoneySummary } from '../programme/money-summary';
 import type { MoneyEntry } from '../programme/records';
@@ -13,7 +12,6 @@ interface WeekRecords {
 }
 
 export interface WeekRecap {
-  completeDayCount: number;
   doneDayCounts: Record<HabitModule, number>;
   mealCount: number;
   workoutCount: number;
@@ -25,7 +23,6 @@ export function summarizeWeek({ days, meals, workouts, moneyEntries }: WeekRecor
   const countDoneDays = (module: HabitModule): number =>
     days.filter((day) => day[module] !== undefined).length;
   return {
-    completeDayCount: listCompleteDates(days).length,
     doneDayCounts: {
       physical: countDoneDays('physical'),
       mental: countDoneDays('mental'),

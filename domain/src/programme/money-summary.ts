@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { currencySchema, type Currency } from '../profile/country';
 import type { MoneyEntry } from './records';
 
-export interface MoneyTotals {
+interface MoneyTotals {
   expenseCents: number;
   savingCents: number;
 }

@@ -10,19 +10,20 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { MODULE_STYLES } from '../habits/module-styles';
 import { habitStrings } from '../habits/strings';
+import { PreviousEntry } from './journal/previous-entry';
 import { programmeStrings } from './strings';
 import type { LessonModule } from './use-daily-lesson';
 
 interface LessonScreenProps {
   module: LessonModule;
   lesson: DailyLesson;
-  /** The button that finishes the module. Omit it once the module is done. */
-  finishButton?: ReactNode;
+  isDone: boolean;
+  footer: ReactNode;
   children: ReactNode;
 }
 
 /** The layout that the Mind and Money screens share. */
-export function LessonScreen({ module, lesson, finishButton, children }: LessonScreenProps): ReactNode {
+export function LessonScreen({ module, lesson, isDone, footer, children }: LessonScreenProps): ReactNode {
   const t = useStrings(programmeStrings);
   const tHabits = useStrings(habitStrings);
   const { tone } = MODULE_STYLES[module];
@@ -31,8 +32,8 @@ export function LessonScreen({ module, lesson, finishButton, children }: LessonS
   );
 
   return (
-    <Screen header={<Header title={tHabits(`module.${module}`)} trailing={badge} />} footer={finishButton}>
-      {!finishButton && <Notice tone="money" icon={CircleCheck} message={t('doneToday')} />}
+    <Screen header={<Header title={tHabits(`module.${module}`)} trailing={badge} />} footer={footer}>
+      {isDone && <Notice tone="money" icon={CircleCheck} message={t('doneToday')} />}
       <Text role="heading" variant="title">
         {lesson.title}
       </Text>
@@ -47,6 +48,7 @@ export function LessonScreen({ module, lesson, finishButton, children }: LessonS
         </Text>
         <Text variant="strong">{lesson.task}</Text>
       </Card>
+      <PreviousEntry module={module} programmeDay={lesson.programmeDay} />
       {children}
     </Screen>
   );

@@ -9,11 +9,13 @@ import { useRecords } from '../../sync/record-queries';
 import { useSession } from '../../sync/session-context';
 import { getDeviceTime } from '../../time/clock';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
+import { ListCard } from '../../ui/card';
 import { navigateBack } from '../../ui/navigation';
-import { Text } from '../../ui/text';
 import { useHabitDay, type HabitDay } from '../habits/use-habit-day';
-import { JournalField } from './journal-field';
+import { CrisisHelpRow } from './crisis-help-row';
+import { EntryCard } from './journal/entry-card';
+import { EntryListRow } from './journal/entry-list-row';
+import { JournalField } from './journal/journal-field';
 import { LessonScreen } from './lesson-screen';
 import { programmeStrings } from './strings';
 import { useDailyLesson } from './use-daily-lesson';
@@ -26,8 +28,9 @@ function MentalLesson({ day }: { day: HabitDay }): ReactNode {
   const lesson = useDailyLesson('mental', day);
   const entries = useRecords('journalEntry', { dates: [day.today] });
   const { form, draft } = useDraftForm('journal', journalFormSchema, { text: '' });
+  const isDone = !day.missingModules.includes('mental');
   // Text in progress stays editable if another device finishes the module meanwhile.
-  const isEditing = day.missingModules.includes('mental') || Boolean(draft.get()?.text);
+  const isEditing = !isDone || entries?.length === 0 || Boolean(draft.get()?.text);
 
   const saveEntry = form.handleSubmit(async ({ text }) => {
     const now = getDeviceTime();
@@ -43,18 +46,18 @@ function MentalLesson({ day }: { day: HabitDay }): ReactNode {
     <LessonScreen
       module="mental"
       lesson={lesson}
-      finishButton={isEditing && <Button label={t('saveAndFinish')} onPress={saveEntry} />}
+      isDone={isDone}
+      footer={isEditing && <Button label={t('saveAndFinish')} onPress={saveEntry} />}
     >
       {isEditing ? (
         <JournalField control={form.control} />
       ) : (
-        entries?.map((entry) => (
-          <Card key={entry.id}>
-            <Text variant="caption">{t('journal')}</Text>
-            <Text selectable>{entry.text}</Text>
-          </Card>
-        ))
+        entries?.map((entry) => <EntryCard key={entry.id} module="mental" entry={entry} />)
       )}
+      <ListCard>
+        <EntryListRow module="mental" />
+        <CrisisHelpRow />
+      </ListCard>
     </LessonScreen>
   );
 }

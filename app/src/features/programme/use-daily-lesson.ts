@@ -9,7 +9,11 @@ const WEEKS_BY_MODULE = { mental: MIND_WEEKS, financial: MONEY_WEEKS };
 
 export type LessonModule = keyof typeof WEEKS_BY_MODULE;
 
-export function useDailyLesson(module: LessonModule, { days, today }: HabitDay): DailyLesson {
+export function useLesson(module: LessonModule, programmeDay: number): DailyLesson {
   const audience = { locale: useLocale(), country: useProfile().country };
-  return getDailyLesson(WEEKS_BY_MODULE[module], getProgrammeDay(days, module, today), audience);
+  return getDailyLesson(WEEKS_BY_MODULE[module], programmeDay, audience);
+}
+
+export function useDailyLesson(module: LessonModule, { days, today }: HabitDay): DailyLesson {
+  return useLesson(module, getProgrammeDay(days, module, today));
 }

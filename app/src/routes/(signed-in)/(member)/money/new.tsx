@@ -1,1 +1,1 @@
-export { NewMoneyEntryScreen as default } from '../../../../features/programme/new-money-entry-screen';
+export { NewMoneyEntryScreen as default } from '../../../../features/programme/money/new-money-entry-screen';

@@ -4,14 +4,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { TextField } from '../../forms/text-field';
-import { useStrings } from '../../i18n/strings';
-import { Column, Row } from '../../ui/layout';
-import { Footnote } from '../../ui/notice';
-import { programmeStrings } from './strings';
+import { TextField } from '../../../forms/text-field';
+import { useStrings } from '../../../i18n/strings';
+import { Column, Row } from '../../../ui/layout';
+import { Footnote } from '../../../ui/notice';
+import { journalStrings } from './strings';
 
 export function JournalField({ control }: { control: Control<{ text: string }> }): ReactNode {
-  const t = useStrings(programmeStrings);
+  const t = useStrings(journalStrings);
   const missingCount = JOURNAL_LENGTH_LIMITS.min - useWatch({ control, name: 'text' }).trim().length;
 
   return (

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../i18n/strings';
+import { useToday } from '../../time/clock';
+import { ListCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { MedalsRow } from '../medals/medals-row';
+import { historyStrings } from './strings';
+
+/** Opens the recap of the week that contains `date`. */
+export function RecapRow({ date }: { date: string }): ReactNode {
+  const t = useStrings(historyStrings);
+  return (
+    <ListRow
+      leading={<Icon icon={ChartNoAxesColumn} />}
+      title={t('recap')}
+      subtitle={t('recapDetail')}
+      onPress={() => router.navigate(`/recap?date=${date}`)}
+    />
+  );
+}
+
+export function HistoryLinks(): ReactNode {
+  const t = useStrings(historyStrings);
+  const today = useToday();
+  return (
+    <ListCard>
+      <MedalsRow />
+      <ListRow
+        leading={<Icon icon={CalendarDays} />}
+        title={t('calendar')}
+        subtitle={t('calendarDetail')}
+        onPress={() => router.navigate('/calendar')}
+      />
+      <RecapRow date={today} />
+    </ListCard>
+  );
+}

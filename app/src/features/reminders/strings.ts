@@ -1,0 +1,42 @@
+import { defineStrings } from '../../i18n/strings';
+
+export const reminderStrings = defineStrings({
+  namespace: 'reminders',
+  en: {
+    dailyReminder: 'Daily reminder',
+    dailyReminderDetail: 'Only on days when something is left',
+    time: 'Reminder time',
+    oneLeft: 'Only {{first}} is left today',
+    twoLeft: '{{first}} and {{second}} are left today',
+    threeLeft: '{{first}}, {{second}} and {{third}} are left today',
+    encouragement: 'There is still time. Start with five minutes.',
+    streakEncouragement: 'There is still time to take your streak to {{next}} days.',
+    continue: 'Continue with {{first}}',
+    offerTitle: 'Want a reminder at {{time}}?',
+    offerDetail: 'Only on days when something is left. You can change the time in Settings.',
+    acceptOffer: 'Remind me',
+    declineOffer: 'No, thanks',
+    enabled: 'Your reminder is on.',
+    inAppOnly: 'Notifications are off on this phone, so your reminder shows inside the app.',
+    allowNotifications: 'Allow notifications',
+  },
+  es: {
+    dailyReminder: 'Recordatorio diario',
+    dailyReminderDetail: 'Solo los días en que te falte algo',
+    time: 'Hora del recordatorio',
+    oneLeft: 'Hoy solo te falta {{first}}',
+    twoLeft: 'Hoy te faltan {{first}} y {{second}}',
+    threeLeft: 'Hoy te esperan {{first}}, {{second}} y {{third}}',
+    encouragement: 'Todavía hay tiempo. Empieza con cinco minutos.',
+    streakEncouragement: 'Todavía alcanzas a llevar tu racha a {{next}} días.',
+    continue: 'Seguir con {{first}}',
+    offerTitle: '¿Quieres un recordatorio ({{time}})?',
+    offerDetail: 'Solo los días en que te falte algo. Puedes cambiar la hora en Ajustes.',
+    acceptOffer: 'Sí, avísame',
+    declineOffer: 'No, gracias',
+    enabled: 'Tu recordatorio quedó activado.',
+    inAppOnly:
+      'Este teléfono tiene apagadas las notificaciones, así que verás tu recordatorio dentro de la app.',
+    allowNotifications: 'Permitir notificaciones',
+  },
+});

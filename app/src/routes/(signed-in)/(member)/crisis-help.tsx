@@ -1,0 +1,1 @@
+export { CrisisHelpScreen as default } from '../../../features/programme/crisis-help-screen';

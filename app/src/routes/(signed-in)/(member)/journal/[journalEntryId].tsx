@@ -1,0 +1,1 @@
+export { EditJournalEntryScreen as default } from '../../../../features/programme/journal/edit-entry-screen';

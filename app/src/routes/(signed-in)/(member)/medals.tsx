@@ -1,0 +1,1 @@
+export { MedalsScreen as default } from '../../../features/medals/medals-screen';

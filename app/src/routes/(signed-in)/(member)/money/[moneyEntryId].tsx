@@ -1,0 +1,1 @@
+export { EditMoneyEntryScreen as default } from '../../../../features/programme/money/edit-money-entry-screen';

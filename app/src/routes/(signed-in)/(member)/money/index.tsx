@@ -1,0 +1,1 @@
+export { MoneyMonthScreen as default } from '../../../../features/programme/money/money-month-screen';

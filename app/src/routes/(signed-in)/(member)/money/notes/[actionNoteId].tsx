@@ -1,0 +1,1 @@
+export { EditActionNoteScreen as default } from '../../../../../features/programme/journal/edit-entry-screen';

@@ -1,0 +1,1 @@
+export { ActionNotesScreen as default } from '../../../../../features/programme/journal/entry-list-screen';

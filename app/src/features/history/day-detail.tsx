@@ -54,7 +54,7 @@ function DayLogs({ date, logs }: { date: string; logs: Logs }): ReactNode {
             leading={<IconTile icon={Utensils} tone="body" />}
             title={tHabits('mealCount', { count: meals.length })}
             subtitle={[...foodNames].join(', ')}
-            onPress={() => router.navigate(`/meals?date=${date}`)}
+            onPress={() => router.navigate(`/meals/day/${date}`)}
           />
         )}
         {workouts.map((workout) => (

@@ -37,7 +37,7 @@ export const historyStrings = defineStrings({
     completeDays_other: '{{count}} días completos',
     emptyDay: 'No hay nada anotado este día.',
     recap: 'Resumen semanal',
-    recapDetail: 'Cuerpo, mente y dinero, de un vistazo',
+    recapDetail: 'Cuerpo, mente y dinero, juntos',
     thisWeek: 'Esta semana',
     previousWeek: 'Semana anterior',
     nextWeek: 'Semana siguiente',

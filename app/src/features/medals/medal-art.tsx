@@ -1,10 +1,11 @@
 import type { MedalCode } from '@triada/domain/medals/medals';
 import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { buildRadialPath, LOCKED_COLORS, MEDAL_DESIGNS, type Gradient } from './medal-designs';
 
 const ENAMEL_RADIUS = 29;
 const SUNBURST_PATH = buildRadialPath(16, [ENAMEL_RADIUS, 9]);
+const BACKGROUND_PATH = 'M -62 -53 h 124 v 124 h -124 Z';
 const RIBBON_PATH = 'M -11 20 H 11 V 66 L 0 58 L -11 66 Z';
 const RIBBON_STRIPE_PATH = 'M -2.5 20 H 2.5 V 59.8 L 0 58 L -2.5 59.8 Z';
 const RIBBON_ANGLES = [-22, 22];
@@ -40,9 +41,7 @@ export function MedalArt({ code, size, isLocked = false, backgroundColor, ref }:
         {renderGradient(`${id}bevel`, [metal[1], metal[0]])}
         {renderGradient(`${id}enamel`, enamel)}
       </Defs>
-      {backgroundColor !== undefined && (
-        <Rect x={-62} y={-53} width={124} height={124} fill={backgroundColor} />
-      )}
+      {backgroundColor !== undefined && <Path d={BACKGROUND_PATH} fill={backgroundColor} />}
       <G opacity={isLocked ? 0.55 : 1} strokeLinecap="round" strokeLinejoin="round">
         {RIBBON_ANGLES.map((angle) => (
           <G key={angle} transform={`rotate(${angle})`}>

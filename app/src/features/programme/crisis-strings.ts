@@ -21,7 +21,7 @@ export const crisisStrings = defineStrings({
   },
   es: {
     link: '¿Necesitas hablar con alguien?',
-    linkDetail: 'Líneas de crisis gratuitas, de día y de noche',
+    linkDetail: 'Ayuda gratuita, las 24 horas',
     title: 'Ayuda en crisis',
     heading: 'No tienes que pasar por esto a solas',
     introduction:

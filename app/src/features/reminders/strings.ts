@@ -30,7 +30,7 @@ export const reminderStrings = defineStrings({
     encouragement: 'Todavía hay tiempo. Empieza con cinco minutos.',
     streakEncouragement: 'Todavía alcanzas a llevar tu racha a {{next}} días.',
     continue: 'Seguir con {{first}}',
-    offerTitle: '¿Quieres un recordatorio ({{time}})?',
+    offerTitle: '¿Te aviso a las {{time}}?',
     offerDetail: 'Solo los días en que te falte algo. Puedes cambiar la hora en Ajustes.',
     acceptOffer: 'Sí, avísame',
     declineOffer: 'No, gracias',

@@ -5,11 +5,12 @@ import { range } from 'es-toolkit/math';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Line, Text as SvgText } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 import { useStrings } from '../../../i18n/strings';
+import { Row } from '../../../ui/layout';
 import { EmptyState } from '../../../ui/states';
+import { Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
-import { TEXT_STYLES } from '../../../ui/typography';
 import { KIND_STYLES } from './kind-styles';
 import { MoneyTotalsRow } from './money-totals-row';
 import { moneyStrings } from './strings';
@@ -19,7 +20,7 @@ const PLOT_HEIGHT = 100;
 const BAR_WIDTH = 6;
 /** Keeps a bar's round cap clear of the axis and of the chart's edges. */
 const BAR_INSET = BAR_WIDTH / 2 + 2;
-const LABEL_BASELINE = PLOT_HEIGHT + 4 * BAR_INSET + TEXT_STYLES.caption.fontSize;
+const CHART_HEIGHT = PLOT_HEIGHT + 4 * BAR_INSET;
 const LABEL_INTERVAL_DAYS = 7;
 
 /** Draws each day's savings above the axis and its expenses below, on one scale. */
@@ -59,24 +60,24 @@ function DailyBars({ month, summary }: { month: DateRange; summary: MoneySummary
   };
   return (
     <View accessible role="img" aria-label={t('chart', peaks)}>
-      <Svg aria-hidden width="100%" height={LABEL_BASELINE + 2}>
+      <Svg aria-hidden width="100%" height={CHART_HEIGHT}>
         <Line x1="0%" x2="100%" y1={axisY} y2={axisY} stroke={colors.line} />
         {dailyTotals.map((day) => renderBar(day.date, 'saving', day.savingCents))}
         {dailyTotals.map((day) => renderBar(day.date, 'expense', day.expenseCents))}
+      </Svg>
+      <Row aria-hidden gap={0}>
         {range(0, dates.length - 1, LABEL_INTERVAL_DAYS).map((dayIndex) => (
-          <SvgText
+          <Text
             key={dayIndex}
-            x={getDayX(dayIndex)}
-            y={LABEL_BASELINE}
-            textAnchor="middle"
-            fill={colors.muted}
-            fontFamily={TEXT_STYLES.caption.fontFamily}
-            fontSize={TEXT_STYLES.caption.fontSize}
+            variant="caption"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={{ flex: Math.min(LABEL_INTERVAL_DAYS, dates.length - dayIndex) }}
           >
             {dayIndex + 1}
-          </SvgText>
+          </Text>
         ))}
-      </Svg>
+      </Row>
     </View>
   );
 }

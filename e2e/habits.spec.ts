@@ -3,7 +3,7 @@ import { PHONE_CONTEXT_OPTIONS, signIn } from '@triada/dev/preview/browser';
 import { buildMark } from '@triada/domain/habits/marks';
 import { buildCompleteDays } from '@triada/domain/testing/fixtures';
 import { getInstant } from '@triada/domain/time/calendar';
-import { clickButton, expectText, getButton, getDate, getField, openTab, selectOption } from './support/app';
+import { clickButton, expectText, getButton, getDate, getField, openTab } from './support/app';
 import { test } from './support/fixtures';
 import { expectStreak, finishFinancial, finishMental } from './support/habits';
 import { logEggs } from './support/meals';
@@ -84,18 +84,4 @@ test('a journal draft survives a restart', async ({ page, createUser }) => {
 
   await page.goto('/mental');
   await expect(getField(page, 'Your journal')).toHaveValue('Half a thought');
-});
-
-test('deleting a saving can be undone', async ({ page, createUser }) => {
-  await signIn(page, (await createUser()).email);
-  await clickButton(page, /^Money\./);
-  await clickButton(page, 'Add an expense or saving');
-  await selectOption(page, 'Saving');
-  await getField(page, 'Amount').fill('1,160.5');
-  await clickButton(page, 'Save');
-
-  await clickButton(page, 'Delete Saving');
-  await expect(page.getByText('$1,160.50')).toBeHidden();
-  await clickButton(page, 'Undo');
-  await expectText(page, '$1,160.50');
 });

@@ -5,6 +5,8 @@ import { useToday } from '../../time/clock';
 import { TabHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { useProfile } from '../profile/profile-context';
+import { ReminderNotice } from '../reminders/reminder-notice';
+import { ReminderOffer } from '../reminders/reminder-offer';
 import { SubscriptionPrompt } from '../subscriptions/subscription-prompt';
 import { SyncNotices, UnsentWorkButton } from '../sync-status/sync-indicators';
 import { DayStatus } from './day-status';
@@ -27,10 +29,12 @@ export function TodayScreen(): ReactNode {
       <SyncNotices />
       {day && (
         <>
+          <ReminderNotice day={day} />
           <StreakRing day={day} />
           <DayStatus day={day} />
           <WeekStrip day={day} />
           <ModuleCards day={day} />
+          <ReminderOffer day={day} />
           <SubscriptionPrompt />
         </>
       )}

@@ -1,12 +1,14 @@
 import { getWeekRange, listDates } from '@triada/domain/time/calendar';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
 import { useStrings } from '../../i18n/strings';
 import { CheckMark } from '../../ui/check-mark';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 import { habitStrings } from './strings';
 import type { HabitDay } from './use-habit-day';
 
@@ -16,19 +18,24 @@ export function WeekStrip({ day: { today, completeDates } }: { day: HabitDay }):
   const styles = useStyles();
 
   return (
-    <Row gap={0} justify="space-evenly">
+    <Row gap={0}>
       {listDates(getWeekRange(today)).map((date) => {
         const isComplete = completeDates.includes(date);
         const label = `${formatDate(date, 'weekday')}: ${t(isComplete ? 'complete' : 'incomplete')}`;
         return (
-          <Column key={date} gap={4} align="center" accessible role="img" aria-label={label}>
+          <Touchable
+            key={date}
+            aria-label={label}
+            style={styles.day}
+            onPress={() => router.navigate(`/calendar?date=${date}`)}
+          >
             {isComplete || date === today ? (
               <CheckMark isChecked={isComplete} />
             ) : (
               <View style={styles.emptyDay} />
             )}
             <Text variant={date === today ? 'label' : 'caption'}>{formatDate(date, 'weekdayInitial')}</Text>
-          </Column>
+          </Touchable>
         );
       })}
     </Row>
@@ -36,5 +43,6 @@ export function WeekStrip({ day: { today, completeDates } }: { day: HabitDay }):
 }
 
 const useStyles = createStyles((colors) => ({
+  day: { flex: 1, alignItems: 'center', gap: 4 },
   emptyDay: { width: 28, height: 28, borderRadius: 14, backgroundColor: colors.line },
 }));

@@ -13,6 +13,7 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { StreakStats } from '../habits/streak-stats';
+import { HistoryLinks } from '../history/history-links';
 import { CoachRow } from '../invites/coach-row';
 import { useOptionalProfile } from '../profile/profile-context';
 import { SubscriptionRow } from '../subscriptions/subscription-row';
@@ -38,6 +39,7 @@ export function MeScreen(): ReactNode {
         </Row>
       </Card>
       {profile && <StreakStats />}
+      {profile && <HistoryLinks />}
       <ListCard>
         {profile && (
           <ListRow

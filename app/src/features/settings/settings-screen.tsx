@@ -16,6 +16,7 @@ import { HealthSettings } from '../health/health-settings';
 import { LanguageControl } from '../profile/language-control';
 import { useOptionalProfile } from '../profile/profile-context';
 import { profileStrings } from '../profile/strings';
+import { ReminderSettingsCard } from '../reminders/reminder-settings-card';
 import { settingsStrings } from './strings';
 
 export function SettingsScreen(): ReactNode {
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactNode {
           />
         </Field>
       )}
+      {profile && <ReminderSettingsCard />}
       {profile && <HealthSettings />}
       <Card>
         <Text variant="strong">{t('disclaimer')}</Text>

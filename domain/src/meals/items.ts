@@ -79,7 +79,7 @@ export function convertGramsToQuantity(food: LoggableFood, grams: number, unit: 
 
 /** Builds an item of `food` with the same portion as `item`, or the usual serving if the unit doesn't apply. */
 export function replaceItemFood(item: MealItem, food: LoggableFood): MealItem {
-  const unit = item.unit === 'large' && findMeasureGrams(food, 'large') === undefined ? 'piece' : item.unit;
+  const unit = item.unit === 'large' && food.serving.unit !== 'large' ? 'piece' : item.unit;
   const isUnitValid = isStandardUnit(unit)
     ? !food.isWeightUnknown
     : findMeasureGrams(food, unit) !== undefined;

@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { EnergyCard } from '../meals/energy-card';
 import { MealsSection } from '../meals/meals-section';
 import { mealStrings } from '../meals/strings';
+import { useFoodIndexWarmup } from '../meals/use-food-index-warmup';
 import { WorkoutsSection } from '../workouts/workouts-section';
 import { habitStrings } from './strings';
 import { useHabitDay, type HabitDay } from './use-habit-day';
@@ -32,6 +33,7 @@ export function PhysicalScreen(): ReactNode {
   const t = useStrings(habitStrings);
   const tMeals = useStrings(mealStrings);
   const day = useHabitDay();
+  useFoodIndexWarmup();
 
   return (
     <Screen

@@ -23,7 +23,7 @@ export const mealStrings = defineStrings({
 
     food: 'What did you eat?',
     foodPlaceholder: '2 eggs, toast and coffee',
-    foodHint: 'Type or dictate the whole meal, or search for one food.',
+    foodHint: 'Type your whole meal, or search for one food.',
     textLimit: "That's the limit of {{max}} characters. Add the rest as another meal.",
     clearText: 'Clear text',
     understood: "Here's what I understood",
@@ -111,7 +111,7 @@ export const mealStrings = defineStrings({
 
     food: '¿Qué comiste?',
     foodPlaceholder: '2 huevos con 3 tortillas',
-    foodHint: 'Escribe o dicta toda tu comida, o busca un alimento.',
+    foodHint: 'Escribe toda tu comida o busca un alimento.',
     textLimit: 'Llegaste al límite de {{max}} caracteres. Agrega lo demás en otra comida.',
     clearText: 'Borrar texto',
     understood: 'Entendí esto',

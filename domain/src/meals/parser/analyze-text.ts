@@ -1,5 +1,8 @@
 import type { FoodIndex } from './food-index';
+import { resolveAmbiguousWords } from './ambiguous-words';
 import { splitWordList } from './lexicon';
+import type { MatchContext } from './match-name';
+import { resolveOmeletSize } from './omelets';
 import { correctSpelling, type TypoTolerance } from './spelling';
 import { applyIdioms, buildTerm, hasRole, isSignificantTerm, joinKeys, type Term } from './terms';
 import { tokenizeText } from './tokenize';
@@ -71,7 +74,10 @@ function markNames(terms: readonly Term[], index: FoodIndex): Term[] {
     if (termIndex >= nameEndIndex) {
       const endIndex = findNameEnd(terms, termIndex, index);
       if (endIndex > termIndex && isNameInContext(terms, termIndex, endIndex, index)) nameEndIndex = endIndex;
-      if (nameEndIndex === termIndex + 1) return { ...term, meaning: { role: 'content' } };
+      // A name needs one content term, which "filete" and "hojas verdes" lack.
+      const nameTerms = terms.slice(termIndex, nameEndIndex);
+      if (nameTerms.length > 0 && nameTerms.every((nameTerm) => hasRole(nameTerm, 'modifier', 'unit')))
+        return { ...term, meaning: { role: 'content' } };
     }
     const isInsideName = termIndex < nameEndIndex && !hasRole(term, 'of', 'link', 'modifier');
     return isInsideName ? { ...term, meaning: { role: 'content' } } : term;
@@ -79,7 +85,7 @@ function markNames(terms: readonly Term[], index: FoodIndex): Term[] {
 }
 
 /** Splits `text` into terms, corrects their spelling and decides the role of each. */
-export function analyzeText(text: string, index: FoodIndex, tolerance: TypoTolerance): Term[] {
+export function analyzeText(text: string, { index, locale }: MatchContext, tolerance: TypoTolerance): Term[] {
   const terms = correctSpelling(applyIdioms(tokenizeText(text).map(buildTerm)), index, tolerance);
-  return markNames(markNonAmounts(terms), index);
+  return markNames(resolveOmeletSize(resolveAmbiguousWords(markNonAmounts(terms), locale)), index);
 }

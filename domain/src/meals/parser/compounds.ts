@@ -2,8 +2,10 @@ import type { FoodGroup } from '../../foods/food';
 import type { LoggableFood } from '../loggable-food';
 import { composeFilledDish } from './filled-dishes';
 import { splitWordList } from './lexicon';
+import { matchName, type MatchContext } from './match-name';
 import type { Segment } from './segments';
-import { hasRole, joinKeys, type Term } from './terms';
+import { buildTerm, hasRole, joinKeys, type Term } from './terms';
+import { mergeSpans, tokenizeText } from './tokenize';
 import { stemWord } from './word-forms';
 
 /** English nouns for which a food before them is a flavor, as in "peach yogurt", and the groups of such foods. */
@@ -24,6 +26,8 @@ const PROTEIN_GROUPS: readonly FoodGroup[] = ['meat', 'seafood'];
 /** "Ensalada de camarón" and "tostada de atún" have the energy of both foods. */
 const TOPPED_GROUPS: readonly FoodGroup[] = ['vegetable', 'tortilla'];
 
+const BREAD_GROUPS: readonly FoodGroup[] = ['bread', 'tortilla', 'cereal'];
+
 function getNounsKey({ words }: Segment): string {
   return joinKeys(words.filter((word) => hasRole(word, 'content')));
 }
@@ -36,48 +40,74 @@ function isFlavorOf(head: Segment, flavor: LoggableFood): boolean {
   );
 }
 
+/** Returns the closest food to a flavor that the table lacks: fruit yogurt for "yogur de guayaba". */
+function findFlavoredFood(
+  head: Segment,
+  flavor: LoggableFood,
+  context: MatchContext,
+): LoggableFood | undefined {
+  const fruitTerms = tokenizeText('fruta fruit').map(buildTerm);
+  const match =
+    flavor.group === 'fruit' ? matchName([...head.words, ...fruitTerms], context, false) : undefined;
+  return match?.isComplete ? match.food : head.food;
+}
+
 /** Resolves "X de Y". */
 function resolveSpanishCompound(
   head: Segment,
-  headFood: LoggableFood,
   detail: LoggableFood,
+  context: MatchContext,
 ): LoggableFood | undefined {
   const filledDish = composeFilledDish(getNounsKey(head), detail);
-  if (filledDish) return filledDish;
+  if (filledDish || !head.food) return filledDish;
+
+  const { group } = head.food;
   // In "pechuga de pato", the animal matters more than the cut.
-  if (PROTEIN_GROUPS.includes(headFood.group) && PROTEIN_GROUPS.includes(detail.group)) return detail;
-  if (head.isApproximate && headFood.group === detail.group) return detail;
-  return TOPPED_GROUPS.includes(headFood.group) ? undefined : headFood;
+  if (PROTEIN_GROUPS.includes(group) && PROTEIN_GROUPS.includes(detail.group)) return detail;
+  if (head.isApproximate && group === detail.group) return detail;
+  return TOPPED_GROUPS.includes(group) ? undefined : findFlavoredFood(head, detail, context);
 }
 
-function resolveCompound(
-  first: Segment,
-  second: Segment,
-  terms: readonly Term[],
+/** Resolves "Y X". In a longer run of foods, such as "banana yogurt coffee", a flavor is likelier a list item. */
+function resolveEnglishCompound(
+  head: Segment,
+  detail: LoggableFood,
+  context: MatchContext,
   isOnlyPair: boolean,
 ): LoggableFood | undefined {
-  if (!first.food || !second.food) return undefined;
-  const gapStart = first.words.at(-1)?.end ?? 0;
-  const gapEnd = second.words[0]?.start ?? 0;
-  const links = terms.filter(
-    (term) => hasRole(term, 'of', 'link') && term.start >= gapStart && term.end <= gapEnd,
-  );
-
-  if (links.some((link) => hasRole(link, 'of') || link.text === 'al'))
-    return resolveSpanishCompound(first, first.food, second.food);
-  if (links.length > 0) return undefined;
+  const filledDish = composeFilledDish(getNounsKey(head), detail);
   return (
-    composeFilledDish(getNounsKey(second), first.food) ??
-    (isOnlyPair && isFlavorOf(second, first.food) ? second.food : undefined)
+    filledDish ??
+    (isOnlyPair && isFlavorOf(head, detail) ? findFlavoredFood(head, detail, context) : undefined)
   );
+}
+
+function findLink(first: Segment, second: Segment, terms: readonly Term[]): Term | undefined {
+  const gapStart = mergeSpans(first.words).end;
+  const gapEnd = mergeSpans(second.words).start;
+  return terms.find((term) => hasRole(term, 'of', 'link') && term.start >= gapStart && term.end <= gapEnd);
 }
 
 /** Merges adjacent foods that name one dish which the table lacks, so that it doesn't count twice. */
-export function mergeCompounds(segments: readonly Segment[], terms: readonly Term[]): Segment[] {
+export function mergeCompounds(
+  segments: readonly Segment[],
+  terms: readonly Term[],
+  context: MatchContext,
+): Segment[] {
+  function resolveCompound(first: Segment, second: Segment): LoggableFood | undefined {
+    const link = findLink(first, second, terms);
+    if (!link)
+      return first.food && resolveEnglishCompound(second, first.food, context, segments.length === 2);
+    if (!second.food) return undefined;
+    if (hasRole(link, 'of') || link.text === 'al') return resolveSpanishCompound(first, second.food, context);
+    // The bread of "sandwich on rye" is already part of the dish.
+    return first.food?.group === 'dish' && BREAD_GROUPS.includes(second.food.group) ? first.food : undefined;
+  }
+
   const result: Segment[] = [];
   for (const segment of segments) {
     const previous = result.at(-1);
-    const food = previous && resolveCompound(previous, segment, terms, segments.length === 2);
+    const food = previous && resolveCompound(previous, segment);
     if (food)
       result.splice(-1, 1, {
         words: [...previous.words, ...segment.words],

@@ -23,70 +23,89 @@ const SAVORY_GROUPS: readonly FoodGroup[] = [
   'fat', 'snack',
 ];
 
-function defineSavoryDish(
-  words: string[],
-  name: Localized,
-  baseGrams: Record<string, number>,
-  maxFillingGrams: number,
-): FilledDish {
-  return { words, name, unit: 'piece', baseGrams, maxFillingGrams, fillingGroups: SAVORY_GROUPS };
-}
+const SAVORY = { unit: 'piece', fillingGroups: SAVORY_GROUPS } as const;
+const DRINK = { unit: 'glass', fillingGroups: ['fruit', 'nuts', 'cereal', 'vegetable'] } as const;
 
 export const FILLED_DISHES: readonly FilledDish[] = [
-  defineSavoryDish(['taco', 'taquito'], { es: 'Taco', en: 'taco' }, { 'corn-tortilla': 30 }, 45),
-  defineSavoryDish(
-    ['quesadilla'],
-    { es: 'Quesadilla', en: 'quesadilla' },
-    { 'corn-tortilla': 30, 'queso-fresco': 30 },
-    30,
-  ),
-  defineSavoryDish(
-    ['burrito', 'burro'],
-    { es: 'Burrito', en: 'burrito' },
-    { 'flour-tortilla': 70, 'refried-beans': 40 },
-    100,
-  ),
-  defineSavoryDish(
-    ['wrap'],
-    { es: 'Wrap', en: 'wrap' },
-    { 'flour-tortilla': 70, lettuce: 20, mayonnaise: 7 },
-    85,
-  ),
-  defineSavoryDish(
-    ['torta', 'lonche'],
-    { es: 'Torta', en: 'torta' },
-    { 'bolillo-roll': 80, 'refried-beans': 30, avocado: 25 },
-    85,
-  ),
-  defineSavoryDish(
-    ['sandwich', 'emparedado'],
-    { es: 'Sándwich', en: 'sandwich' },
-    { 'white-bread': 56, mayonnaise: 7 },
-    70,
-  ),
-  defineSavoryDish(
-    ['omelet', 'omelette'],
-    { es: 'Omelet', en: 'omelet' },
-    { egg: 100, 'cooking-oil': 5 },
-    40,
-  ),
   {
+    ...SAVORY,
+    words: ['taco', 'taquito'],
+    name: { es: 'Taco', en: 'taco' },
+    baseGrams: { 'corn-tortilla': 30 },
+    maxFillingGrams: 45,
+  },
+  {
+    ...SAVORY,
+    words: ['quesadilla'],
+    name: { es: 'Quesadilla', en: 'quesadilla' },
+    baseGrams: { 'corn-tortilla': 30, 'queso-fresco': 30 },
+    maxFillingGrams: 30,
+  },
+  {
+    ...SAVORY,
+    words: ['burrito', 'burro'],
+    name: { es: 'Burrito', en: 'burrito' },
+    baseGrams: { 'flour-tortilla': 70, 'refried-beans': 40 },
+    maxFillingGrams: 100,
+  },
+  {
+    ...SAVORY,
+    words: ['wrap'],
+    name: { es: 'Wrap', en: 'wrap' },
+    baseGrams: { 'flour-tortilla': 70, lettuce: 20, mayonnaise: 7 },
+    maxFillingGrams: 85,
+  },
+  {
+    ...SAVORY,
+    words: ['torta', 'lonche'],
+    name: { es: 'Torta', en: 'torta' },
+    baseGrams: { 'bolillo-roll': 80, 'refried-beans': 30, avocado: 25 },
+    maxFillingGrams: 85,
+  },
+  {
+    ...SAVORY,
+    words: ['sandwich', 'emparedado', 'panini'],
+    name: { es: 'Sándwich', en: 'sandwich' },
+    baseGrams: { 'white-bread': 56, mayonnaise: 7 },
+    maxFillingGrams: 70,
+  },
+  {
+    ...SAVORY,
+    words: ['sub', 'hoagie', 'baguette'],
+    name: { es: 'Baguette', en: 'sub' },
+    baseGrams: { 'bolillo-roll': 80, lettuce: 20, mayonnaise: 14 },
+    maxFillingGrams: 85,
+  },
+  {
+    ...SAVORY,
+    words: ['omelet', 'omelette'],
+    name: { es: 'Omelette', en: 'omelet' },
+    baseGrams: { egg: 100, 'cooking-oil': 5 },
+    maxFillingGrams: 40,
+  },
+  {
+    ...DRINK,
     words: ['licuado', 'batido', 'smoothie'],
     name: { es: 'Licuado', en: 'smoothie' },
-    unit: 'glass',
     baseGrams: { 'whole-milk': 240, sugar: 8 },
     maxFillingGrams: 90,
-    fillingGroups: ['fruit', 'nuts', 'cereal', 'vegetable'],
   },
   {
+    ...DRINK,
     words: ['agua'],
     name: { es: 'Agua', en: 'agua fresca' },
-    unit: 'glass',
     baseGrams: { water: 190, sugar: 15 },
     maxFillingGrams: 45,
-    fillingGroups: ['fruit', 'nuts', 'cereal', 'vegetable'],
   },
 ];
+
+const FILLED_DISHES_BY_KEY = new Map(
+  FILLED_DISHES.flatMap((dish) => dish.words.map((word) => [stemWord(word), dish] as const)),
+);
+
+export function isFilledDishKey(key: string): boolean {
+  return FILLED_DISHES_BY_KEY.has(key);
+}
 
 function composeDish(dish: FilledDish, filling: LoggableFood): LoggableFood {
   const ingredients = [
@@ -119,6 +138,6 @@ function composeDish(dish: FilledDish, filling: LoggableFood): LoggableFood {
 
 /** Composes "taco de arrachera" from foods of the table. Returns undefined if `dishKey` takes no such filling. */
 export function composeFilledDish(dishKey: string, filling: LoggableFood): LoggableFood | undefined {
-  const dish = FILLED_DISHES.find(({ words }) => words.some((word) => stemWord(word) === dishKey));
+  const dish = FILLED_DISHES_BY_KEY.get(dishKey);
   return dish?.fillingGroups.includes(filling.group) ? composeDish(dish, filling) : undefined;
 }

@@ -1,4 +1,4 @@
-import { memoize, once } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function';
 import { getFoods } from '../../foods/foods';
 import { localeSchema, type Locale } from '../../i18n/locale';
 import type { LoggableFood } from '../loggable-food';
@@ -38,21 +38,27 @@ export interface FoodIndex {
   vocabulary: Map<string, { key: string; phoneticKey: string }>;
 }
 
-export function findHeadTerm(terms: readonly Term[], locale: Locale): Term | undefined {
+function findHeadTerm(terms: readonly Term[], locale: Locale): Term | undefined {
   const connectorIndex = terms.findIndex((term) => hasRole(term, 'with'));
   const mainTerms = connectorIndex > 0 ? terms.slice(0, connectorIndex) : terms;
   const nouns = mainTerms.filter((term) => !hasRole(term, 'modifier'));
   return nouns.at(locale === 'es' ? 0 : -1);
 }
 
-function indexFood(food: LoggableFood, getWordTerms: (word: string) => Term[]): IndexedFood {
+const getWordTerms = memoize((word: string) => tokenizeText(word).map(buildTerm));
+
+function getNameTerms(name: string): Term[] {
+  const terms: Term[] = [];
+  for (const word of name.split(' ')) terms.push(...getWordTerms(word.toLowerCase()));
+  return applyIdioms(terms).filter(isSignificantTerm);
+}
+
+function indexFood(food: LoggableFood): IndexedFood {
   const names: IndexedName[] = [];
   const keys = new Set<string>();
   for (const locale of localeSchema.options) {
     for (const text of [food.name[locale], ...food.aliases[locale]]) {
-      const terms = applyIdioms(text.split(' ').flatMap((word) => getWordTerms(word))).filter(
-        isSignificantTerm,
-      );
+      const terms = getNameTerms(text);
       const name = {
         terms,
         headKey: findHeadTerm(terms, locale)?.key,
@@ -74,29 +80,46 @@ function indexFood(food: LoggableFood, getWordTerms: (word: string) => Term[]): 
   return { food, names, keys };
 }
 
-/** Indexes `foods` on top of `baseIndex`, which is not modified. */
-function buildFoodIndex(foods: readonly LoggableFood[], baseIndex?: FoodIndex): FoodIndex {
-  const foodsByKey = new Map(baseIndex?.foodsByKey);
-  const nameKeys = new Set(baseIndex?.nameKeys);
-  const vocabulary = new Map(baseIndex?.vocabulary);
-  const getWordTerms = memoize((word: string) => tokenizeText(word).map(buildTerm));
-
-  for (const food of foods) {
-    const indexedFood = indexFood(food, getWordTerms);
-    for (const key of indexedFood.keys) foodsByKey.set(key, (foodsByKey.get(key) ?? []).concat(indexedFood));
-    for (const { terms } of indexedFood.names) {
-      nameKeys.add(joinKeys(terms));
-      for (const { text, key } of terms) {
-        if (!vocabulary.has(text)) vocabulary.set(text, { key, phoneticKey: getPhoneticKey(text) });
-      }
+function addFood({ foodsByKey, nameKeys, vocabulary }: FoodIndex, food: LoggableFood): void {
+  const indexedFood = indexFood(food);
+  // Replaces each array instead of changing it, because an extended index shares them with the table's.
+  for (const key of indexedFood.keys) foodsByKey.set(key, [...(foodsByKey.get(key) ?? []), indexedFood]);
+  for (const { terms } of indexedFood.names) {
+    nameKeys.add(joinKeys(terms));
+    for (const { text, key } of terms) {
+      if (!vocabulary.has(text)) vocabulary.set(text, { key, phoneticKey: getPhoneticKey(text) });
     }
   }
-  return { foodsByKey, nameKeys, vocabulary };
 }
 
-/** Returns the index of the food table, which is built on the first call. */
-export const getTableIndex = once(() => buildFoodIndex(getFoods()));
+function createIndex(baseIndex?: FoodIndex): FoodIndex {
+  return {
+    foodsByKey: new Map(baseIndex?.foodsByKey),
+    nameKeys: new Set(baseIndex?.nameKeys),
+    vocabulary: new Map(baseIndex?.vocabulary),
+  };
+}
+
+const tableIndex = createIndex();
+let indexedFoodCount = 0;
+
+/** Indexes up to `foodCount` more foods of the table, and returns whether all are indexed. */
+export function advanceTableIndex(foodCount: number): boolean {
+  const foods = getFoods().slice(indexedFoodCount, indexedFoodCount + foodCount);
+  for (const food of foods) addFood(tableIndex, food);
+  indexedFoodCount += foods.length;
+  return indexedFoodCount === getFoods().length;
+}
+
+/** Returns the index of the food table, after indexing any foods that remain. */
+export function getTableIndex(): FoodIndex {
+  advanceTableIndex(Infinity);
+  return tableIndex;
+}
 
 export function extendTableIndex(customFoods: readonly LoggableFood[]): FoodIndex {
-  return customFoods.length === 0 ? getTableIndex() : buildFoodIndex(customFoods, getTableIndex());
+  if (customFoods.length === 0) return getTableIndex();
+  const index = createIndex(getTableIndex());
+  for (const food of customFoods) addFood(index, food);
+  return index;
 }

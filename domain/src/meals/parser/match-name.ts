@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array';
 import type { Locale } from '../../i18n/locale';
 import type { LoggableFood } from '../loggable-food';
 import type { FoodIndex, IndexedFood, IndexedName } from './food-index';
@@ -6,6 +7,8 @@ import { hasRole, type Term } from './terms';
 export interface MatchContext {
   index: FoodIndex;
   locale: Locale;
+  /** True if most words are not about food, so that "bar" alone is not a protein bar. */
+  isFreeText?: boolean;
 }
 
 export interface NameMatch {
@@ -62,14 +65,18 @@ export function matchName(
   isHeadOptional: boolean,
 ): NameMatch | undefined {
   const nouns = words.filter((word) => hasRole(word, 'content'));
+  const couldBeList = nouns.length > 1 && nouns.every((noun) => index.nameKeys.has(noun.key));
   let bestMatch: NameMatch | undefined;
 
-  for (const candidate of index.foodsByKey.get(nouns[0]?.key ?? '') ?? []) {
+  const foodLists = nouns.map((noun) => index.foodsByKey.get(noun.key) ?? []);
+  for (const candidate of minBy(foodLists, (foods) => foods.length) ?? []) {
     if (!nouns.every((noun) => candidate.keys.has(noun.key))) continue;
 
     for (const name of candidate.names) {
       if (!nouns.some((noun) => name.terms.some((term) => term.key === noun.key))) continue;
       const missingTerms = name.terms.filter((term) => !words.some((word) => word.key === term.key));
+      // "Chicken rice" is two foods, and not chicken fried rice.
+      if (couldBeList && name.locale === 'en' && missingTerms.length > 0) continue;
       const isMostlyMissing = missingTerms.length * 2 > name.terms.length;
       if (missingTerms.some((term) => term.key === name.headKey) && (!isHeadOptional || isMostlyMissing))
         continue;

@@ -24,9 +24,9 @@ export interface FoodMention extends TextSpan {
 
 /** Finds the foods of the table in a free text, in order. Negated foods are included. */
 export function findFoodMentions(text: string, locale: Locale): FoodMention[] {
-  const index = getTableIndex();
-  return splitPhrases(analyzeText(text, index, FREE_TEXT_TYPO_TOLERANCE)).flatMap((phrase) => {
-    const segments = splitSegments(phrase.terms, { index, locale });
+  const context = { index: getTableIndex(), locale, isFreeText: true };
+  return splitPhrases(analyzeText(text, context, FREE_TEXT_TYPO_TOLERANCE)).flatMap((phrase) => {
+    const segments = splitSegments(phrase.terms, context);
     const measuredSegment = segments.at(phrase.isAmountTrailing ? -1 : 0);
 
     return segments.flatMap((segment): FoodMention[] => {

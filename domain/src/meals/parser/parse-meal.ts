@@ -8,7 +8,7 @@ import { mergeCompounds } from './compounds';
 import { getTableIndex, type FoodIndex } from './food-index';
 import type { MatchContext } from './match-name';
 import { splitPhrases, type Phrase } from './phrases';
-import { resolvePortion } from './portions';
+import { convertWholeAmount, resolvePortion } from './portions';
 import { splitSegments } from './segments';
 import type { TypoTolerance } from './spelling';
 import { mergeSpans, type TextSpan } from './tokenize';
@@ -16,7 +16,7 @@ import { mergeSpans, type TextSpan } from './tokenize';
 export const MAX_MEAL_TEXT_LENGTH = 1000;
 
 /** Nearly every word of a meal is about food, so short words are corrected too. */
-export const MEAL_TYPO_TOLERANCE: TypoTolerance = [4, 8];
+export const MEAL_TYPO_TOLERANCE: TypoTolerance = [4, 9];
 
 const MILK_SPLASH: Amount = { quantity: 0.25, unit: 'cup' };
 
@@ -56,16 +56,17 @@ function listCandidates(text: string, phrase: Phrase, context: MatchContext): Ca
     return isStrayWord ? [] : [{ entry, isApproximate: false, connector }];
   }
 
-  const segments = mergeCompounds(splitSegments(terms, context), terms);
+  const segments = mergeCompounds(splitSegments(terms, context), terms, context);
   const foodSegments = segments.filter((segment) => segment.food);
   const measuredSegment = (foodSegments.length > 0 ? foodSegments : segments).at(
     phrase.isAmountTrailing ? -1 : 0,
   );
 
   return segments.map((segment, segmentIndex) => {
-    const { words, food, isApproximate } = segment;
+    const { words, food } = segment;
+    const isApproximate = segment.isApproximate || words.some((word) => word.isGuess);
     const foodSpan = mergeSpans(words);
-    const amount = segment === measuredSegment ? phrase.amount : {};
+    const amount = convertWholeAmount(segment === measuredSegment ? phrase.amount : {}, words);
     const isNextToAmount =
       segment === measuredSegment && segment === segments.at(phrase.isAmountTrailing ? -1 : 0);
     const entry = {
@@ -102,8 +103,9 @@ function recognizeEntry(candidate: Candidate, previous: Candidate | undefined): 
 
 /** Reads a meal in Spanish, English or a mix of both. `locale` only decides between equally good matches. */
 export function parseMeal(text: string, locale: Locale, index: FoodIndex = getTableIndex()): ParsedMeal {
-  const phrases = splitPhrases(analyzeText(text, index, MEAL_TYPO_TOLERANCE));
-  const candidates = phrases.flatMap((phrase) => listCandidates(text, phrase, { index, locale }));
+  const context = { index, locale };
+  const phrases = splitPhrases(analyzeText(text, context, MEAL_TYPO_TOLERANCE));
+  const candidates = phrases.flatMap((phrase) => listCandidates(text, phrase, context));
   const meal: ParsedMeal = { recognized: [], unrecognized: [], excluded: [] };
 
   for (const [candidateIndex, candidate] of candidates.entries()) {

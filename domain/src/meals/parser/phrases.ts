@@ -1,6 +1,8 @@
 import { isWeightOrVolume, multiplyAmounts, type Amount } from './amounts';
 import { splitClauses, type Clause, type ClausePart } from './clauses';
+import { splitWordList } from './lexicon';
 import { hasRole, type Term } from './terms';
+import { stemWord } from './word-forms';
 
 /** Words that may name foods, with the amount that belongs to them. */
 export interface Phrase {
@@ -80,9 +82,21 @@ function appendClause(phrases: Phrase[], { connector, parts }: Clause): void {
   }
 }
 
-function isElliptical({ terms, amount: { quantity, unit } }: Phrase): boolean {
-  const isCount = unit === undefined && quantity !== undefined && Number.isInteger(quantity) && quantity < 20;
-  return isCount && terms[0]?.text === 'de' && hasRole(terms[1], 'content', 'modifier');
+/** Foods that are ordered by filling or flavor. */
+const ELIDED_NOUN_KEYS = new Set(
+  splitWordList(`
+    taco taquito tamal quesadilla gordita sope tlacoyo huarache tostada torta burrito enchilada empanada flauta
+    sandwich pizza hamburguesa dona galleta paleta agua atole jugo licuado`).map(stemWord),
+);
+
+function isElliptical({ terms, amount: { quantity = 0, unit }, amountTerms, connector }: Phrase): boolean {
+  const isCollective = amountTerms.some(
+    ({ meaning }) => meaning.role === 'number' && meaning.form === 'multiplier',
+  );
+  const isCount = unit === undefined && !isCollective && quantity >= 1 && quantity < MIN_BARE_WEIGHT;
+  // "Café con 2 de azúcar" leaves out the spoons instead.
+  const countsSpoons = connector === 'with' || terms[1]?.text === 'azucar';
+  return isCount && !countsSpoons && terms[0]?.text === 'de' && hasRole(terms[1], 'content', 'modifier');
 }
 
 /** Restores the noun that "2 tacos de pastor y 1 de bistec" leaves out. */
@@ -92,10 +106,7 @@ function resolveEllipses(phrases: readonly Phrase[]): Phrase[] {
 
   for (const phrase of phrases) {
     const [noun, ...otherWords] = antecedent?.terms.filter((term) => hasRole(term, 'content')) ?? [];
-    const hasCollectiveCount = phrase.amountTerms.some(
-      ({ meaning }) => meaning.role === 'number' && meaning.form === 'multiplier',
-    );
-    if (!antecedent || !noun || hasCollectiveCount || !isElliptical(phrase)) {
+    if (!antecedent || !noun || !ELIDED_NOUN_KEYS.has(noun.key) || !isElliptical(phrase)) {
       antecedent = phrase;
       continue;
     }

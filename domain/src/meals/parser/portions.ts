@@ -13,11 +13,27 @@ import {
 } from '../units';
 import type { Amount } from './amounts';
 import { MIN_BARE_WEIGHT } from './phrases';
+import { hasRole, type Term } from './terms';
 
 /** A serving in one of these units is not one countable thing, as a slice or a can is. */
 const BULK_UNITS: readonly MealUnit[] = ['cup', 'ladle', 'tbsp', 'tsp', 'handful', 'serving'];
 const MAX_SERVING_COUNT = 4;
 const MAX_COUNTED_GRAMS = 400;
+const SLICES_PER_PIZZA = 8;
+const SERVINGS_PER_CHICKEN = 6;
+
+/** Converts a share of something that is served in parts, as in "media pizza" or "un cuarto de pollo". */
+export function convertWholeAmount(amount: Amount, words: readonly Term[]): Amount {
+  const { quantity = 1, unit } = amount;
+  const isWhole = words.some((word) => /^(whole|entire|enter[oa]|complet[oa])$/.test(word.text));
+  if (unit !== undefined || (quantity >= 1 && !isWhole)) return amount;
+
+  const nouns = words.filter((word) => hasRole(word, 'content')).map((word) => word.text);
+  if (nouns.includes('pizza') && !nouns.includes('wheat'))
+    return { ...amount, quantity: quantity * SLICES_PER_PIZZA, unit: 'slice' };
+  const isChicken = ['pollo', 'chicken', 'rotisserie chicken'].includes(nouns.join(' '));
+  return isChicken ? { ...amount, quantity: quantity * SERVINGS_PER_CHICKEN, unit: 'serving' } : amount;
+}
 
 /** Resolves a number without a unit. Returns undefined for "10 moras" if the weight of one is unknown. */
 function resolveCount(food: LoggableFood, count: number): Portion | undefined {

@@ -1,13 +1,8 @@
-import { union } from 'es-toolkit/array';
+import { partition, uniq } from 'es-toolkit/array';
+import type { FoodGroup } from '../../foods/food';
 import type { Locale } from '../../i18n/locale';
 import type { LoggableFood } from '../loggable-food';
-import {
-  findHeadTerm,
-  getTableIndex,
-  type FoodIndex,
-  type IndexedFood,
-  type IndexedName,
-} from './food-index';
+import { getTableIndex, type FoodIndex, type IndexedFood, type IndexedName } from './food-index';
 import { MEAL_TYPO_TOLERANCE } from './parse-meal';
 import { correctSpelling } from './spelling';
 import { buildTerm, hasRole, isSignificantTerm, type Term } from './terms';
@@ -89,8 +84,17 @@ export function searchFoods(
     .map(({ food }) => food);
 }
 
-/** Finds the foods that share all the words of `name`, then those that share its head noun. */
-export function searchSimilarFoods(name: string, locale: Locale, index?: FoodIndex): LoggableFood[] {
-  const head = findHeadTerm(tokenizeText(name).map(buildTerm).filter(isSignificantTerm), locale);
-  return union(searchFoods(name, locale, index), searchFoods(head?.text ?? '', locale, index));
+/** Finds the foods that share a noun with `name`, those of `group` first. */
+export function searchSimilarFoods(
+  { name, group }: { name: string; group?: FoodGroup },
+  locale: Locale,
+  index?: FoodIndex,
+): LoggableFood[] {
+  const nouns = tokenizeText(name)
+    .map(buildTerm)
+    .filter((term) => hasRole(term, 'content'));
+  const foods = uniq(
+    [name, ...nouns.map((noun) => noun.text)].flatMap((query) => searchFoods(query, locale, index)),
+  );
+  return partition(foods, (food) => food.group === group).flat();
 }

@@ -53,7 +53,11 @@ function findCheapestSegmentation(words: readonly Term[], context: MatchContext)
     ) {
       const prefix = prefixes[startIndex];
       const segmentWords = words.slice(startIndex, index + 1);
-      const match = matchName(segmentWords, context, countNouns(segmentWords) === nounCount);
+      const match = matchName(
+        segmentWords,
+        context,
+        !context.isFreeText && countNouns(segmentWords) === nounCount,
+      );
       if (!prefix || !match) continue;
 
       const cost = prefix.cost + COSTS.food + match.cost;

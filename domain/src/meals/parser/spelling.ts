@@ -1,62 +1,63 @@
 import { once } from 'es-toolkit/function';
-import { distance } from 'fastest-levenshtein';
+import { countTypos } from './count-typos';
+import { isFilledDishKey } from './filled-dishes';
 import type { FoodIndex } from './food-index';
 import { getLexicon } from './lexicon';
 import { buildTerm, hasRole, joinKeys, type Term } from './terms';
 import { getPhoneticKey, listDiminutiveBases, stemWord } from './word-forms';
 
-/** The minimum word lengths at which one edit and two edits are corrected. */
-export type TypoTolerance = readonly [oneEditLength: number, twoEditLength: number];
+/** The minimum word lengths at which one typo and two typos are corrected. */
+export type TypoTolerance = readonly [oneTypoLength: number, twoTypoLength: number];
+
+interface Correction {
+  word: string;
+  cost: number;
+  soundsAlike: boolean;
+}
 
 const MIN_WORD_LENGTH = 3;
 const MAX_WORD_LENGTH = 24;
 
-const getLexiconSpellings = once(() =>
+export const getLexiconSpellings = once(() =>
   Array.from(getLexicon().meaningsByWord, ([word, { role }]) => ({
     word,
     phoneticKey: getPhoneticKey(word),
-    // An unknown food that was corrected to a filler would disappear without notice.
-    allowsEdits: role === 'unit' || (role === 'modifier' && word.length > 6),
+    // An unknown food that was corrected to a filler would disappear, so short words must sound alike.
+    allowsTypos: word.length > (role === 'unit' ? 4 : 6),
   })),
 );
 
 function isKnownWord(word: string, index: FoodIndex): boolean {
-  return index.foodsByKey.has(stemWord(word)) || getLexicon().meaningsByWord.has(word);
+  const key = stemWord(word);
+  return index.foodsByKey.has(key) || getLexicon().meaningsByWord.has(word) || isFilledDishKey(key);
 }
 
-function sortLetters(word: string): string {
-  return word.split('').sort().join('');
-}
-
-/** Levenshtein distance, except that swapping two letters counts as one edit. */
-function countEdits(first: string, second: string): number {
-  const editCount = distance(first, second);
-  return editCount === 2 && sortLetters(first) === sortLetters(second) ? 1 : editCount;
-}
-
-function findClosestWord(word: string, index: FoodIndex, tolerance: TypoTolerance): string | undefined {
+function findCorrection(word: string, index: FoodIndex, maxTypoCount: number): Correction | undefined {
   const wordKey = getPhoneticKey(word);
-  const maxEditCount = tolerance.filter((minLength) => word.length >= minLength).length;
-  let closest: { word: string; cost: number } | undefined;
+  let best: Correction | undefined;
 
-  function considerWord(candidate: string, phoneticKey: string, editLimit: number, foodCount: number): void {
-    const sharesInitial = phoneticKey.startsWith(wordKey.charAt(0)) || candidate.startsWith(word.charAt(0));
-    if (!sharesInitial || Math.abs(phoneticKey.length - wordKey.length) > editLimit + 1) return;
-    const phoneticEditCount = countEdits(wordKey, phoneticKey);
-    const typedEditCount = countEdits(word, candidate);
-    if (Math.min(phoneticEditCount, typedEditCount) > editLimit) return;
+  function considerWord(candidate: string, phoneticKey: string, typoLimit: number, key = ''): void {
+    if (phoneticKey.charCodeAt(0) !== wordKey.charCodeAt(0) && candidate.charCodeAt(0) !== word.charCodeAt(0))
+      return;
+    if (Math.abs(phoneticKey.length - wordKey.length) > typoLimit + 1) return;
+    const phoneticTypoCount = countTypos(wordKey, phoneticKey);
+    const writtenTypoCount = countTypos(word, candidate);
+    const isClose =
+      writtenTypoCount <= typoLimit || phoneticTypoCount <= (wordKey.length > 4 ? Math.min(typoLimit, 1) : 0);
+    if (!isClose) return;
 
     // Among equally close words, the one in most foods is the likeliest.
-    const cost = phoneticEditCount + typedEditCount / 2 + 1 / (foodCount + 2);
-    if (!closest || cost < closest.cost) closest = { word: candidate, cost };
+    const cost =
+      phoneticTypoCount + writtenTypoCount / 2 + 1 / ((index.foodsByKey.get(key)?.length ?? 0) + 2);
+    if (!best || cost < best.cost) best = { word: candidate, cost, soundsAlike: phoneticTypoCount === 0 };
   }
 
   index.vocabulary.forEach(({ key, phoneticKey }, candidate) =>
-    considerWord(candidate, phoneticKey, maxEditCount, index.foodsByKey.get(key)?.length ?? 0),
+    considerWord(candidate, phoneticKey, maxTypoCount, key),
   );
   for (const spelling of getLexiconSpellings())
-    considerWord(spelling.word, spelling.phoneticKey, spelling.allowsEdits ? maxEditCount : 0, 1);
-  return closest?.word;
+    considerWord(spelling.word, spelling.phoneticKey, spelling.allowsTypos ? maxTypoCount : 0);
+  return best;
 }
 
 export function findDiminutiveBase(word: string, index: FoodIndex): string | undefined {
@@ -80,16 +81,18 @@ function correctTerm(term: Term, index: FoodIndex, tolerance: TypoTolerance): Te
   const isCorrectable = text.length >= MIN_WORD_LENGTH && text.length <= MAX_WORD_LENGTH;
   if (!isCorrectable || !hasRole(term, 'content') || isKnownWord(text, index)) return [term];
 
+  const base = findDiminutiveBase(text, index);
+  if (base !== undefined) return [buildTerm({ ...term, text: base })];
   const parts = splitJoinedName(term, index);
   if (parts) return parts;
-  const correctedText =
-    findDiminutiveBase(text, index) ??
-    [`h${text}`].find((word) => index.foodsByKey.has(stemWord(word))) ??
-    findClosestWord(text, index, tolerance) ??
-    listDiminutiveBases(text)
-      .slice(0, 1)
-      .map((base) => findClosestWord(base, index, [Infinity, Infinity]))[0];
-  return [correctedText === undefined ? term : buildTerm({ ...term, text: correctedText })];
+
+  const maxTypoCount = tolerance.filter((minLength) => text.length >= minLength).length;
+  const [misspelledBase] = listDiminutiveBases(text);
+  const correction =
+    findCorrection(text, index, maxTypoCount) ??
+    (misspelledBase === undefined ? undefined : findCorrection(misspelledBase, index, 0));
+  if (!correction) return [term];
+  return [{ ...buildTerm({ ...term, text: correction.word }), isGuess: !correction.soundsAlike }];
 }
 
 /** Joins a word that was typed with a space inside: "pan cakes". */

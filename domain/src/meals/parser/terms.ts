@@ -8,6 +8,8 @@ export interface Term extends Token {
   meaning: Meaning;
   /** Equal for all inflections of a word. Names are matched by key. */
   key: string;
+  /** True if `text` replaced a word that is spelled and pronounced differently. */
+  isGuess?: boolean;
 }
 
 export const CONNECTOR_KEYS = { with: '+', and: '&' };
@@ -43,19 +45,21 @@ export function buildTerm({ text, start, end }: Token): Term {
 /** Gives every word of an idiom, such as "fat free" or "a la", the meaning of the whole. */
 export function applyIdioms(terms: readonly Term[]): Term[] {
   const { idiomsByFirstWord } = getLexicon();
-  const result: Term[] = [];
-  for (const [index, term] of terms.entries()) {
-    if (index < result.length) continue;
+  const result = [...terms];
+  let idiomEndIndex = 0;
+  terms.forEach((term, index) => {
+    if (index < idiomEndIndex) return;
     const idiom = idiomsByFirstWord
       .get(term.text)
       ?.find(({ words }) => words.every((word, offset) => terms[index + offset]?.text === word));
-    if (!idiom) {
-      result.push(term);
-      continue;
-    }
-    const idiomTerms = terms.slice(index, index + idiom.words.length);
-    result.push(...idiomTerms.map((idiomTerm) => ({ ...idiomTerm, meaning: idiom.meaning })));
-  }
+    if (!idiom) return;
+
+    idiomEndIndex = index + idiom.words.length;
+    const idiomTerms = terms
+      .slice(index, idiomEndIndex)
+      .map((idiomTerm) => ({ ...idiomTerm, meaning: idiom.meaning }));
+    result.splice(index, idiomTerms.length, ...idiomTerms);
+  });
   return result;
 }
 

@@ -9,7 +9,7 @@ export function stemWord(word: string): string {
 const PHONETIC_RULES: [pattern: RegExp, replacement: string][] = [
   [/[cs]h/g, 'X'],
   [/ph/g, 'f'],
-  [/[gh]u(?=[aeo])/g, 'w'],
+  [/(?:^|[gh])u(?=[aeo])/g, 'w'],
   [/h/g, ''],
   [/c(?=[ei])|z/g, 's'],
   [/qu?|c/g, 'k'],
@@ -17,7 +17,7 @@ const PHONETIC_RULES: [pattern: RegExp, replacement: string][] = [
   [/v/g, 'b'],
   [/ll(?=[aeiou])|y/g, 'i'],
   [/m(?=[bp])/g, 'n'],
-  [/(.)\1+/g, '$1'],
+  [/([^r])\1+/g, '$1'],
   [/(...)s$/, '$1'],
 ];
 

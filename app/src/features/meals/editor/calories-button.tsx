@@ -1,7 +1,6 @@
 import { createTextSchema } from '@triada/domain/input/text';
 import { buildCaloriesItem } from '@triada/domain/meals/items';
 import { kcalSchema, MAX_FOOD_NAME_LENGTH, MAX_ITEM_KCAL, type MealItem } from '@triada/domain/meals/records';
-import Flame from 'lucide-react-native/icons/flame';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { NumberField } from '../../../forms/number-field';
@@ -11,6 +10,7 @@ import { useFormatters } from '../../../i18n/formatters';
 import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
+import type { IconSource } from '../../../ui/icon';
 import { Sheet } from '../../../ui/sheet';
 import { mealStrings } from '../strings';
 
@@ -50,9 +50,10 @@ function CaloriesForm({ initialName = '', onAdd }: CaloriesFormProps): ReactNode
 /** Opens a sheet that adds an item of which only the calories are known. */
 export function CaloriesButton({
   label,
+  icon,
   initialName,
   onAdd,
-}: CaloriesFormProps & { label: string }): ReactNode {
+}: CaloriesFormProps & { label: string; icon?: IconSource }): ReactNode {
   const t = useStrings(mealStrings);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -63,7 +64,7 @@ export function CaloriesButton({
 
   return (
     <>
-      <Chip icon={Flame} label={label} onPress={() => setIsOpen(true)} />
+      <Chip icon={icon} label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={t('caloriesOnly')} onClose={() => setIsOpen(false)}>
           <CaloriesForm initialName={initialName} onAdd={addItem} />

@@ -1,6 +1,7 @@
 import { MAX_ITEMS_PER_MEAL, sumKcal, type MealLog } from '@triada/domain/meals/records';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Flame from 'lucide-react-native/icons/flame';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { commonStrings } from '../../../i18n/common-strings';
@@ -16,6 +17,7 @@ import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { mealStrings } from '../strings';
 import { CaloriesButton } from './calories-button';
+import { CustomFoodChips } from './custom-food-chips';
 import type { MealFormValues } from './meal-form';
 import { MealItemsCard } from './meal-items-card';
 import { MealTextBox } from './meal-text-box';
@@ -46,7 +48,7 @@ export function MealEditor({ form, header, inputAccessory, onSave, children }: M
   const editor = useMealEditor(form.control);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
-  const items = editor.editableItems.map(({ item }) => item);
+  const items = [...editor.textItems, ...editor.addedItems].map(({ item }) => item);
 
   function findError(): string | undefined {
     if (items.length === 0) return t('emptyMealError');
@@ -80,13 +82,19 @@ export function MealEditor({ form, header, inputAccessory, onSave, children }: M
         accessory={inputAccessory}
         onChangeText={editor.setText}
       />
-      <MealItemsCard editor={editor} />
+      <MealItemsCard
+        title={t('understood')}
+        items={editor.textItems}
+        excludedEntries={editor.input.excluded}
+      />
       <TextFeedback editor={editor} />
+      <MealItemsCard title={t('inThisMeal')} items={editor.addedItems} />
       <UsualFoods date={date} time={time} currentItems={items} onAdd={editor.addItems} />
       <Divider />
       <Row wrap gap={8}>
-        <CaloriesButton label={t('caloriesOnly')} onAdd={(item) => editor.addItems([item])} />
+        <CaloriesButton icon={Flame} label={t('caloriesOnly')} onAdd={(item) => editor.addItems([item])} />
         <Chip icon={Bookmark} label={t('myFoods')} onPress={() => router.navigate('/meals/foods')} />
+        <CustomFoodChips onAdd={editor.addItems} />
       </Row>
       <MealTimeFields control={form.control} date={date} time={time} />
 

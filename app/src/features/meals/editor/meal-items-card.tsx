@@ -1,3 +1,4 @@
+import type { MealEntry } from '@triada/domain/meals/parser/parse-meal';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
@@ -5,19 +6,23 @@ import { Card, Divider } from '../../../ui/card';
 import { Text } from '../../../ui/text';
 import { MealItemRow } from '../items/meal-item-row';
 import { mealStrings } from '../strings';
-import type { MealEditorState } from './use-meal-editor';
+import type { EditableItem } from './use-meal-editor';
 
-export function MealItemsCard({ editor: { input, editableItems } }: { editor: MealEditorState }): ReactNode {
+interface MealItemsCardProps {
+  title: string;
+  items: readonly EditableItem[];
+  excludedEntries?: readonly MealEntry[];
+}
+
+export function MealItemsCard({ title, items, excludedEntries = [] }: MealItemsCardProps): ReactNode {
   const t = useStrings(mealStrings);
-  if (editableItems.length === 0 && input.excluded.length === 0) return null;
+  if (items.length === 0 && excludedEntries.length === 0) return null;
 
   return (
     <Card>
-      <Text variant="caption">
-        {t(input.recognized.length === editableItems.length ? 'understood' : 'inThisMeal')}
-      </Text>
+      <Text variant="caption">{title}</Text>
       <View style={styles.rows}>
-        {editableItems.map(({ key, entry, ...editorProps }, index) => (
+        {items.map(({ key, entry, ...editorProps }, index) => (
           <Fragment key={key}>
             {index > 0 && <Divider />}
             <MealItemRow
@@ -27,9 +32,9 @@ export function MealItemsCard({ editor: { input, editableItems } }: { editor: Me
           </Fragment>
         ))}
       </View>
-      {input.excluded.length > 0 && (
+      {excludedEntries.length > 0 && (
         <Text variant="caption">
-          {t('excluded', { foods: input.excluded.map((entry) => entry.foodText).join(', ') })}
+          {t('excluded', { foods: excludedEntries.map((entry) => entry.foodText).join(', ') })}
         </Text>
       )}
     </Card>

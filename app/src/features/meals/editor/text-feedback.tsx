@@ -1,6 +1,5 @@
 import type { MealEntry } from '@triada/domain/meals/parser/parse-meal';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { Card } from '../../../ui/card';
@@ -36,7 +35,7 @@ function UnrecognizedCard({ editor, entry }: { editor: MealEditorState; entry: M
           initialName={entry.foodText}
           onAdd={(item) => editor.addItems([item], entry)}
         />
-        <Chip icon={Plus} label={t('createFood')} onPress={openFoodForm} />
+        <Chip label={t('createFood')} onPress={openFoodForm} />
       </Row>
     </Card>
   );

@@ -1,15 +1,13 @@
 import type { MealEntry, RecognizedEntry } from '@triada/domain/meals/parser/parse-meal';
 import { readMealInput, removeEntryText, type MealInput } from '@triada/domain/meals/parser/read-input';
 import type { MealItem } from '@triada/domain/meals/records';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useLocale } from '../../../i18n/strings';
 import type { MealItemEditorProps } from '../items/meal-item-sheet';
 import { useFoodCatalog } from '../use-food-catalog';
+import { useFoodIndexWarmup } from '../use-food-index-warmup';
 import type { MealFormValues } from './meal-form';
-
-/** Lets the screen render before the index is built, which still ends before the first keystroke. */
-const INDEX_BUILD_DELAY_MS = 100;
 
 const EMPTY_INPUT: MealInput = { recognized: [], unrecognized: [], excluded: [], suggestions: [] };
 
@@ -22,7 +20,8 @@ export interface EditableItem extends MealItemEditorProps {
 export interface MealEditorState {
   text: string;
   input: MealInput;
-  editableItems: EditableItem[];
+  textItems: EditableItem[];
+  addedItems: EditableItem[];
   setText: (text: string) => void;
   /** Adds `items`, and removes the text of the entry that they replace. */
   addItems: (items: MealItem[], replacedEntry?: MealEntry) => void;
@@ -39,11 +38,7 @@ function getEntryKey(entries: readonly RecognizedEntry[], entry: RecognizedEntry
 function useMealInput(text: string): MealInput {
   const locale = useLocale();
   const { getIndex } = useFoodCatalog();
-
-  useEffect(() => {
-    const timer = setTimeout(getIndex, INDEX_BUILD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [getIndex]);
+  useFoodIndexWarmup();
 
   return useMemo(
     () => (text === '' ? EMPTY_INPUT : readMealInput(text, locale, getIndex())),
@@ -90,6 +85,12 @@ export function useMealEditor(control: Control<MealFormValues>): MealEditorState
     return { key: `added-${index}`, item, onChange: replaceItem, onRemove: () => replaceItem() };
   }
 
-  const editableItems = [...input.recognized.map(buildTextItem), ...addedItems.map(buildAddedItem)];
-  return { text, input, editableItems, setText, addItems };
+  return {
+    text,
+    input,
+    textItems: input.recognized.map(buildTextItem),
+    addedItems: addedItems.map(buildAddedItem),
+    setText,
+    addItems,
+  };
 }

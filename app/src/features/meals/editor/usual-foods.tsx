@@ -6,13 +6,14 @@ import {
   getMealAtTime,
   listUsualItems,
 } from '@triada/domain/meals/usual-foods';
+import { DIET_ID } from '@triada/domain/profile/records';
 import { addDays, type LocalDateTime } from '@triada/domain/time/calendar';
 import { differenceBy } from 'es-toolkit/array';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useMemo, type ReactNode } from 'react';
 import { useLocale, useStrings } from '../../../i18n/strings';
-import { useRecords } from '../../../sync/record-queries';
+import { useRecord, useRecords } from '../../../sync/record-queries';
 import { useToday } from '../../../time/clock';
 import { Chip } from '../../../ui/chip';
 import { Row } from '../../../ui/layout';
@@ -35,6 +36,7 @@ export function UsualFoods({ date, time, currentItems, onAdd }: UsualFoodsProps)
   const locale = useLocale();
   const today = useToday();
   const { country } = useProfile();
+  const diet = useRecord('diet', DIET_ID);
   const meals = useRecords('mealLog', { from: addDays(date, -HISTORY_DAY_COUNT), to: date });
   const history = useMemo(
     () =>
@@ -44,13 +46,15 @@ export function UsualFoods({ date, time, currentItems, onAdd }: UsualFoodsProps)
       },
     [meals, date, time],
   );
-  if (!history) return null;
+  if (!history || diet === undefined) return null;
 
   const mealOfDay = getMealAtTime(time);
   const hasHistory = history.usualItems.length > 0;
   const omitCurrentItems = (items: MealItem[]): MealItem[] =>
     differenceBy(items, currentItems, getItemFoodKey);
-  const items = omitCurrentItems(hasHistory ? history.usualItems : listStapleItems(country, mealOfDay));
+  const items = omitCurrentItems(
+    hasHistory ? history.usualItems : listStapleItems(country, mealOfDay, diet ?? {}),
+  );
   const previousItems = omitCurrentItems(history.previousMeal?.items ?? []);
   if (items.length === 0) return null;
 

@@ -27,7 +27,11 @@ export function FoodReplacer({ item, catalog, onSelect }: FoodReplacerProps): Re
   const hasQuery = query.trim().length > 1;
   const foods = hasQuery
     ? searchFoods(query, locale, catalog.getIndex())
-    : searchSimilarFoods(item.name[locale], locale, catalog.getIndex());
+    : searchSimilarFoods(
+        { name: item.name[locale], group: catalog.findItemFood(item)?.group },
+        locale,
+        catalog.getIndex(),
+      );
   const choices = foods
     .filter((food) => food.id !== item.foodId)
     .slice(0, MAX_RESULT_COUNT)

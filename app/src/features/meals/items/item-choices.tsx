@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useLocale } from '../../../i18n/strings';
 import { ListCard } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
+import { Touchable } from '../../../ui/touchable';
 import { useItemText } from '../use-item-text';
 
 interface ItemChoicesProps {
@@ -17,13 +18,9 @@ export function ItemChoices({ items, onSelect }: ItemChoicesProps): ReactNode {
   return (
     <ListCard>
       {items.map((item, index) => (
-        <ListRow
-          key={index}
-          title={item.name[locale]}
-          subtitle={formatPortion(item)}
-          value={formatKcal(item.kcal)}
-          onPress={() => onSelect(item)}
-        />
+        <Touchable key={index} onPress={() => onSelect(item)}>
+          <ListRow title={item.name[locale]} subtitle={formatPortion(item)} value={formatKcal(item.kcal)} />
+        </Touchable>
       ))}
     </ListCard>
   );

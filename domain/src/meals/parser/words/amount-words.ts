@@ -39,15 +39,17 @@ export const UNIT_WORDS: [unit: MealUnit | 'kcal', words: string, factor?: numbe
   ['ml', 'ml cc mililitro milliliter millilitre'],
   ['l', 'l lt ltr litro liter litre'],
   ['flOz', 'floz fl_oz fluid_ounce onza_liquida onzas_liquida'],
+  ['flOz', 'pint pinta tarro', 16],
+  ['flOz', 'quart', 32],
   ['piece', 'pieza pza pz pedazo pedacito trozo cacho unidad diente piece pc pce link ear clove stalk count'],
+  ['piece', 'rack', 12],
   ['slice', 'rebanada reb tajada rodaja loncha lonja tira slice strip wedge rasher'],
   ['fillet', 'filete fillet filet'],
   ['serving', 'porcion racion orden guarnicion serving portion helping order side'],
   ['plate', 'plato platillo plate plateful'],
   ['bowl', 'tazon bol cuenco bowl'],
   ['cup', 'taza tza tz jarro pocillo cup c mug'],
-  ['cup', 'pint pinta tarro', 2],
-  ['cup', 'quart', 4],
+
   ['ladle', 'cucharon ladle'],
   ['tbsp', 'cucharada cuchara cda cucharada_sopera cucharadas_sopera tablespoon tbsp tbs tbl tblsp'],
   ['tbsp', 'spoon spoonful dollop bite bocado mordida probada'],
@@ -61,13 +63,13 @@ export const UNIT_WORDS: [unit: MealUnit | 'kcal', words: string, factor?: numbe
   ['can', 'lata can tin'],
   ['bottle', 'botella bottle'],
   ['container', 'envase bote frasco container carton tub'],
-  ['packet', 'paquete paq sobre caja packet pack package pouch sachet box'],
+  ['packet', 'paquete paq sobre caja packet pack package pouch sachet box sleeve'],
   ['bag', 'bolsa bag'],
 ];
 
 export const SIZE_WORDS: Record<PortionSize, string> = {
   small: 'chico chiquito pequeno mini small little tiny sm',
-  large: 'grande gran grandote enorme large big huge jumbo lg',
+  large: 'grande gran grandote enorme large big huge jumbo footlong lg',
 };
 
 /** These mean half of the usual serving. */

@@ -1,7 +1,7 @@
 export const GRAMMAR_WORDS = {
   of: 'de del d of',
   /** Words inside a name that don't help to identify it. */
-  link: 'el la los las al ala a_la en su the in on',
+  link: 'el la los las al ala a_la en su hecho hecha the in on made',
   with: 'con c/ with w w/',
   and: 'y e & and n',
   or: 'o u or',
@@ -32,20 +32,20 @@ export const FILLER_WORDS = `
   acabo termine toco antojo quiero quise tengo tenia tuve tiene traia trae llevo lleva fui fue fueron fuimos voy
   era eran es son soy estoy estaba estuvo hay hubo he ha dieron dio gusta gustan encanta suelo puedo
   levanto levante despierto desperte duermo acuesto salgo sali saliendo entro llego llegue llegando saco camino
-  camine corro corri entreno entrenar ejercicio gym gimnasio trabajo oficina escuela casa calle puesto mercado
-  tienda fonda restaurante cafeteria taqueria esquina cine fiesta descanso sentada sentado hambre dieta
+  camine corro corri entreno entrenar ejercicio gym gimnasio trabajo trabajar oficina escuela casa calle puesto mercado
+  tienda fonda restaurante cafeteria taqueria esquina cine fiesta descanso sentada sentado hambre dieta pastillas
   mama mi_papa abuela abuelita suegra esposo esposa hijo hija hijos ninos amiga amigo amigos familia perro doctor
   rico rica ricos ricas delicioso deliciosa bueno buena buenos buenas hola gracias favor jaja jajaja
   i im ive id my mine we our us you your he she his her they their them it its this that these those there here
   some any lot lots plenty bunch much many more most all each every both about around approx approximately
   roughly like maybe probably really very pretty kind sort too so as for to into out up off if when while which
   what am is are was were be been do did does have has had having ate eat eats eating eaten drank drink drinking
-  got get grabbed grab ordered made make bought picked finished shared snacked tried took take went go think
+  got get grabbed grab ordered make bought picked finished shared snacked tried took take went go think
   felt feel log add added served along on_the_side on_top style flavor flavored brand size sized worth
   today yesterday tonight morning afternoon evening night noon midnight last earlier later late early now again
   usually usual always never sometimes often daily day week weekend weekends monday tuesday wednesday thursday
   friday saturday sunday sundays first next breakfast bfast brunch lunch dinner supper snack snacks meal meals
-  for_dessert food leftover leftovers quick nice good great yummy tasty delicious hungry diet thing things stuff
+  for_dessert food leftover leftovers quick nice good great yummy tasty delicious hungry yet thing things stuff
   wake woke sleep bed work workout post pre run walk walked office desk school home house restaurant store
   party takeout mom moms dad wife husband kids friend friends family the_dog my_dog
   hello hi ok okay please thanks lol nothing something`;

@@ -17,6 +17,6 @@ export const INVARIANT_MODIFIERS = `
   mashed minced melted seasoned marinated canned frozen dried dry ripe peeled stuffed buttered glazed squeezed
   hot cold iced warm spicy mild salted unsalted sweet sweetened unsweetened crispy crunchy creamy soft hard
   light lite lean low_fat lowfat nonfat fat_free reduced_fat full_fat sugar_free gluten_free dairy_free low_carb
-  low_sodium zero regular medium med extra double single whole full thin thick heaping level mixed organic classic
+  low_sodium diet zero regular medium med extra double single whole full thin thick heaping level mixed organic classic
   boneless skinless skin baby white black red green yellow brown dark decaf cube cubes chunk chunks leaf leaves
-  stick sticks square squares florets spears`;
+  stick sticks square squares florets spears over_easy over_medium over_hard entire`;

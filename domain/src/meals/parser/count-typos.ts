@@ -1,0 +1,27 @@
+import { distance } from 'fastest-levenshtein';
+
+const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
+const MAX_SHORT_WORD_LENGTH = 5;
+
+function areKeysAdjacent(first: string, second: string): boolean {
+  return KEYBOARD_ROWS.includes(first + second) || KEYBOARD_ROWS.includes(second + first);
+}
+
+/**
+ * Levenshtein distance, adjusted for how people mistype. Swapping two letters counts as one. Replacing a
+ * letter of a short word counts as two unless the keys are adjacent, because it usually makes another word.
+ */
+export function countTypos(typed: string, intended: string): number {
+  const editCount = distance(typed, intended);
+  if (editCount === 0 || editCount > 2 || typed.length !== intended.length) return editCount;
+
+  const index = typed.split('').findIndex((letter, letterIndex) => letter !== intended[letterIndex]);
+  if (editCount === 2) {
+    const swapped =
+      typed.slice(0, index) + typed.charAt(index + 1) + typed.charAt(index) + typed.slice(index + 2);
+    return swapped === intended ? 1 : 2;
+  }
+  return typed.length > MAX_SHORT_WORD_LENGTH || areKeysAdjacent(typed.charAt(index), intended.charAt(index))
+    ? 1
+    : 2;
+}

@@ -11,7 +11,7 @@ import { Button } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { Header } from '../../ui/header';
 import { IconTile } from '../../ui/icon';
-import { RemoteDataAge } from '../../ui/remote-content';
+import { RemoteDataAge, RemoteFallback } from '../../ui/remote-content';
 import { Screen } from '../../ui/screen';
 import { useAccess } from '../subscriptions/use-access';
 import { BillingNotice } from './billing-notice';
@@ -68,8 +68,9 @@ function LinkedCoachScreen({ name, onChangeCoach }: { name: string; onChangeCoac
         detail={t(isCovered ? 'seatActive' : 'seatInactive')}
       />
       {isCovered && <BillingNotice onManage={() => router.navigate('/subscription')} />}
-      <SharedStatusList title={t('sees')} status={statusQuery.data?.status ?? undefined} />
-      <RemoteDataAge query={statusQuery} />
+      <SharedStatusList title={t('sees')} status={statusQuery.data?.status ?? undefined}>
+        {statusQuery.data ? <RemoteDataAge query={statusQuery} /> : <RemoteFallback query={statusQuery} />}
+      </SharedStatusList>
       <Button variant="secondary" label={t('changeCoach')} onPress={onChangeCoach} />
       <ConfirmButton
         label={t('leave')}

@@ -70,7 +70,7 @@ export function InviteDecisionScreen({ code, preview, onClose }: InviteDecisionS
   return (
     <Screen header={<Header title={t('title')} onBack={onClose} />} footer={footer}>
       <InviteHeading
-        image={<Avatar name={name} size={64} />}
+        image={<Avatar name={name} size={52} />}
         title={t(`title.${state}`, { name })}
         detail={t(`detail.${state}`, { name })}
       />

@@ -15,7 +15,7 @@ export const joinStrings = defineStrings({
     skipCode: 'Continue without a code',
     invalidTitle: "This invitation doesn't work",
     invalidDetail:
-      'It may have expired or been replaced. Ask for a new code, and enter it now or later from Me.',
+      'It may have expired or been replaced. Ask for a new code, and enter it here, or later in the Me tab.',
     visitorDetail:
       'Take a seat in their subscription, and build a small daily habit for body, mind and money.',
     visitorPrivacy: 'Your weight and photos stay private.',
@@ -44,7 +44,7 @@ export const joinStrings = defineStrings({
     'detail.has_upline': 'An ambassador can join only one team.',
     'title.no_seat': '{{name}} has no seat left',
     'detail.no_seat':
-      "We'll let them know. Nothing changes for you, and you can enter the code again from Me once there's room.",
+      "We'll let them know. Nothing changes for you, and you can enter the code again in the Me tab once there's room.",
     referrerKept: "If you become an ambassador while you have no coach, you'll join {{name}}'s team.",
     'accepted.linked': '{{name}} is now your coach',
     'accepted.upline_set': "You joined {{name}}'s team",
@@ -61,7 +61,7 @@ export const joinStrings = defineStrings({
     skipCode: 'Seguir sin código',
     invalidTitle: 'Esta invitación no funciona',
     invalidDetail:
-      'Tal vez venció o la cambiaron. Pide un código nuevo y escríbelo ahora, o después desde Yo.',
+      'Tal vez venció o la cambiaron. Pide un código nuevo y escríbelo aquí, o después en la pestaña Yo.',
     visitorDetail: 'Toma un lugar en su suscripción y empieza un hábito al día para cuerpo, mente y dinero.',
     visitorPrivacy: 'Tu peso y tus fotos son solo tuyos.',
     notNow: 'Ahora no',
@@ -88,7 +88,7 @@ export const joinStrings = defineStrings({
     'detail.has_upline': 'Solo puedes pertenecer a un equipo.',
     'title.no_seat': 'A {{name}} ya no le quedan lugares',
     'detail.no_seat':
-      'Le avisaremos. Para ti nada cambia, y cuando haya espacio puedes escribir el código otra vez desde Yo.',
+      'Le avisaremos. Para ti nada cambia, y cuando haya espacio puedes escribir el código otra vez en la pestaña Yo.',
     referrerKept: 'Si empiezas un plan de embajador sin tener coach, entrarás al equipo de {{name}}.',
     'accepted.linked': 'Ahora {{name}} es tu coach',
     'accepted.upline_set': 'Te uniste al equipo de {{name}}',

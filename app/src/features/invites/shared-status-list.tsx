@@ -14,8 +14,15 @@ import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { coachStrings } from './coach-strings';
 
+interface SharedStatusListProps {
+  title: string;
+  status?: ClientStatus;
+  /** Rendered directly below the list. */
+  children?: ReactNode;
+}
+
 /** Lists the four things that a coach sees, with their current values if `status` is given. */
-export function SharedStatusList({ title, status }: { title: string; status?: ClientStatus }): ReactNode {
+export function SharedStatusList({ title, status, children }: SharedStatusListProps): ReactNode {
   const t = useStrings(coachStrings);
   const rows = [
     { icon: UserRound, label: t('field.name'), value: status?.name },
@@ -36,6 +43,7 @@ export function SharedStatusList({ title, status }: { title: string; status?: Cl
           <ListRow key={label} leading={<Icon icon={icon} />} title={label} subtitle={value} />
         ))}
       </ListCard>
+      {children}
       <Notice tone="money" icon={Lock} message={t('staysPrivate')} />
       <Text variant="caption">{t('coachKeepsCard')}</Text>
     </>

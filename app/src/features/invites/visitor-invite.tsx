@@ -75,8 +75,8 @@ export function VisitorInvite({ code }: { code: string }): ReactNode {
       <Column justify="center" style={{ flexGrow: 1 }}>
         <InviteHeading
           image={
-            <Ring arcs={RING_ARCS} size={168}>
-              <Avatar name={name} size={96} />
+            <Ring arcs={RING_ARCS} size={144}>
+              <Avatar name={name} size={80} />
             </Ring>
           }
           title={t('title.link', { name })}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
 import { useStrings } from '../../i18n/strings';
+import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -15,14 +16,20 @@ export function GrowthCard({ growth }: { growth: MonthlyGrowth[] }): ReactNode {
   const t = useStrings(teamStrings);
   const { formatDate, formatNumber } = useFormatters();
   const colors = useColors();
+  const newMemberCount = growth.at(-1)?.joinedCount ?? 0;
   const maxMemberCount = Math.max(1, ...growth.map(({ memberCount }) => memberCount));
 
   return (
     <Card>
-      <Column gap={0}>
-        <Text variant="subheading">{t('growth')}</Text>
-        <Text variant="caption">{t('growthDetail')}</Text>
-      </Column>
+      <Row wrap gap={4} justify="space-between" align="flex-start">
+        <Column gap={0}>
+          <Text variant="subheading">{t('growth')}</Text>
+          <Text variant="caption">{t('growthDetail')}</Text>
+        </Column>
+        {newMemberCount > 0 && (
+          <Badge tone="mind" label={t('newThisMonth', { joinedCount: newMemberCount })} />
+        )}
+      </Row>
       <Row gap={0} align="flex-end">
         {growth.map(({ month, joinedCount, memberCount }, index) => {
           const isCurrentMonth = index === growth.length - 1;

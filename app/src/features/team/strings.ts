@@ -4,7 +4,7 @@ export const teamStrings = defineStrings({
   namespace: 'team',
   en: {
     memberStat: 'in your team',
-    newStat: 'this month',
+    newThisMonth: '+{{joinedCount}} this month',
     clientStat_one: 'active client',
     clientStat_other: 'active clients',
     growth: 'Growth by month',
@@ -22,7 +22,7 @@ export const teamStrings = defineStrings({
   },
   es: {
     memberStat: 'en tu equipo',
-    newStat: 'este mes',
+    newThisMonth: '+{{joinedCount}} este mes',
     clientStat_one: 'cliente activo',
     clientStat_other: 'clientes activos',
     growth: 'Crecimiento por mes',

@@ -34,8 +34,7 @@ function TeamSummary({ team: { members, monthlyJoins } }: { team: Team }): React
     <Column style={{ paddingBottom: 12 }}>
       <StatTiles
         stats={[
-          { value: formatNumber(members.length), label: t('memberStat') },
-          { value: `+${formatNumber(growth.at(-1)?.joinedCount ?? 0)}`, label: t('newStat'), color: 'mind' },
+          { value: formatNumber(members.length), label: t('memberStat'), color: 'mind' },
           {
             value: formatNumber(clientCount),
             label: t('clientStat', { count: clientCount }),

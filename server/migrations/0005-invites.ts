@@ -39,7 +39,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         case when last_complete_date >= local.today - 1 then streak else 0 end as streak,
         greatest(local.today - local.last_open_date, 0) as days_since_last_open
       from coach_links
-      left join user_status on user_status.user_id = client_id
+      -- The limit forces an index lookup. A hash join would scan the table once per team member.
+      left join lateral (select * from user_status where user_id = client_id limit 1) as status on true
       cross join lateral (
         select (now() at time zone coalesce(time_zone, 'UTC'))::date as today,
           (coalesce(last_open_at, created_at) at time zone coalesce(time_zone, 'UTC'))::date as last_open_date

@@ -4,11 +4,10 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { Notice } from '../../ui/notice';
-import { NoSeatNotice } from '../invites/no-seat-notice';
 import { useBusinessSettings, useCanEditBusiness } from './queries';
 import { businessStrings } from './strings';
 
-/** Says that the console is read-only, not set up yet or out of seats, and otherwise renders nothing. */
+/** Says that the console is read-only or not set up yet, and otherwise renders nothing. */
 export function BusinessNotice(): ReactNode {
   const t = useStrings(businessStrings);
   const settings = useBusinessSettings();
@@ -21,7 +20,7 @@ export function BusinessNotice(): ReactNode {
     };
     return <Notice icon={Lock} message={t('readOnly')} action={action} />;
   }
-  if (settings !== null) return <NoSeatNotice />;
+  if (settings !== null) return null;
 
   const action = { label: t('startSetup'), onPress: () => router.navigate('/business/setup') };
   return <Notice tone="money" icon={Package} message={t('setupPrompt')} action={action} />;

@@ -17,6 +17,7 @@ import { StatTiles } from '../../../ui/stat-tiles';
 import { EmptyState, LoadingState } from '../../../ui/states';
 import { SCREEN_PADDING } from '../../../ui/theme';
 import { InviteCard } from '../../invites/invite-card';
+import { NoSeatNotice } from '../../invites/no-seat-notice';
 import { BusinessNotice } from '../business-notice';
 import { ListHeader } from '../list-header';
 import { openNewSale } from '../navigation';
@@ -145,6 +146,7 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
         ListHeaderComponent={
           <ListHeader>
             <BusinessNotice />
+            <NoSeatNotice />
             <InviteCard />
             {customers.length > 0 && (
               <>

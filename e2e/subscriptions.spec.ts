@@ -123,6 +123,25 @@ test('an App Store downgrade waits for the renewal', async ({ page, createUser }
   await expectText(page, `Changes to Personal on ${formatDate(14)}`);
 });
 
+test('a locked feature explains itself, leads to the offer and opens after the purchase', async ({
+  page,
+  stack,
+  createUser,
+}) => {
+  const user = await createUser();
+  await startPlan(stack.server, user, 'member_monthly');
+  await sendStoreEvent(stack.server, user, 'refund');
+  await signIn(page, user.email);
+  await page.goto('/progress/new?view=photos');
+  await expectText(page, 'New progress photos need a subscription');
+
+  await clickButton(page, 'See plans');
+  await clickButton(page, 'Subscribe');
+  await expectText(page, 'Your plan is ready');
+  await clickButton(page, 'Back');
+  await expect(getButton(page, /gallery/i)).toBeVisible();
+});
+
 test('the offer on Today stays hidden once dismissed', async ({ page, createUser }) => {
   await signIn(page, (await createUser()).email);
   await expect(getButton(page, 'Try 14 days free')).toBeVisible();

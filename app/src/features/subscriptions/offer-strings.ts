@@ -7,7 +7,7 @@ export const offerStrings = defineStrings({
     'audience.member': 'For me',
     'audience.ambassador': 'For my business',
     'headline.member': 'Eat well with the food you love',
-    'headline.ambassador': 'Your whole business in your pocket',
+    'headline.ambassador': 'Your business, in your pocket',
     plans: 'Plans',
     perMonth: '{{currency}} a month',
     seats: 'clients',

@@ -53,41 +53,40 @@ export function PlanOption({ plan, offer, isSelected, isCurrent, onSelect }: Pla
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selected]}
     >
-      <Column fill gap={0}>
-        <Row wrap gap={0} style={styles.line}>
+      <Row>
+        <Column fill gap={0}>
           <Text variant="strong">{tPlan(`plan.${plan}`)}</Text>
-          {isCurrent && (
-            <Text variant="label" color="money">
-              {tPlan('yourPlan')}
-            </Text>
+          {offer && (
+            <Row wrap gap={4} align="baseline">
+              <Text variant="heading">{offer.displayPrice}</Text>
+              <Text variant="caption">{t('perMonth', { currency: offer.currency })}</Text>
+            </Row>
           )}
-        </Row>
-        {offer && (
-          <Row wrap gap={0} align="baseline" style={styles.line}>
-            <Text variant="heading">{offer.displayPrice}</Text>
-            <Text variant="caption">{t('perMonth', { currency: offer.currency })}</Text>
-          </Row>
-        )}
-        {offer && <TaxLine offer={offer} />}
-      </Column>
-      {isAmbassadorPlan(plan) && (
-        <Column gap={0} align="center">
-          <Text variant="heading" color="mind">
-            {PLAN_SEAT_COUNTS[plan]}
-          </Text>
-          <Text variant="caption">{t('seats')}</Text>
         </Column>
-      )}
-      <CheckMark isChecked={isSelected} />
+        {isAmbassadorPlan(plan) && (
+          <Column gap={0} align="center">
+            <Text variant="heading" color="mind">
+              {PLAN_SEAT_COUNTS[plan]}
+            </Text>
+            <Text variant="caption">{t('seats')}</Text>
+          </Column>
+        )}
+        <CheckMark isChecked={isSelected} />
+      </Row>
+      <Row wrap gap={4} justify="space-between">
+        {offer && <TaxLine offer={offer} />}
+        {isCurrent && (
+          <Text variant="label" color="money">
+            {tPlan('yourPlan')}
+          </Text>
+        )}
+      </Row>
     </Touchable>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
     paddingHorizontal: 15,
     paddingVertical: 11,
     borderWidth: 2,
@@ -96,5 +95,4 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.ink },
-  line: { columnGap: 8 },
 }));

@@ -34,7 +34,9 @@ function OfferButton({ offer, isChange, actions }: OfferButtonProps): ReactNode 
   const isTrial = !trialUsed && offer.trialDays > 0;
   const needsConfirmation = isChange || (coachName !== null && isAmbassadorPlan(offer.plan));
   const startLabel = isTrial ? t('startTrial', { days: offer.trialDays }) : t('subscribe');
-  const price = offer.currency === 'USD' ? t('plusTax', { price: offer.displayPrice }) : offer.displayPrice;
+  const price = t(offer.currency === 'USD' ? 'monthlyPricePlusTax' : 'monthlyPrice', {
+    price: offer.displayPrice,
+  });
 
   function startPurchase(): Promise<void> {
     setIsConfirming(false);

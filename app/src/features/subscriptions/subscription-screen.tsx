@@ -28,7 +28,7 @@ import { usePurchaseActions } from './use-purchase-actions';
 
 const HERO_ICONS = { member: Sparkles, ambassador: BriefcaseBusiness };
 
-function getInitialPlan(
+function getDefaultPlan(
   requestedAudience: Audience | undefined,
   currentPlan: Plan = DEFAULT_PLANS.member,
 ): Plan {
@@ -42,11 +42,12 @@ function PlansScreen({ requestedAudience }: { requestedAudience: Audience | unde
   const store = STORE_LABELS[usePorts().purchases.storeName];
   const { subscription } = useAccess();
   const actions = usePurchaseActions();
-  const [selectedPlan, setSelectedPlan] = useState(getInitialPlan(requestedAudience, subscription?.plan));
+  const [chosenPlan, setChosenPlan] = useState<Plan>();
+  const selectedPlan = chosenPlan ?? getDefaultPlan(requestedAudience, subscription?.plan);
   const audience = getAudience(selectedPlan);
 
   function selectPlan(plan: Plan): void {
-    setSelectedPlan(plan);
+    setChosenPlan(plan);
     actions.clearNotice();
   }
 

@@ -1,5 +1,6 @@
 import type { Subscription } from '@triada/domain/subscriptions/subscription';
 import { isEqual } from 'es-toolkit/predicate';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { describeError } from '../../api/describe-error';
@@ -7,6 +8,7 @@ import { useStrings } from '../../i18n/strings';
 import { usePorts } from '../../ports/ports';
 import type { StoreOffer } from '../../ports/purchases';
 import { useAccount, useSession } from '../../sync/session-context';
+import type { IconSource } from '../../ui/icon';
 import type { Tone } from '../../ui/theme';
 import { buyPlan, restorePlan, type PurchaseOutcome } from './purchase-flow';
 import { purchaseStrings } from './purchase-strings';
@@ -28,6 +30,7 @@ const OUTCOME_TONES: Record<PurchaseOutcome, Tone> = {
 interface ActionNotice {
   message: string;
   tone: Tone;
+  icon?: IconSource;
 }
 
 export interface PurchaseActions {
@@ -49,7 +52,12 @@ export function usePurchaseActions(): PurchaseActions {
 
   function describeOutcome(outcome: PurchaseOutcome): ActionNotice {
     const store = STORE_LABELS[purchases.storeName];
-    return { message: t(`outcome.${outcome}`, { store }), tone: OUTCOME_TONES[outcome] };
+    const tone = OUTCOME_TONES[outcome];
+    return {
+      message: t(`outcome.${outcome}`, { store }),
+      tone,
+      icon: tone === 'money' ? CircleCheck : undefined,
+    };
   }
 
   function describeFailure(error: unknown): ActionNotice {

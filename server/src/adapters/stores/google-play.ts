@@ -45,6 +45,8 @@ export function createGooglePlay({ packageName, authClient, push, rootUrl }: Goo
     verifyReceipt: (receipt) => Promise.resolve({ id: receipt }),
     verifyNotification: (request) => verifyPlayNotification(request, packageName, push),
     async fetchPurchase(reference) {
+      // A separate step, because bad credentials also get status 400 and must not read as a bad token.
+      await authClient.getAccessToken();
       const { data } = await purchases.subscriptionsv2
         .get({ packageName, token: reference.id })
         .catch(throwStoreError);

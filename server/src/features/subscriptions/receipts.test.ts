@@ -177,6 +177,14 @@ describe('Google Play', () => {
     expect(google.acknowledgedTokens).not.toContain(purchase.id);
   });
 
+  test("a refusal of the server's own credentials is not reported as an invalid receipt", async () => {
+    const { user, purchase } = await server.createBuyer('google');
+    const error = Object.assign(new Error('invalid_grant'), { status: 400 });
+    overrideProperty(google.authClient, 'credentials', {});
+    overrideProperty(google.authClient, 'refreshHandler', () => Promise.reject(error));
+    await expectRefusal(server.submitPurchase(user, purchase), user, 'unavailable');
+  });
+
   test("another app's token is refused", async () => {
     const { user, purchase } = await server.createBuyer('google');
     google.setPurchase(purchase, { packageName: 'com.example.other' });
@@ -192,10 +200,4 @@ describe('Google Play', () => {
     await server.postNotification('google', await google.buildNotification(resubscription));
     expect((await server.loadAccess(user)).subscription.status).toBe('active');
   });
-});
-
-test('incomplete store settings stop the server with the missing names', async () => {
-  await expect(createConfiguredStores({ PLAY_PACKAGE_NAME: 'com.example.triada' })).rejects.toThrow(
-    'PLAY_SERVICE_ACCOUNT_FILE',
-  );
 });

@@ -89,6 +89,7 @@ export async function startGooglePlaySimulator() {
   const simulator = {
     isDown: false,
     acknowledgedTokens,
+    authClient,
     buildPush,
     store: createGooglePlay({
       packageName: PACKAGE_NAME,

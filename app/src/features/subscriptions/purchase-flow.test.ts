@@ -1,5 +1,6 @@
 import { openHeadlessDevice } from '@triada/dev/devices/headless-device';
 import { startTestServer } from '@triada/dev/testing/test-server';
+import { once } from 'es-toolkit/function';
 import { expect, test, vi } from 'vitest';
 import { NetworkError } from '../../api/send-request';
 import { testPurchases } from '../../testing/test-purchases';
@@ -56,6 +57,23 @@ test('a purchase that the server has not recorded stays unfinished until it is d
   await deliverUnfinishedTransactions(restartedDevice);
   expect(restartedDevice.getAccount().subscriptions).toHaveLength(1);
   expect(await purchases.listUnfinishedTransactions()).toEqual([]);
+});
+
+test('a slow sync from before a purchase does not leave the plan locked', async () => {
+  const device = { purchases: createDeviceStore() };
+  const buyDuringSync = once(() => buyPlan(device, OFFER));
+  device.session = await openHeadlessDevice(server.url, await server.createUser(), {
+    async fetch(url, init) {
+      const response = await fetch(url, init);
+      if (url.endsWith('/sync')) await buyDuringSync();
+      return response;
+    },
+  });
+
+  await device.session.synchronize();
+  await expect
+    .poll(() => device.session.state.getState().account.subscriptions, { timeout: 10_000 })
+    .toHaveLength(1);
 });
 
 test('the payment sheet does not open while the server is unreachable', async () => {

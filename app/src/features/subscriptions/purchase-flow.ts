@@ -44,6 +44,8 @@ async function deliverTransaction(
       input: { receipt: transaction.receipt },
     });
     session.state.setState({ account });
+    // A sync in progress may still deliver the account as it was before, so another has to follow it.
+    session.synchronize().catch(() => undefined);
   } catch (error) {
     // The server has recorded this one too, for the account that owns it.
     if (hasErrorCode(error, 'other_account')) await finishRecordedTransaction(transaction);

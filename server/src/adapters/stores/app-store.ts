@@ -4,6 +4,7 @@ import {
   Environment,
   IntroductoryOfferEligibilitySignatureCreator,
   SignedDataVerifier,
+  Status,
   VerificationException,
   VerificationStatus,
 } from '@apple/app-store-server-library';
@@ -119,7 +120,7 @@ export function createAppStore(options: AppStoreOptions): Store {
     }
 
     return convertAppStorePurchase({
-      status: item.status,
+      status: z.enum(Status).safeParse(item.status).data,
       transaction: await verifier.verifyAndDecodeTransaction(item.signedTransactionInfo),
       renewal: await verifier.verifyAndDecodeRenewalInfo(item.signedRenewalInfo),
     });

@@ -8,6 +8,7 @@ import {
   saleRecord,
 } from '../business/records';
 import { dayMarksRecord } from '../habits/records';
+import { mealPlanRecord } from '../meal-plans/records';
 import { customFoodRecord, mealLogRecord } from '../meals/records';
 import { medalAwardRecord } from '../medals/records';
 import { consentRecord, dietRecord, profileRecord } from '../profile/records';
@@ -37,6 +38,7 @@ export const RECORD_REGISTRY = {
   journalEntry: journalEntryRecord,
   mealLog: mealLogRecord,
   medalAward: medalAwardRecord,
+  mealPlan: mealPlanRecord,
   moneyEntry: moneyEntryRecord,
   payment: paymentRecord,
   product: productRecord,

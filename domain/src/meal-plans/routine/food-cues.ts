@@ -1,0 +1,49 @@
+import { sortBy } from 'es-toolkit/array';
+import type { Locale } from '../../i18n/locale';
+import { findFoodMentions } from '../../meals/parser/mentions';
+import type { TextSpan } from '../../meals/parser/tokenize';
+import { isFoodCue, isKind, type Cue, type FoodCue } from './cues';
+
+function containsSpan(outer: TextSpan, inner: TextSpan): boolean {
+  return outer.start <= inner.start && outer.end >= inner.end;
+}
+
+/** True for the words of "café con leche", "pan sin gluten", "breakfast taco" and "tres leches". */
+function canBeInFoodName(cue: Cue): boolean {
+  if (cue.kind === 'time') return !cue.clockTime.isExplicit;
+  if (cue.kind === 'meal') return cue.text === 'breakfast';
+  return cue.text === 'free' || isKind(cue, 'food', 'unknownWord', 'and', 'with', 'without');
+}
+
+/** Blanks the other cues, so that the food parser can't take "alergia" for a misspelled "alegría". */
+function maskCues(text: string, cues: readonly Cue[]): string {
+  const characters = text.split('');
+  for (const cue of cues) {
+    const isSpanishVerb = cue.kind === 'unknownWord' && cue.text === 'soy';
+    if (isSpanishVerb || !canBeInFoodName(cue)) characters.fill(' ', cue.start, cue.end)[cue.start] = ',';
+  }
+  return characters.join('');
+}
+
+/** Adds the foods of the table that `text` names to its `cues`. */
+export function addFoodCues(text: string, cues: readonly Cue[], locale: Locale): Cue[] {
+  const foodCues = new Map<number, FoodCue>();
+  for (const mention of findFoodMentions(maskCues(text, cues), locale)) {
+    const { start, end } = mention;
+    // Only a whole name may absorb a word such as "free" or "sin".
+    const hidesCue = cues.some(
+      (cue) => containsSpan(mention, cue) && isKind(cue, 'complaint', 'without', 'meal'),
+    );
+    if (mention.isApproximate && hidesCue) continue;
+
+    const categoryCue = cues.filter(isFoodCue).find((cue) => containsSpan(cue, mention));
+    if (!categoryCue)
+      foodCues.set(start, { kind: 'food', start, end, text: text.slice(start, end), mention });
+    else if (containsSpan(mention, categoryCue) && !mention.isApproximate)
+      foodCues.set(start, { ...categoryCue, mention });
+  }
+
+  const additions = [...foodCues.values()];
+  const remainingCues = cues.filter((cue) => !additions.some((foodCue) => containsSpan(foodCue, cue)));
+  return sortBy([...remainingCues, ...additions], ['start']);
+}

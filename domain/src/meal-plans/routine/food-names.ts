@@ -1,0 +1,20 @@
+import { windowed } from 'es-toolkit/array';
+import type { Food } from '../../foods/food';
+import { getTableIndex } from '../../meals/parser/food-index';
+import { applyIdioms, buildTerm, isSignificantTerm, joinKeys, type Term } from '../../meals/parser/terms';
+import { tokenizeText } from '../../meals/parser/tokenize';
+
+export function getNameTerms(name: string): Term[] {
+  return applyIdioms(tokenizeText(name.trim()).map(buildTerm)).filter(isSignificantTerm);
+}
+
+/** Finds the foods that have the words of `name` in one of their names, in either language. */
+export function findFoodsNaming(name: string): Pick<Food, 'id'>[] {
+  const terms = getNameTerms(name);
+  const key = joinKeys(terms);
+  return (getTableIndex().foodsByKey.get(terms[0]?.key ?? '') ?? [])
+    .filter(({ names }) =>
+      names.some((entry) => windowed(entry.terms, terms.length).some((run) => joinKeys(run) === key)),
+    )
+    .map(({ food }) => food);
+}

@@ -1,0 +1,104 @@
+import { isFoodCue, isKind, type Cue, type FoodCue } from './cues';
+
+/** A longer run of unknown words is another subject. */
+const MAX_UNKNOWN_WORD_COUNT = 3;
+
+function isListMember(cue: Cue): boolean {
+  if (cue.kind === 'time') return !cue.clockTime.isExplicit;
+  return isKind(cue, 'food', 'unknownWord', 'and', 'or', 'with', 'comma');
+}
+
+/** Returns the comma-separated parts of the list that starts at `startIndex`, and the index of the cue that ends it. */
+function readList(cues: readonly Cue[], startIndex: number): { parts: Cue[][]; endIndex: number } {
+  const parts: Cue[][] = [[]];
+  let unknownWordCount = 0;
+  let endIndex = startIndex;
+  for (const cue of cues.slice(startIndex)) {
+    unknownWordCount = cue.kind === 'unknownWord' ? unknownWordCount + 1 : 0;
+    if (!isListMember(cue) || unknownWordCount > MAX_UNKNOWN_WORD_COUNT) break;
+    if (cue.kind === 'comma') parts.push([]);
+    else parts.at(-1)?.push(cue);
+    endIndex += 1;
+  }
+  return { parts, endIndex };
+}
+
+/** True if the cue at `index` says when the foods before it are eaten: "for lunch", "at 7". */
+function isTrailingMarker(cues: readonly Cue[], index: number): boolean {
+  const cue = cues[index];
+  if (!isFoodCue(cues[index - 1])) return false;
+  if (cue?.kind === 'meal' && cue.position !== 'before') return cue.position === 'after';
+  return (
+    isKind(cue, 'meal', 'time') &&
+    !isKind(cues[index + 1], 'food', 'eating', 'meal', 'time', 'wake', 'unknownWord', 'contrast')
+  );
+}
+
+export interface Scope {
+  foods: FoodCue[];
+  /** True for "no como tortillas en la noche". */
+  isLimitedToMeal: boolean;
+}
+
+/**
+ * Returns the foods of the list that starts at `startIndex`. The list ends where the description of a meal
+ * begins, as in "no pork, eggs and toast for breakfast". Where that is unclear, the list goes on.
+ */
+export function findFollowingFoods(cues: readonly Cue[], startIndex: number): Scope {
+  const { parts, endIndex } = readList(cues, startIndex);
+  const [firstPart = [], ...otherParts] = parts;
+  const endsInMeal = isTrailingMarker(cues, endIndex);
+
+  if (otherParts.length === 0) {
+    // Without punctuation, the meal begins where two foods meet: "hate mushrooms chicken and rice for dinner".
+    const mealIndex = firstPart.findIndex((cue, index) => isFoodCue(cue) && isFoodCue(firstPart[index - 1]));
+    const isSplit = endsInMeal && mealIndex !== -1;
+    const foods = (isSplit ? firstPart.slice(0, mealIndex) : firstPart).filter(isFoodCue);
+    return { foods, isLimitedToMeal: endsInMeal && !isSplit };
+  }
+
+  const mealPartIndex = parts.findIndex(
+    (part, index) =>
+      index > 0 &&
+      ((endsInMeal && index === parts.length - 1) ||
+        part.some(
+          (cue, cueIndex) => cue.kind === 'time' || (cue.kind === 'with' && isFoodCue(part[cueIndex - 1])),
+        )),
+  );
+  const closingPartIndex = parts.findIndex((part) => part.some((cue) => isKind(cue, 'and', 'or')));
+  let partCount = mealPartIndex === -1 ? parts.length : mealPartIndex;
+  if (mealPartIndex !== -1 && closingPartIndex !== -1) partCount = Math.min(partCount, closingPartIndex + 1);
+  if (firstPart.length === 0) partCount = 0;
+  return { foods: parts.slice(0, partCount).flat().filter(isFoodCue), isLimitedToMeal: false };
+}
+
+/**
+ * Returns the foods of the list that ends before `endIndex`. If a verb introduces the list, its first food is
+ * that verb's object: "ceno pan y el huevo me cae mal" gives only the egg.
+ */
+export function findPrecedingFoods(cues: readonly Cue[], endIndex: number): FoodCue[] {
+  let lastIndex = endIndex - 1;
+  while (isKind(cues[lastIndex], 'unknownWord') && endIndex - lastIndex <= MAX_UNKNOWN_WORD_COUNT)
+    lastIndex -= 1;
+  if (!isFoodCue(cues[lastIndex])) return [];
+
+  let firstIndex = lastIndex;
+  const extendList = (...links: Cue['kind'][]): void => {
+    while (isKind(cues[firstIndex - 1], ...links) && isFoodCue(cues[firstIndex - 2])) firstIndex -= 2;
+  };
+  const startsClause = (): boolean =>
+    firstIndex === 0 || isKind(cues[firstIndex - 1], 'sentenceEnd', 'contrast', 'comma');
+
+  extendList('and', 'or');
+  if (firstIndex === lastIndex) return cues.slice(lastIndex, endIndex).filter(isFoodCue);
+  if (!startsClause()) {
+    const isObject =
+      isKind(cues[firstIndex - 1], 'meal', 'with', 'negator', 'allergy', 'aversion') ||
+      (isKind(cues[firstIndex - 1], 'eating') && !isKind(cues[endIndex], 'allergy'));
+    return cues.slice(firstIndex + (isObject ? 1 : 0), endIndex).filter(isFoodCue);
+  }
+
+  const conjoinedIndex = firstIndex;
+  extendList('comma');
+  return cues.slice(startsClause() ? firstIndex : conjoinedIndex, endIndex).filter(isFoodCue);
+}

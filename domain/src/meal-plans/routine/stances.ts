@@ -1,0 +1,162 @@
+import { takeWhile } from 'es-toolkit/array';
+import { isFoodCue, isKind, type Cue, type CueKind, type FoodCue } from './cues';
+import { findFollowingFoods, findPrecedingFoods } from './scopes';
+
+/**
+ * What the user says of a food, weakest first. `omits` leaves it out of one dish or meal, and `allows` is a
+ * stated exception. A food with no stance is eaten.
+ */
+const STANCES = ['allows', 'omits', 'avoids', 'allergic'] as const;
+export type Stance = (typeof STANCES)[number];
+export type Stances = ReadonlyMap<FoodCue, Stance>;
+
+// prettier-ignore
+export const NEGATIVE_KINDS: CueKind[] = ['allergy', 'aversion', 'allergicReaction', 'complaint', 'negator', 'without', 'except'];
+
+/** English nouns and adjectives that follow their food: "peanut allergy", "lactose intolerant". */
+const POSTPOSED_PATTERN = /^(al+erg(y|ies)|intoleran(t|ce)|sensitiv\w+|aversions?)$/;
+const DEFINITE_ARTICLE_PATTERN = /\b(el|la|los|las) $/;
+
+interface Statement {
+  foods: FoodCue[];
+  stance: Stance;
+}
+
+interface Position {
+  text: string;
+  cues: readonly Cue[];
+  index: number;
+}
+
+/** True for the liver of "el hígado no me gusta ni el pescado", and not for the bread of "ceno pan no me gusta…". */
+function isTopic({ text, cues }: Position, food: FoodCue | undefined): boolean {
+  if (!food) return false;
+  const previousCue = cues[cues.indexOf(food) - 1];
+  return (
+    DEFINITE_ARTICLE_PATTERN.test(text.slice(0, food.start)) &&
+    !isKind(previousCue, 'eating', 'permission', 'with')
+  );
+}
+
+/** Finds the foods of a cue that may stand on either side of them. */
+function findSubjectFoods(position: Position): FoodCue[] {
+  const { text, cues, index } = position;
+  const cue = cues[index];
+  const precedingFoods = findPrecedingFoods(cues, index);
+  const isReaction = isKind(cue, 'complaint', 'allergicReaction');
+  const isPostposed = isReaction
+    ? !/^(no )?me |^react|from$/.test(cue?.text ?? '')
+    : POSTPOSED_PATTERN.test(cue?.text ?? '') && !text.startsWith(' to ', cue?.end);
+  if (isPostposed && isFoodCue(cues[index - 1])) return precedingFoods;
+
+  const { foods: followingFoods } = findFollowingFoods(cues, index + 1);
+  const hasObject =
+    followingFoods.length > 0 &&
+    !isKind(cues[index + 1], 'and') &&
+    (!isReaction || !isKind(cues[index + 1], 'unknownWord'));
+  if (hasObject)
+    return isTopic(position, precedingFoods[0]) ? [...precedingFoods, ...followingFoods] : followingFoods;
+
+  // "Odio madrugar" and "alérgica a la penicilina" are about something else.
+  if (!isReaction && isKind(cues[index + 1], 'unknownWord', 'meal', 'activity', 'wake')) return [];
+  // "Shrimp (allergic)", "me encanta el queso pero me cae mal"
+  return isKind(cues[index - 1], 'comma', 'contrast') || cues[index - 1]?.text === '?'
+    ? findPrecedingFoods(cues, index - (isKind(cues[index - 2], 'comma') ? 2 : 1))
+    : precedingFoods;
+}
+
+function readNegation(position: Position): Statement {
+  const { cues, index } = position;
+  const nextCue = cues[index + 1];
+  if (
+    isFoodCue(cues[index - 1]) &&
+    isFoodCue(nextCue) &&
+    /^(sin|without|w\/o|no)$/.test(cues[index]?.text ?? '')
+  ) {
+    // "Café sin azúcar y pan"
+    const foods = takeWhile(
+      cues.slice(index + 1),
+      (cue, offset) => cue.kind === (offset % 2 === 0 ? 'food' : 'or'),
+    );
+    return { foods: foods.filter(isFoodCue), stance: 'omits' };
+  }
+
+  const hasVerb =
+    isKind(nextCue, 'eating') ||
+    (nextCue?.kind === 'meal' && nextCue.position === 'verb' && isFoodCue(cues[index + 2]));
+  const objectIndex = index + (hasVerb ? 2 : 1);
+  const { foods, isLimitedToMeal } = findFollowingFoods(cues, objectIndex);
+  const precedingFoods = isFoodCue(cues[index - 1]) ? findPrecedingFoods(cues, index) : [];
+  const firstPart = takeWhile(cues.slice(objectIndex), (cue) => !isKind(cue, 'comma', 'and'));
+  if (foods[0] && (hasVerb || firstPart.includes(foods[0])) && !isKind(cues[objectIndex], 'and'))
+    return { foods, stance: isLimitedToMeal ? 'omits' : 'avoids' };
+
+  // "Pescado no como", "el queso tampoco"
+  const hasOtherObject = isKind(cues[objectIndex], 'unknownWord', 'meal', 'activity', 'sleep', 'time');
+  return {
+    foods: hasOtherObject && !isTopic(position, precedingFoods[0]) ? [] : precedingFoods,
+    stance: 'avoids',
+  };
+}
+
+/** "Except" reverses what its sentence has said so far. */
+function readException({ cues, index }: Position, stances: Stances): Statement {
+  const { foods } = findFollowingFoods(cues, index + 1);
+  // "El pescado no me gusta, y el hígado menos"
+  if (foods.length === 0) return { foods: findPrecedingFoods(cues, index), stance: 'avoids' };
+
+  const sentence = takeWhile(cues.slice(0, index).reverse(), (cue) => cue.kind !== 'sentenceEnd');
+  const antecedent = sentence.find((cue) => isKind(cue, 'food', 'diet', 'eating'));
+  const isRestriction = isFoodCue(antecedent) ? stances.has(antecedent) : antecedent?.kind === 'diet';
+  return { foods, stance: isRestriction ? 'allows' : 'avoids' };
+}
+
+function readStatement(position: Position, stances: Stances): Statement {
+  const cue = position.cues[position.index];
+  if (isKind(cue, 'negator', 'without')) return readNegation(position);
+  if (isKind(cue, 'except')) return readException(position, stances);
+  return {
+    foods: findSubjectFoods(position),
+    stance: isKind(cue, 'allergy', 'allergicReaction') ? 'allergic' : 'avoids',
+  };
+}
+
+/** Finds the foods of "el pescado sí lo como", "peanuts are OK" or "sí como pollo". */
+function findPermittedFoods({ cues, index }: Position, stances: Stances): FoodCue[] {
+  // In "si como fresas me enroncho", "si" means "if".
+  const clause = takeWhile(cues.slice(index + 1), (cue) => isKind(cue, 'food', 'and', 'or', 'unknownWord'));
+  if (isKind(cues[index + 1 + clause.length], 'complaint', 'allergicReaction')) return [];
+
+  const canPrecede = !/^(is|are|ok|fine)|^si$|^si l/.test(cues[index]?.text ?? '');
+  if (canPrecede && isFoodCue(clause[0]))
+    return clause.filter(isFoodCue).filter((food) => !stances.has(food));
+
+  const foods = findPrecedingFoods(cues, index);
+  const linkCue = foods[0] && cues[cues.indexOf(foods[0]) - 1];
+  if (!linkCue || isKind(linkCue, 'comma', 'sentenceEnd', 'contrast')) return foods;
+  // Inside a negated list, only its last food can be meant, and an allergy is too serious to guess.
+  return foods.slice(-1).filter((food) => {
+    const previousCue = cues[cues.indexOf(food) - 1];
+    return (
+      !isKind(previousCue, ...NEGATIVE_KINDS) &&
+      !(stances.get(food) === 'allergic' && isKind(previousCue, 'and', 'or'))
+    );
+  });
+}
+
+export function assignStances(text: string, cues: readonly Cue[]): Stances {
+  const stances = new Map<FoodCue, Stance>();
+  for (const [index, cue] of cues.entries()) {
+    if (isFoodCue(cue) && cue.isDietName) stances.set(cue, 'avoids');
+    if (!isKind(cue, ...NEGATIVE_KINDS)) continue;
+    const { foods, stance } = readStatement({ text, cues, index }, stances);
+    for (const food of foods)
+      if (STANCES.indexOf(stance) >= STANCES.indexOf(stances.get(food) ?? 'allows'))
+        stances.set(food, stance);
+  }
+  for (const [index, cue] of cues.entries()) {
+    if (cue.kind !== 'permission') continue;
+    for (const food of findPermittedFoods({ text, cues, index }, stances)) stances.set(food, 'allows');
+  }
+  return stances;
+}

@@ -1,0 +1,26 @@
+import type { DietFlag } from '../../../profile/records';
+
+/** Matches `adjective` unless it describes one food, as in "vegan cheese" and "pizza vegetariana". */
+function buildDietAdjective(adjective: string): string {
+  return `(?<!(?:hamburguesa|queso|pizza|burrito|mayonesa|leche|proteina)s? )${adjective}(?! (?:cheese|burger|mayo|milk|protein|chili|pizza|burrito)), (?:im|am) ${adjective}`;
+}
+
+/** Words that set flags by themselves, in the notation of `CUE_WORDS`. */
+export const DIET_WORDS: [words: string, flags: DietFlag[]][] = [
+  [buildDietAdjective('(?:[vb]egan[oa]?s?|plant[ -]based|(?:a base de|basada en) plantas)'), ['vegan']],
+  [buildDietAdjective('(?:ovo|lacto)*[vb]e[gj][ei]t[ae]r[ie]an[oa]?s?'), ['vegetarian']],
+  ['pesc[aeio]\\w*arian[oa]?s?', ['pescatarian']],
+  ['halal, muslim, musulmana?', ['noPork']],
+  ['kosher, adventista?', ['noPork', 'shellfish']],
+  ['co?elia[cq]\\w*, (?:im|am|eat|strictly) gf', ['gluten']],
+  [
+    `e[mn][bv]ara[zs]ada, (?:de|mi|el) embarazo, encinta, gestacion\\w*, gestante, esperando (?:un )?bebe, trimestre,
+    pregnan\\w+, pregg?o, preggers, expecting, trimester, gestational, weeks along`,
+    ['pregnant'],
+  ],
+  [
+    `amamant\\w+, lactando, lactancia, (?:doy|dando|dandole|dar|toma) (?:el )?(?:pecho|chichi|leche materna),
+    breast[ -]?fe\\w+, nursing, i (?:still )?nurse, (?:exclusively|im|still) pumping, ebf`,
+    ['breastfeeding'],
+  ],
+];

@@ -1,0 +1,78 @@
+import type { FoodGroup, FoodTag } from '../../../foods/food';
+import type { Localized } from '../../../i18n/locale';
+
+/** A word that, when avoided, stands for more than one food of the table. */
+export interface FoodCategory {
+  /** In the notation of `CUE_WORDS`. */
+  words: string;
+  /** Names of diets that avoid the category. */
+  dietWords?: string;
+  label: Localized;
+  tags?: FoodTag[];
+  /** Apply unless the user eats such a food: "no como carne" may or may not include chicken. */
+  presumedTags?: FoodTag[];
+  allergyTags?: FoodTag[];
+  groups?: FoodGroup[];
+  /** Comma-separated. A food with one of these in its name belongs to the category. */
+  names?: string;
+  /** If true, a dish may still have such a food as an ingredient. */
+  isAllowedAsIngredient?: boolean;
+}
+
+// prettier-ignore
+export const FOOD_CATEGORIES: FoodCategory[] = [
+  { words: 'lacteos?, dairy, caseina?', label: { es: 'Lácteos', en: 'Dairy' }, tags: ['milk'] },
+  { words: 'lacto[sz][ae]', label: { es: 'Lactosa', en: 'Lactose' }, tags: ['lactose'] },
+  { words: 'leches?(?: de vaca)?, (?:cows? )?milk, proteina de (?:la )?leche(?: de vaca)?, milk protein', label: { es: 'Leche', en: 'Milk' },
+    names: 'leche, milk, latte, milkshake, cappuccino', presumedTags: ['lactose'], allergyTags: ['milk'] },
+  { words: '(?:leches|bebidas|esas|las) vegetales, (?:plant|nut) milks?', label: { es: 'Leches vegetales', en: 'Plant milks' },
+    names: 'soy milk, almond milk, oat milk, rice milk, coconut milk' },
+  { words: '(?:qu|k)e[sz]os?, cheeses?', label: { es: 'Queso', en: 'Cheese' }, groups: ['cheese'], allergyTags: ['milk'],
+    names: `queso, cheese, cheeseburger, cheddar, mozzarella, parmesan, quesadilla, pizza, lasagna, alfredo, nachos, ravioli,
+      tortellini, ziti, calzone, quiche, greek salad, cobb, caesar, pesto, risotto, taco salad, burrito bowl, enchiladas de res` },
+  { words: '(?:hue|we|gue)[vb](?:it)?os?, blanquillos?, eggs?', label: { es: 'Huevo', en: 'Egg' }, tags: ['egg'] },
+  { words: 'pescados?, fish', label: { es: 'Pescado', en: 'Fish' }, tags: ['fish'] },
+  { words: 'mari[sz]cos?, crustaceos?, moluscos?, shell? ?fish, crustaceans?', label: { es: 'Mariscos', en: 'Shellfish' }, tags: ['shellfish'] },
+  { words: 'sea ?food, del mar, from the (?:sea|ocean)', label: { es: 'Comida del mar', en: 'Seafood' }, tags: ['shellfish'], presumedTags: ['fish'] },
+  { words: 'caca[hg]?[uw][ae]tes?, mani, peanuts?', label: { es: 'Cacahuate', en: 'Peanut' }, tags: ['peanut'] },
+  { words: 'tree ?nuts?', label: { es: 'Nueces', en: 'Tree nuts' }, tags: ['treeNut'] },
+  { words: 'nue[zs], nue[cs]es, frutos secos, nuts?', label: { es: 'Nueces', en: 'Nuts' }, tags: ['treeNut'], presumedTags: ['peanut'] },
+  { words: 'semillas, seeds', label: { es: 'Semillas', en: 'Seeds' }, tags: ['sesame'], names: 'seeds, chia, flaxseed' },
+  { words: 'trigo, harinas?(?: de trigo| blancas?| refinadas?)?, wheat, flour', label: { es: 'Trigo', en: 'Wheat' }, tags: ['wheat'] },
+  { words: 'glut[ea]n', label: { es: 'Gluten', en: 'Gluten' }, tags: ['gluten'] },
+  // In Spanish, "soy" is a verb.
+  { words: `so[yj]a, soy(?! [a-z]), (?<=\\b(?:to|and|or|avoid|eat|have|do|of|with) )soy,
+      soy(?= (?:allerg(?:y|ies)|intoleran(?:t|ce)|free|and|or|is|makes|gives|products|milk|sauce|dairy|gluten|eggs?|nuts|wheat)\\b)`,
+    label: { es: 'Soya', en: 'Soy' }, tags: ['soy'] },
+  { words: 'ajonjoli, sesamo, sesame', label: { es: 'Ajonjolí', en: 'Sesame' }, tags: ['sesame'] },
+  { words: '(?:carne de )?(?:puerco|[cs]erdo|cochino|marrano|chancho), pork, pig', label: { es: 'Cerdo', en: 'Pork' }, tags: ['pork'] },
+  { words: '(?:carne de )?(?:res|vaca), beef', label: { es: 'Res', en: 'Beef' }, tags: ['beef'] },
+  { words: 'carnes? rojas?, red meats?, alpha[ -]gal', label: { es: 'Carne roja', en: 'Red meat' }, tags: ['redMeat'] },
+  { words: 'carnes?, meats?, animale?s', label: { es: 'Carne', en: 'Meat' }, tags: ['redMeat'], presumedTags: ['poultry', 'fish', 'shellfish'] },
+  { words: 'origen animal, animal products', label: { es: 'Productos animales', en: 'Animal products' },
+    tags: ['redMeat', 'poultry', 'fish', 'shellfish', 'gelatin', 'milk', 'egg', 'honey'] },
+  { words: 'po(?:ll|y)o, chicken', label: { es: 'Pollo', en: 'Chicken' }, names: 'pollo, chicken, wings', presumedTags: ['poultry'], allergyTags: ['poultry'] },
+  { words: 'aves, poultry', label: { es: 'Aves', en: 'Poultry' }, tags: ['poultry'] },
+  { words: 'embutidos?, carnes (?:frias|procesadas), cold cuts, (?:deli|lunch|processed|cured) ?meats?', label: { es: 'Embutidos', en: 'Processed meat' },
+    groups: ['curedMeat'], names: 'ham, bacon, sausage, hot dog, pepperoni, bologna, turkey sandwich, turkey wrap, club, italian sub' },
+  { words: 'vis?ceras, menudencias, organ meats?, offal', label: { es: 'Vísceras', en: 'Organ meat' }, tags: ['liver'],
+    names: 'tripe, menudo, tongue, gizzards, moronga' },
+  { words: '(?:pescados? |mariscos? |carnes? )?crud[oa]s?, raw (?:fish|meat|seafood)', label: { es: 'Carnes y mariscos crudos', en: 'Raw meat and seafood' }, tags: ['raw'] },
+  { words: 'alcohol, booze', label: { es: 'Alcohol', en: 'Alcohol' }, tags: ['alcohol'] },
+  { words: 'cafeina, caffeine', label: { es: 'Cafeína', en: 'Caffeine' }, names: 'coffee, latte, espresso, cappuccino, mocha, frappe, tea, cola, energy drink' },
+  { words: 'azucar(?:es)?, dulces, postres?, sugars?, sweets, desserts?', label: { es: 'Azúcar y postres', en: 'Sugar and sweets' },
+    groups: ['dessert', 'sweetBread'], names: 'sugar, syrup, jam, cola, fruit soda, lemonade, nectar, milkshake, sweet tea, horchata' },
+  { words: 'carbohidratos, carbos?, carbs?, starches, grains', dietWords: 'keto, cetogenica, low[ -]carb(?! (?:tortilla|bread|wrap))', label: { es: 'Harinas y almidones', en: 'Starches' },
+    groups: ['starch', 'tortilla', 'bread', 'cereal', 'sweetBread', 'dessert', 'dish'] },
+  { words: 'picantes?, picos[oa]s?, chiles?, irritantes, spicy, hot peppers', label: { es: 'Picante', en: 'Spicy food' },
+    names: 'jalapeno, chile serrano, habanero, chipotle, chile seco, poblano, chili, hot sauce, salsa roja, salsa verde, buffalo, curry, mole, kimchi' },
+  { words: 'frit[oa]s?, fritangas?, fried, greasy', label: { es: 'Frituras', en: 'Fried food' },
+    names: 'frito, fried, fries, breaded, milanesa, flautas, chicharron, nuggets, tenders, chips, tempura' },
+  { words: 'citricos?, citrus', label: { es: 'Cítricos', en: 'Citrus' }, names: 'orange, tangerine, clementine, grapefruit, lime, lemon, lemonade, kumquat, ceviche' },
+  { words: 'frutos rojos, moras, berries', label: { es: 'Frutos rojos', en: 'Berries' }, names: 'berries, strawberries, blueberries, raspberries, blackberries, cranberries, mixed fruit, fruit salad' },
+  { words: 'stone fruits?', label: { es: 'Frutas de hueso', en: 'Stone fruit' }, names: 'peach, nectarine, plum, prunes, apricot, cherries, mixed fruit, fruit salad' },
+  { words: 'melon(?:es|s)?', label: { es: 'Melón', en: 'Melon' }, names: 'melon, cantaloupe, honeydew, watermelon, mixed fruit, fruit salad' },
+  { words: 'leguminosas, legumbres, legumes', label: { es: 'Leguminosas', en: 'Legumes' }, groups: ['legume'], names: 'frijol, lentil, chickpea, falafel' },
+  { words: 'frutas?, fruits?', label: { es: 'Fruta', en: 'Fruit' }, groups: ['fruit'] },
+  { words: 'verduras?, vegetales, vegetables, veggies', label: { es: 'Verduras', en: 'Vegetables' }, groups: ['vegetable'], names: 'verduras', isAllowedAsIngredient: true },
+];

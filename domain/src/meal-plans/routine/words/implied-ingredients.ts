@@ -1,0 +1,52 @@
+import type { FoodGroup } from '../../../foods/food';
+
+const ONION_DISHES = `salsa, pico de gallo, guacamole, soup, broth, stew, chili, curry, meatloaf, meatballs, burger, ceviche,
+  mexican rice, fried rice, bolognese, lasagna, stir fry, encebollado, tuna salad, potato salad, gumbo, jambalaya`;
+
+/**
+ * A food from a USDA row has no recipe. For each food id, this lists the names of dishes that usually contain
+ * that food without naming it.
+ */
+export const DISHES_BY_INGREDIENT: Record<string, string> = {
+  avocado: 'guacamole, california roll, cobb, sushi, vegetable roll, coctel de camaron',
+  'bell-pepper': 'fajitas, stir fry, supreme pizza, ratatouille, jambalaya, gumbo, sweet and sour, kung pao',
+  broccoli: 'stir fry',
+  cabbage: 'coleslaw, sauerkraut, kimchi, egg roll, spring roll, chop suey, dumplings, gyoza, lo mein',
+  carrot: 'coleslaw, stew, minestrone, pot pie, stir fry, fried rice, green salad, chicken noodle soup',
+  celery: 'tuna salad, chicken salad, potato salad, stuffing, minestrone, stew, gumbo, chicken noodle soup',
+  chickpeas: 'hummus, falafel',
+  chocolate: 'cocoa, brownie, mocha, fudge, mole, champurrado, tiramisu, chocoflan',
+  cilantro: 'pico de gallo, guacamole, salsa verde, ceviche, pho, coctel de camaron',
+  coconut: 'cocada, curry, pina colada, granola',
+  corn: 'tostada, tamal, hominy, popcorn, totopos, nachos, grits, polenta, cornbread, atole, arepa, pupusa, taco, tortilla soup',
+  cucumber: 'pickles, tzatziki, greek salad, gazpacho, california roll, sushi, green salad',
+  garlic: `${ONION_DISHES}, hummus, pesto, alfredo, scampi, caesar, pizza, tzatziki`,
+  grapes: 'raisins, wine',
+  lentils: 'dal',
+  lettuce: 'green salad, caesar salad, greek salad, cobb, taco salad, blt, club, wrap',
+  lime: 'ceviche, guacamole, lemonade, pico de gallo',
+  mayonnaise:
+    'tuna salad, chicken salad, egg salad, potato salad, macaroni salad, coleslaw, club, blt, tartar sauce',
+  mushrooms: 'stroganoff, supreme pizza, veggie pizza, green bean casserole, chop suey, stir fry',
+  olives: 'greek salad, supreme pizza, veggie pizza',
+  onion: ONION_DISHES,
+  peas: 'fried rice, pot pie, paella, samosa, shepherds pie',
+  pineapple: 'hawaiian pizza, sweet and sour, tepache',
+  'pinto-beans': 'chili con carne, burrito, minestrone, taco salad, loaded nachos',
+  potato: 'fries, hash browns, gnocchi, stew, shepherds pie, pierogi, chowder, samosa',
+  shrimp: 'seafood, paella, gumbo, jambalaya, summer roll',
+  spinach: 'palak paneer, mixed greens',
+  strawberries: 'berries',
+  tomato: `salsa roja, pico de gallo, marinara, ketchup, pizza, lasagna, bolognese, ziti, ravioli, gazpacho, minestrone, chili con carne,
+    mexican rice, sopa de fideo, tortilla soup, blt, club, bruschetta, ceviche, coctel de camaron, green salad, greek salad, cobb,
+    guacamole, enchilada sauce, meatballs, chicken parmesan, ratatouille, stew, curry, sloppy joe, barbecue`,
+  'white-rice':
+    'sushi, nigiri, california roll, risotto, paella, jambalaya, biryani, bibimbap, horchata, burrito bowl',
+};
+
+/** Names of mixtures that may contain any food of a group. */
+export const MIXTURES_BY_GROUP: Partial<Record<FoodGroup, string>> = {
+  fruit: 'fruta, smoothie, parfait, flavored greek yogurt',
+  vegetable: 'verduras',
+  nuts: 'mixed nuts, mixed seeds, trail mix, granola, nut bar',
+};

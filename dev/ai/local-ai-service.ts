@@ -1,9 +1,9 @@
-import { createCommonError } from '@triada/domain/api/api-error';
 import type { AiService } from '@triada/server/ports/ai-service';
+import { planMeals } from './planner/plan-meals';
 
 /** The AI service that runs in this process, with no outside provider. */
 export function createLocalAiService(): AiService {
   return {
-    planMeals: () => Promise.reject(createCommonError('unavailable')),
+    planMeals: (request) => Promise.resolve(planMeals(request)),
   };
 }

@@ -10,6 +10,7 @@ import type { Change } from '@triada/domain/sync/protocol';
 import { addDays, getInstant, getLocalDate, listDates } from '@triada/domain/time/calendar';
 import { SeededRandom } from '../random';
 import type { HistoryDay } from './history-day';
+import { buildMealPlanChange } from './meal-plan';
 import { buildMealChanges } from './meals';
 import type { Persona } from './personas';
 import { buildProgrammeChanges } from './programme';
@@ -53,6 +54,7 @@ export function buildHistory(persona: Persona): Change[] {
   }));
   return [
     ...buildOnboardingChanges(persona, `${firstDate}T12:00:00Z`),
+    buildMealPlanChange(persona),
     ...days.flatMap((day) => DAY_BUILDERS.flatMap((buildChanges) => buildChanges(day))),
   ];
 }

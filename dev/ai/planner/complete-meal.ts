@@ -1,0 +1,102 @@
+import type { Food } from '@triada/domain/foods/food';
+import { getIngredientFoods } from '@triada/domain/foods/foods';
+import { MAX_ITEMS_PER_PLANNED_MEAL } from '@triada/domain/meal-plans/plan-shape';
+import { sortBy, sumBy } from 'es-toolkit';
+import {
+  getServingNutrients,
+  getServingVegetableGrams,
+  hasRole,
+  includesRole,
+  isDryCereal,
+  providesStarch,
+} from './food-roles';
+import type { SideKind } from './menus';
+import type { FoodSelector } from './food-selector';
+import type { MealSlot } from './schedule';
+
+const MIN_VEGETABLE_GRAMS = 70;
+/** A meal with no main food and less protein than this gets a side for it. */
+const MIN_PROTEIN_G = 12;
+/** Past this many usual servings of each food, a meal gets another food instead of larger portions. */
+const MAX_COMFORTABLE_SERVINGS = 1.45;
+
+type MealStyle = Record<'protein' | 'starch' | 'produce' | 'extra', SideKind>;
+
+function chooseStyle(foods: readonly Food[], { name }: MealSlot, { country }: FoodSelector): MealStyle {
+  if ((name === 'snack' || includesRole(foods, 'sweet')) && !includesRole(foods, 'savory'))
+    return { protein: 'sweetProtein', starch: 'sweetStarch', produce: 'fruit', extra: 'sweetExtra' };
+
+  const isCookedMeal = foods.some(({ group }) =>
+    ['meat', 'seafood', 'stew', 'starch', 'soup'].includes(group),
+  );
+  const isLight = name === 'breakfast' || (!isCookedMeal && name === 'dinner' && country === 'MX');
+  const vegetable = isCookedMeal ? 'cookedVegetable' : 'rawVegetable';
+  return {
+    protein: isLight ? 'lightProtein' : 'mainProtein',
+    starch:
+      isLight || foods.some(({ group }) => group === 'soup' || group === 'dish')
+        ? 'lightStarch'
+        : 'mainStarch',
+    produce: name === 'breakfast' ? 'fruit' : vegetable,
+    extra: name === 'snack' || (name === 'breakfast' && country === 'US') ? 'sweetExtra' : 'savoryExtra',
+  };
+}
+
+/** Surrounds foods that are no meal by themselves, such as a coffee or a salad, with one of the menus. */
+function addMenu(ownFoods: readonly Food[], slot: MealSlot, selector: FoodSelector): Food[] {
+  const isEnough =
+    slot.name === 'snack'
+      ? ownFoods.some(({ group }) => group !== 'drink' && group !== 'condiment')
+      : includesRole(ownFoods, 'main', 'base') || (slot.name !== 'lunch' && includesRole(ownFoods, 'sweet'));
+  if (isEnough) return [...ownFoods];
+  const menu = selector
+    .pickMenu(slot.name)
+    .filter((food) => !ownFoods.some(({ group }) => group === food.group));
+  return [...menu, ...ownFoods];
+}
+
+/** Rules out beans beside lentil soup, tortillas beside a torta, and a second starch. */
+function complementsFoods(extra: Food, foods: readonly Food[]): boolean {
+  if (extra.group === 'legume')
+    return !foods.flatMap(getIngredientFoods).some(({ group }) => group === 'legume');
+  if (extra.group === 'tortilla') return !foods.some(({ group }) => group === 'dish' || group === 'bread');
+  return !(providesStarch(extra) && foods.some(providesStarch));
+}
+
+/** Makes a whole meal of `ownFoods`: a protein, a starch, and fruit or vegetables, with enough energy for the slot. */
+export function completeMeal(ownFoods: readonly Food[], slot: MealSlot, selector: FoodSelector): Food[] {
+  const foods = addMenu(ownFoods, slot, selector);
+  const style = chooseStyle(foods, slot, selector);
+
+  function addSide(kind: SideKind, isSuitable: (food: Food) => boolean = () => true): boolean {
+    if (foods.length >= MAX_ITEMS_PER_PLANNED_MEAL) return false;
+    const side = selector.pickSide(kind, (food) => !foods.includes(food) && isSuitable(food));
+    if (side) foods.push(side);
+    return side !== undefined;
+  }
+  const isNewGroup = (food: Food): boolean => !foods.some(({ group }) => group === food.group);
+
+  if (slot.name !== 'snack') {
+    if (foods.some(isDryCereal) && !foods.some(({ group }) => group === 'yogurt'))
+      addSide('milk', isNewGroup);
+    const proteinG = sumBy(foods, (food) => getServingNutrients(food).proteinG);
+    if (!includesRole(foods, 'main', 'protein') && proteinG < MIN_PROTEIN_G)
+      addSide(style.protein, isNewGroup);
+    if (!foods.some(providesStarch)) addSide(style.starch);
+    const hasProduce =
+      style.produce === 'fruit'
+        ? foods.some(({ group }) => group === 'fruit')
+        : sumBy(foods, getServingVegetableGrams) >= MIN_VEGETABLE_GRAMS;
+    if (!hasProduce) addSide(style.produce);
+  }
+
+  const isSuitableExtra = (food: Food): boolean =>
+    isNewGroup(food) && food.meals.includes(slot.name) && complementsFoods(food, foods);
+  while (sumBy(foods, ({ serving }) => serving.kcal) * MAX_COMFORTABLE_SERVINGS < slot.kcal) {
+    if (!addSide(style.extra, isSuitableExtra) && !addSide(style.extra, isNewGroup) && !addSide(style.extra))
+      break;
+  }
+
+  selector.recordUse(foods);
+  return sortBy(foods, [(food) => Number(food.group === 'drink') - Number(hasRole(food, 'main'))]);
+}

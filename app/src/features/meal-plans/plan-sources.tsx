@@ -1,0 +1,74 @@
+import type { EnergyLimit, EnergyTarget } from '@triada/domain/meals/energy';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useFormatters } from '../../i18n/formatters';
+import { useStrings } from '../../i18n/strings';
+import { Button } from '../../ui/button';
+import { ListCard } from '../../ui/card';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { mealStrings } from '../meals/strings';
+import { mealPlanStrings } from './strings';
+
+const SOURCES = [
+  {
+    topic: 'energy',
+    citation: 'Mifflin, St Jeor et al., 1990',
+    url: 'https://pubmed.ncbi.nlm.nih.gov/2305711/',
+  },
+  { topic: 'limits', citation: 'AHA/ACC/TOS, 2013', url: 'https://pubmed.ncbi.nlm.nih.gov/24222017/' },
+  { topic: 'foods', citation: 'USDA FoodData Central', url: 'https://fdc.nal.usda.gov/' },
+  {
+    topic: 'pregnancy',
+    citation: 'FDA, EPA',
+    url: 'https://www.fda.gov/food/consumers/advice-about-eating-fish',
+  },
+] as const;
+
+/** The target, the safety limit that set it, the disclaimer and the sources. */
+export function PlanSources({ target: { kcal, appliedLimit } }: { target: EnergyTarget }): ReactNode {
+  const t = useStrings(mealPlanStrings);
+  const tMeals = useStrings(mealStrings);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const targetText = t('target', { kcal: useFormatters().formatNumber(kcal) });
+
+  const describeLimit = (limit: EnergyLimit): string =>
+    limit === 'deficitKcalCap' || limit === 'deficitFractionCap'
+      ? t(`limit.${limit}`)
+      : tMeals(`limit.${limit}`);
+
+  return (
+    <>
+      <Notice
+        tone="money"
+        icon={ShieldCheck}
+        message={appliedLimit ? `${targetText} ${describeLimit(appliedLimit)}` : targetText}
+      />
+      <Row wrap gap={0} justify="center" style={{ columnGap: 8 }}>
+        <Text variant="caption" align="center">
+          {t('disclaimer')}
+        </Text>
+        <Button variant="text" color="body" label={t('sources')} onPress={() => setIsSheetOpen(true)} />
+      </Row>
+      {isSheetOpen && (
+        <Sheet title={t('sources')} onClose={() => setIsSheetOpen(false)}>
+          <ListCard>
+            {SOURCES.map(({ topic, citation, url }) => (
+              <ListRow
+                key={topic}
+                title={t(`source.${topic}`)}
+                subtitle={citation}
+                onPress={() => Linking.openURL(url)}
+              />
+            ))}
+          </ListCard>
+          <Text color="muted">{t('sourcesNote')}</Text>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -28,7 +28,10 @@ export type FoodCue = Extract<Cue, { kind: 'food' }>;
 
 const PUNCTUATION_PATTERNS: [RegExp, PlainKind][] = [
   // "También al kiwi" continues the list of the sentence before it.
-  [/[.\n] ?(?:y |and )?(?:tambien|also|same (?:with|for)|igual con)\b|[,()—]| - /g, 'comma'],
+  [
+    /[.\n] ?(?:y |and )?(?:tambien|also|same (?:with|for)|igual con|(?<=y )al?|(?<=and )to)\b|[,()—]| - /g,
+    'comma',
+  ],
   [/[!?;\n]+|\.+(?!\d)|(?<!\d)\./g, 'sentenceEnd'],
   [/[+&]/g, 'and'],
   [/(?<!\b[wc])\//g, 'or'],

@@ -30,13 +30,12 @@ export function addFoodCues(text: string, cues: readonly Cue[], locale: Locale):
   const foodCues = new Map<number, FoodCue>();
   for (const mention of findFoodMentions(maskCues(text, cues), locale)) {
     const { start, end } = mention;
+    const coveredCues = cues.filter((cue) => cue.start < end && cue.end > start);
     // Only a whole name may absorb a word such as "free" or "sin".
-    const hidesCue = cues.some(
-      (cue) => containsSpan(mention, cue) && isKind(cue, 'complaint', 'without', 'meal'),
-    );
-    if (mention.isApproximate && hidesCue) continue;
+    const hidesCue = coveredCues.some((cue) => isKind(cue, 'complaint', 'without', 'meal'));
+    if (coveredCues.length === 0 || (mention.isApproximate && hidesCue)) continue;
 
-    const categoryCue = cues.filter(isFoodCue).find((cue) => containsSpan(cue, mention));
+    const categoryCue = coveredCues.filter(isFoodCue).find((cue) => containsSpan(cue, mention));
     if (!categoryCue)
       foodCues.set(start, { kind: 'food', start, end, text: text.slice(start, end), mention });
     else if (containsSpan(mention, categoryCue) && !mention.isApproximate)

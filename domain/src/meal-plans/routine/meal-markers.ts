@@ -84,7 +84,10 @@ export function findMarkers(originalCues: readonly Cue[]): Map<number, Marker> {
       'unknownWord',
       'workdays',
     );
-    if (isOtherEvent || isKind(cues[index + 1], 'wake')) continue;
+    const isWakeTime =
+      isKind(cues[index + 1], 'wake') ||
+      (isKind(cues[index - 2], 'wake') && markers.get(index - 1)?.position !== 'verb');
+    if (isOtherEvent || isWakeTime) continue;
 
     const namedMarker = [markers.get(previousIndex), markers.get(index + 1)].find(
       (marker) => marker && !marker.clockTime,

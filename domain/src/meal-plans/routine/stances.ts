@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit/array';
+import { takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { isFoodCue, isKind, type Cue, type CueKind, type FoodCue } from './cues';
 import { findFollowingFoods, findPrecedingFoods } from './scopes';
 
@@ -45,7 +45,7 @@ function findSubjectFoods(position: Position): FoodCue[] {
   const precedingFoods = findPrecedingFoods(cues, index);
   const isReaction = isKind(cue, 'complaint', 'allergicReaction');
   const isPostposed = isReaction
-    ? !/^(no )?me |^react|from$/.test(cue?.text ?? '')
+    ? !/^(no )?me |^react|(from|after)$/.test(cue?.text ?? '')
     : POSTPOSED_PATTERN.test(cue?.text ?? '') && !text.startsWith(' to ', cue?.end);
   if (isPostposed && isFoodCue(cues[index - 1])) return precedingFoods;
 
@@ -59,10 +59,11 @@ function findSubjectFoods(position: Position): FoodCue[] {
 
   // "Odio madrugar" and "alérgica a la penicilina" are about something else.
   if (!isReaction && isKind(cues[index + 1], 'unknownWord', 'meal', 'activity', 'wake')) return [];
-  // "Shrimp (allergic)", "me encanta el queso pero me cae mal"
-  return isKind(cues[index - 1], 'comma', 'contrast') || cues[index - 1]?.text === '?'
-    ? findPrecedingFoods(cues, index - (isKind(cues[index - 2], 'comma') ? 2 : 1))
-    : precedingFoods;
+  // "Shrimp (allergic)", "me encanta el queso pero me cae mal", "camarón no, porque soy alérgica"
+  const gap = takeRightWhile(cues.slice(0, index), (other) =>
+    isKind(other, 'comma', 'contrast', 'negator', 'complaint', 'sentenceEnd'),
+  );
+  return findPrecedingFoods(cues, index - gap.length);
 }
 
 function readNegation(position: Position): Statement {

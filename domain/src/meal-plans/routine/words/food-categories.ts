@@ -21,7 +21,7 @@ export interface FoodCategory {
 
 // prettier-ignore
 export const FOOD_CATEGORIES: FoodCategory[] = [
-  { words: 'lacteos?, dairy, caseina?', label: { es: 'Lácteos', en: 'Dairy' }, tags: ['milk'] },
+  { words: 'lacteos?, dairy, caseina?', dietWords: '(?<=\\b(?:im|am|and|gf)[ /])df', label: { es: 'Lácteos', en: 'Dairy' }, tags: ['milk'] },
   { words: 'lacto[sz][ae]', label: { es: 'Lactosa', en: 'Lactose' }, tags: ['lactose'] },
   { words: 'leches?(?: de vaca)?, (?:cows? )?milk, proteina de (?:la )?leche(?: de vaca)?, milk protein', label: { es: 'Leche', en: 'Milk' },
     names: 'leche, milk, latte, milkshake, cappuccino', presumedTags: ['lactose'], allergyTags: ['milk'] },

@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { NextMealCard } from '../meal-plans/next-meal-card';
 import { EnergyCard } from '../meals/energy-card';
 import { MealsSection } from '../meals/meals-section';
 import { mealStrings } from '../meals/strings';
@@ -44,6 +45,7 @@ export function PhysicalScreen(): ReactNode {
         <>
           <PhysicalStatus day={day} />
           <EnergyCard date={day.today} />
+          <NextMealCard date={day.today} />
           <MealsSection
             date={day.today}
             trailing={

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AlertEffects } from '../business/alerts/alert-effects';
 import { HealthEffects } from '../health/health-effects';
 import { MedalCelebration } from '../medals/medal-celebration';
+import { FirstPlanEffects } from '../meal-plans/first-plan';
 import { NotificationEffects } from '../notifications/notification-effects';
 import { RemovalNotice } from '../invites/removal-notice';
 import { PhotoEffects } from '../photos/photo-effects';
@@ -16,6 +17,7 @@ export function SessionEffects(): ReactNode {
   return (
     <>
       <MedalCelebration />
+      <FirstPlanEffects />
       <NotificationEffects />
       <ReminderEffects />
       <PhotoEffects />

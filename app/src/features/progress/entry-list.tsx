@@ -58,6 +58,7 @@ export function EntryList({ entries, metric, children }: EntryListProps): ReactN
   return (
     <ProgressList
       data={matchingEntries}
+      initialNumToRender={5}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === matchingEntries.length - 1}>

@@ -1,8 +1,10 @@
 import { hasCircumference } from '@triada/domain/progress/entries';
 import { CIRCUMFERENCES, type Circumference } from '@triada/domain/progress/records';
 import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { useStrings } from '../../i18n/strings';
 import { ChipGroup } from '../../ui/chip';
+import { SCREEN_PADDING } from '../../ui/theme';
 import { ChartCard } from './chart-card';
 import { EmptyView } from './empty-view';
 import { EntryList } from './entry-list';
@@ -29,12 +31,19 @@ export function MeasuresView({ entries }: { entries: BodyEntries }): ReactNode {
     <EntryList entries={entries} metric={metric}>
       {latestEntry ? (
         <>
-          <ChipGroup
-            label={t('view.measures')}
-            options={CIRCUMFERENCES.map((value) => ({ value, label: t(`metric.${value}`) }))}
-            value={metric}
-            onChange={setSelectedMetric}
-          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={{ marginHorizontal: -SCREEN_PADDING }}
+            contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING }}
+          >
+            <ChipGroup
+              label={t('view.measures')}
+              options={CIRCUMFERENCES.map((value) => ({ value, label: t(`metric.${value}`) }))}
+              value={metric}
+              onChange={setSelectedMetric}
+            />
+          </ScrollView>
           <ChartCard entries={entries} metric={metric} />
         </>
       ) : (

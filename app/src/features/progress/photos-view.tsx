@@ -56,6 +56,7 @@ export function PhotosView({ entries }: { entries: BodyEntries }): ReactNode {
 
   return (
     <ProgressList
+      initialNumToRender={1}
       data={chunk(photos, COLUMN_INDEXES.length)}
       renderItem={({ item }) => <PhotoRow entries={item} />}
     >

@@ -1,14 +1,18 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Column } from '../../ui/layout';
 import { Footnote } from '../../ui/notice';
 import { SCREEN_PADDING } from '../../ui/theme';
 
-type ProgressListProps<Item> = Pick<FlashListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'> & {
+const RENDERED_VIEWPORT_COUNT = 5;
+
+type ProgressListProps<Item> = Pick<
+  FlatListProps<Item>,
+  'initialNumToRender' | 'data' | 'renderItem' | 'keyExtractor'
+> & {
   /** Rendered above the items. */
   children: ReactNode;
 };
@@ -16,10 +20,11 @@ type ProgressListProps<Item> = Pick<FlashListProps<Item>, 'data' | 'renderItem' 
 /** The scrolling content of a Progress view. The screen's header stays mounted while the views change. */
 export function ProgressList<Item>({ children, ...listProps }: ProgressListProps<Item>): ReactNode {
   const t = useStrings(commonStrings);
+  // FlashList measures and renders a whole viewport of items before its first paint, which delays the chart.
   return (
-    <FlashList
+    <FlatList
       {...listProps}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={RENDERED_VIEWPORT_COUNT}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<Column style={styles.header}>{children}</Column>}
       ListFooterComponent={<Footnote icon={Lock} text={t('private')} />}

@@ -43,7 +43,10 @@ export function usePhotoPicker(onPicked: (photoId: string) => void): PhotoPicker
   const { mutate: importImage, isPending: isImporting } = useMutation({
     async mutationFn(imageUri: string) {
       const temporaryUris = await encodeSizes(ports, imageUri);
-      if (!temporaryUris) return setError('invalidImage');
+      if (!temporaryUris) {
+        setError('invalidImage');
+        return;
+      }
 
       const photoId = randomUUID();
       await photoStore.addPhoto(photoId, temporaryUris);

@@ -41,7 +41,10 @@ export function EntryForm({ form, header, isNewEntry, onSave }: EntryFormProps):
   const { errors } = useFormState({ control });
 
   const saveEntry = form.handleSubmit(async ({ pose, ...values }) => {
-    if (isEntryEmpty(values)) return form.setError('root', { type: 'empty' });
+    if (isEntryEmpty(values)) {
+      form.setError('root', { type: 'empty' });
+      return;
+    }
     await onSave(values.photoId === undefined ? values : { ...values, pose });
     navigateBack();
   });

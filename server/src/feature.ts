@@ -20,8 +20,6 @@ export interface ServerContext {
 /** What a feature contributes to the server. */
 export interface ServerFeature {
   registerRoutes?: (router: Router, context: ServerContext) => void;
-  recordListeners?: RecordListener[];
-  /** For listeners that need the server's context. */
   createRecordListeners?: (context: ServerContext) => RecordListener[];
   /** Replayed before the server accepts requests. */
   ledger?: Ledger;

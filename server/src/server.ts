@@ -51,10 +51,9 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
   server.decorate('context', context);
 
   const router = createRouter({ server, db, accessTokens: context.accessTokens, getNow: ports.getNow });
-  const recordListeners = SERVER_FEATURES.flatMap((feature) => [
-    ...(feature.recordListeners ?? []),
-    ...(feature.createRecordListeners?.(context) ?? []),
-  ]);
+  const recordListeners = SERVER_FEATURES.flatMap(
+    (feature) => feature.createRecordListeners?.(context) ?? [],
+  );
   registerSyncRoutes(router, { loadAccount, recordListeners, recordOpen });
   for (const feature of SERVER_FEATURES) feature.registerRoutes?.(router, context);
 

@@ -14,7 +14,7 @@ export const accountsFeature: ServerFeature = {
     registerCodeRoutes(router, context);
     registerSessionRoutes(router, context);
   },
-  recordListeners: [copyProfileName],
+  createRecordListeners: () => [copyProfileName],
   async sweep(tx, { ports }) {
     await tx.deleteFrom('email_codes').where('expires_at', '<=', ports.getNow()).execute();
     await tx.deleteFrom('sessions').where('expires_at', '<=', ports.getNow()).execute();

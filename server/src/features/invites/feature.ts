@@ -13,6 +13,6 @@ export const invitesFeature: ServerFeature = {
     registerLandingPage(router, context);
     registerAppLinkFiles(router, context.config);
   },
-  recordListeners: [updateStreak],
+  createRecordListeners: () => [updateStreak],
   ledger: ENDED_LINKS_LEDGER,
 };

@@ -1,13 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useFocusEffect } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, useState, type ReactNode, type RefAttributes } from 'react';
+import { use, useCallback, useState, type ReactNode, type RefAttributes } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, SCREEN_PADDING } from './theme';
+import { setToastOffset } from './toast-store';
 
 /** Keeps a focused field's error or hint visible above the footer. */
 const FIELD_CLEARANCE = 56;
+const ONE_BUTTON_FOOTER_HEIGHT = 76;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -23,6 +26,9 @@ export function ScreenFrame(props: ScreenProps & { onFooterHeight?: (height: num
   // A tab bar already covers the bottom safe area.
   const tabBarHeight = use(BottomTabBarHeightContext);
   const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+
+  const toastOffset = (tabBarHeight ?? insets.bottom) + (props.footer ? ONE_BUTTON_FOOTER_HEIGHT : 0);
+  useFocusEffect(useCallback(() => setToastOffset(toastOffset), [toastOffset]));
 
   return (
     <View style={[styles.frame, { paddingTop: insets.top, paddingBottom }]}>

@@ -31,7 +31,9 @@ const useStyles = createStyles((colors) => ({
   tile: {
     flexGrow: 1,
     minWidth: '28%',
-    padding: 12,
+    paddingVertical: 12,
+    paddingLeft: 12,
+    paddingRight: 4,
     backgroundColor: colors.surface,
     borderColor: colors.line,
     borderRadius: CARD_RADIUS,

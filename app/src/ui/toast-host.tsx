@@ -1,15 +1,11 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Text } from './text';
 import { CONTROL_RADIUS, createStyles, SCREEN_PADDING } from './theme';
 import { dismissToast, useToastStore } from './toast-store';
 import { Touchable } from './touchable';
-
-/** Clears the tab bar or a screen's main action. */
-const BOTTOM_OFFSET = 88;
 
 /** A modal covers the root's host, so it mounts one of its own. Only the newest host shows the toast. */
 const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
@@ -25,14 +21,13 @@ function useIsNewestHost(): boolean {
 
 export function ToastHost(): ReactNode {
   const isNewestHost = useIsNewestHost();
-  const { toast } = useToastStore();
-  const insets = useSafeAreaInsets();
+  const { toast, bottomOffset } = useToastStore();
   const styles = useStyles();
   if (!toast || !isNewestHost) return null;
 
   const { message, action } = toast;
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView style={[styles.container, { bottom: bottomOffset + 12 }]}>
       <View role="status" style={styles.toast}>
         <Text color="background" style={styles.message}>
           {message}

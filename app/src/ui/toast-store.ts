@@ -11,7 +11,17 @@ interface Toast {
   onExpire?: () => void;
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The height of the focused screen's tab bar, main action and safe area, which a toast must not cover. */
+  bottomOffset: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, bottomOffset: 0 }));
+
+export function setToastOffset(bottomOffset: number): void {
+  useToastStore.setState({ bottomOffset });
+}
 
 let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 

@@ -11,6 +11,7 @@ import type {
 
 export type SampleRecord = RecordResult<'Weight'> | RecordResult<'ExerciseSession'>;
 
+// eslint-disable-next-line @typescript-eslint/no-unsafe-enum-assignment -- Importing the enum would load React Native.
 const MANUAL_ENTRY: RecordingMethod.RECORDING_METHOD_MANUAL_ENTRY = 3;
 
 /** The first type is written, and all are read. */

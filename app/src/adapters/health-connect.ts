@@ -2,7 +2,6 @@ import { SAMPLE_KINDS, type HealthSample } from '@triada/domain/health/measureme
 import { MS_PER_DAY } from '@triada/domain/time/calendar';
 import { DISTANCE_ACTIVITIES } from '@triada/domain/workouts/records';
 import type * as HealthConnect from 'react-native-health-connect';
-import type { Permission, RecordResult, RecordType } from 'react-native-health-connect';
 import type { ChangeQuery, HealthPlatform } from '../ports/health';
 import { convertToMeasurement, convertToRecords, type SampleRecord } from './health-connect-records';
 
@@ -32,7 +31,10 @@ const PERMISSIONS = (['Weight', 'ExerciseSession', 'Distance'] as const).flatMap
   ACCESS_TYPES.map((accessType) => ({ accessType, recordType })),
 );
 
-type PermissionTest = (accessType: Permission['accessType'], recordType: RecordType) => boolean;
+type PermissionTest = (
+  accessType: HealthConnect.Permission['accessType'],
+  recordType: HealthConnect.RecordType,
+) => boolean;
 
 async function loadPermissions(library: HealthConnectLibrary): Promise<PermissionTest> {
   const permissions = await library.getGrantedPermissions();
@@ -83,7 +85,7 @@ async function readRecordChanges(library: HealthConnectLibrary, query: ChangeQue
 /** Sums only the distance from the app that recorded the session. */
 async function readDistanceKm(
   library: HealthConnectLibrary,
-  { startTime, endTime, metadata }: RecordResult<'ExerciseSession'>,
+  { startTime, endTime, metadata }: HealthConnect.RecordResult<'ExerciseSession'>,
 ): Promise<number> {
   const total = await library.aggregateRecord({
     recordType: 'Distance',

@@ -1,5 +1,5 @@
+/* eslint-disable @typescript-eslint/no-unsafe-enum-assignment -- Importing the library's enums would load React Native. The compiler checks each number against its member. */
 import type * as HealthKit from '@kingstinct/react-native-healthkit';
-import type { AuthorizationStatus, WorkoutActivityType } from '@kingstinct/react-native-healthkit';
 import { SAMPLE_KINDS, type HealthSample, type Measurement } from '@triada/domain/health/measurements';
 import { ACTIVITIES, type Activity } from '@triada/domain/workouts/records';
 import { getEndDate } from '@triada/domain/workouts/workout-interval';
@@ -20,7 +20,7 @@ export type HealthKitLibrary = Pick<
 const METERS_PER_KM = 1000;
 const SECONDS_PER_MINUTE = 60;
 const NO_LIMIT = 0;
-const SHARING_AUTHORIZED: AuthorizationStatus.sharingAuthorized = 2;
+const SHARING_AUTHORIZED: HealthKit.AuthorizationStatus.sharingAuthorized = 2;
 
 // The raw keys, as Apple Health's own exports show them. The library passes keys through unchanged, and its
 // types call these "HKSyncIdentifier" and "HKSyncVersion".
@@ -33,26 +33,27 @@ const SAMPLE_TYPES = {
 } as const;
 
 /** The first type is written, and all are read. */
-const ACTIVITY_TYPES: Record<Activity, [WorkoutActivityType, ...WorkoutActivityType[]]> = {
-  weights: [
-    50 satisfies WorkoutActivityType.traditionalStrengthTraining,
-    20 satisfies WorkoutActivityType.functionalStrengthTraining,
-  ],
-  running: [37 satisfies WorkoutActivityType.running],
-  walking: [52 satisfies WorkoutActivityType.walking],
-  cycling: [13 satisfies WorkoutActivityType.cycling],
-  swimming: [46 satisfies WorkoutActivityType.swimming],
-  dance: [
-    77 satisfies WorkoutActivityType.cardioDance,
-    78 satisfies WorkoutActivityType.socialDance,
-    14 satisfies WorkoutActivityType.dance,
-    15 satisfies WorkoutActivityType.danceInspiredTraining,
-  ],
-  yoga: [57 satisfies WorkoutActivityType.yoga],
-  hiit: [63 satisfies WorkoutActivityType.highIntensityIntervalTraining],
-  soccer: [41 satisfies WorkoutActivityType.soccer],
-  hiking: [24 satisfies WorkoutActivityType.hiking],
-};
+const ACTIVITY_TYPES: Record<Activity, [HealthKit.WorkoutActivityType, ...HealthKit.WorkoutActivityType[]]> =
+  {
+    weights: [
+      50 satisfies HealthKit.WorkoutActivityType.traditionalStrengthTraining,
+      20 satisfies HealthKit.WorkoutActivityType.functionalStrengthTraining,
+    ],
+    running: [37 satisfies HealthKit.WorkoutActivityType.running],
+    walking: [52 satisfies HealthKit.WorkoutActivityType.walking],
+    cycling: [13 satisfies HealthKit.WorkoutActivityType.cycling],
+    swimming: [46 satisfies HealthKit.WorkoutActivityType.swimming],
+    dance: [
+      77 satisfies HealthKit.WorkoutActivityType.cardioDance,
+      78 satisfies HealthKit.WorkoutActivityType.socialDance,
+      14 satisfies HealthKit.WorkoutActivityType.dance,
+      15 satisfies HealthKit.WorkoutActivityType.danceInspiredTraining,
+    ],
+    yoga: [57 satisfies HealthKit.WorkoutActivityType.yoga],
+    hiit: [63 satisfies HealthKit.WorkoutActivityType.highIntensityIntervalTraining],
+    soccer: [41 satisfies HealthKit.WorkoutActivityType.soccer],
+    hiking: [24 satisfies HealthKit.WorkoutActivityType.hiking],
+  };
 
 /** The library always gives `duration` in seconds and `totalDistance` in metres. */
 function convertWorkout(workout: HealthKit.WorkoutProxyTyped): Measurement | undefined {

@@ -1,9 +1,9 @@
-import { createHealthConnectPlatform } from '@triada/app/adapters/health-connect';
-import { createHealthKitPlatform } from '@triada/app/adapters/health-kit';
+import { createHealthConnectPlatform } from './health-connect';
+import { createHealthKitPlatform } from './health-kit';
 import { ACTIVITIES } from '@triada/domain/workouts/records';
 import { describe, expect, test } from 'vitest';
-import { createHealthConnectDouble } from './health-connect-double';
-import { createHealthKitDouble } from './health-kit-double';
+import { createHealthConnectDouble } from '../testing/health-connect-double';
+import { createHealthKitDouble } from '../testing/health-kit-double';
 
 const START = '2027-03-10T14:00:00.000Z';
 const END = '2027-03-10T14:30:00.000Z';

@@ -2,12 +2,11 @@ import type {
   BaseSample,
   FilterForSamples,
   QuantitySampleTyped,
-  QuantityTypeIdentifier,
   UnitForIdentifier,
   WorkoutProxyTyped,
   WorkoutSample,
 } from '@kingstinct/react-native-healthkit';
-import type { HealthKitLibrary } from '@triada/app/adapters/health-kit';
+import type { HealthKitLibrary } from '../adapters/health-kit';
 
 type SampleFields = Pick<BaseSample, 'startDate' | 'endDate' | 'metadata'>;
 type WorkoutFields = Pick<WorkoutSample, 'workoutActivityType' | 'duration' | 'totalDistance'>;

@@ -1,4 +1,4 @@
-import type { HealthConnectLibrary } from '@triada/app/adapters/health-connect';
+import type { HealthConnectLibrary } from '../adapters/health-connect';
 import type {
   AggregateResult,
   HealthConnectRecord,

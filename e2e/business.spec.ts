@@ -187,7 +187,7 @@ test.describe('with a linked client', () => {
     await clickButton(page, 'Back');
 
     await expect(getButton(page, /^(Ana López|anita_l)/)).toHaveText([
-      /Ana López.*Opened 9 days ago · Owes \$1,160\.00/,
+      /Ana López.*Opened 9 days ago.*Owes \$1,160\.00/,
     ]);
   });
 });

@@ -9,9 +9,9 @@ import { useUndoableSave } from '../../../sync/use-undoable-save';
 import { getDeviceTime } from '../../../time/clock';
 import { Avatar } from '../../../ui/avatar';
 import { IconButton } from '../../../ui/button';
-import { Card } from '../../../ui/card';
+import { ListCard } from '../../../ui/card';
 import { Chip } from '../../../ui/chip';
-import { Row } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import type { Action } from '../../../ui/use-action';
 import { customerStrings } from '../customers/strings';
@@ -76,18 +76,20 @@ export function AlertCard({ alert, onMessage }: AlertCardProps): ReactNode {
   const isRepurchase = alert.kind === 'repurchase';
 
   return (
-    <Card>
-      <ListRow
-        leading={<Avatar name={customer.name} />}
-        title={customer.name}
-        subtitle={
-          isRepurchase ? alert.supply.lastLine.productName : t('inactive', { count: alert.daysInactive })
-        }
-        onPress={() => openCustomer(customer.id)}
-      >
-        {isRepurchase && <RunOutBadge daysLeft={alert.daysLeft} />}
-      </ListRow>
-      {canEdit && <AlertActions alert={alert} onMessage={onMessage} />}
-    </Card>
+    <ListCard>
+      <Column gap={4} style={canEdit && { paddingBottom: 12 }}>
+        <ListRow
+          leading={<Avatar name={customer.name} />}
+          title={customer.name}
+          subtitle={
+            isRepurchase ? alert.supply.lastLine.productName : t('inactive', { count: alert.daysInactive })
+          }
+          onPress={() => openCustomer(customer.id)}
+        >
+          {isRepurchase && <RunOutBadge daysLeft={alert.daysLeft} />}
+        </ListRow>
+        {canEdit && <AlertActions alert={alert} onMessage={onMessage} />}
+      </Column>
+    </ListCard>
   );
 }

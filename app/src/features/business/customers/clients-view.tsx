@@ -11,12 +11,14 @@ import { Button, IconButton } from '../../../ui/button';
 import { CardSegment } from '../../../ui/card';
 import { ChipGroup } from '../../../ui/chip';
 import { Column, Row } from '../../../ui/layout';
+import { RemoteDataAge } from '../../../ui/remote-content';
 import { ListScreen, Screen } from '../../../ui/screen';
 import { SearchInput } from '../../../ui/search-input';
 import { StatTiles } from '../../../ui/stat-tiles';
 import { EmptyState, LoadingState } from '../../../ui/states';
 import { SCREEN_PADDING } from '../../../ui/theme';
 import { InviteCard } from '../../invites/invite-card';
+import { useClients } from '../../invites/use-clients';
 import { NoSeatNotice } from '../../invites/no-seat-notice';
 import { BusinessNotice } from '../business-notice';
 import { ListHeader } from '../list-header';
@@ -120,6 +122,7 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
   const [query, setQuery] = useState('');
   const canEdit = useCanEditBusiness();
   const directory = useCustomerDirectory();
+  const clientsQuery = useClients();
   const alerts = useAlerts(directory);
   const alertsByCustomerId = useMemo(() => alerts && indexAlerts(alerts), [alerts]);
   const { sendMessage, confirmationSheet } = useCustomerMessages();
@@ -135,6 +138,9 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
   const { customers } = directory;
   const filter = CLIENT_FILTERS.find((name) => name === params.filter) ?? 'all';
   const matches = searchCustomers(filterCustomers(customers, filter, alertsByCustomerId), query);
+  const hasClients = customers.some(({ client }) => client);
+  const isStatusOutdated = hasClients && clientsQuery.isError;
+  const inviteCard = canEdit && <InviteCard />;
 
   return (
     <>
@@ -147,10 +153,11 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
           <ListHeader>
             <BusinessNotice />
             <NoSeatNotice />
-            <InviteCard />
+            {isStatusOutdated && <RemoteDataAge query={clientsQuery} />}
+            {customers.length === 0 && inviteCard}
             {customers.length > 0 && (
               <>
-                <ClientStats customers={customers} alertsByCustomerId={alertsByCustomerId} />
+                {hasClients && <ClientStats customers={customers} alertsByCustomerId={alertsByCustomerId} />}
                 <SearchInput label={t('search')} value={query} onChangeText={setQuery} />
                 <FilterChips filter={filter} />
               </>
@@ -158,6 +165,12 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
           </ListHeader>
         }
         ListEmptyComponent={<EmptyClients hasCustomers={customers.length > 0} />}
+        ListFooterComponent={
+          <Column style={{ paddingTop: 12 }}>
+            {customers.length > 0 && inviteCard}
+            {hasClients && !isStatusOutdated && <RemoteDataAge query={clientsQuery} />}
+          </Column>
+        }
         renderItem={({ item: customer, index }) => {
           const alert = alertsByCustomerId.get(customer.id);
           const messageCustomer = (): Promise<void> => sendMessage(customer, alert ?? { kind: 'greeting' });

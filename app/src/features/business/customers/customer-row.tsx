@@ -7,6 +7,7 @@ import { Avatar } from '../../../ui/avatar';
 import { IconButton } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { MIN_TARGET_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import type { Action } from '../../../ui/use-action';
 import { RunOutBadge } from '../alerts/run-out-badge';
@@ -33,17 +34,22 @@ export function CustomerRow({ customer, alert, onMessage }: CustomerRowProps): R
   const { name, client } = customer;
 
   return (
-    <Row gap={8}>
-      <Touchable onPress={() => openCustomer(customer.id)} style={{ flex: 1, paddingVertical: 12 }}>
-        <Row>
+    <Row gap={8} align="flex-start" style={{ paddingVertical: 12 }}>
+      <Touchable onPress={() => openCustomer(customer.id)} style={{ flex: 1 }}>
+        <Row align="flex-start">
           <Avatar name={name} />
           <Column fill gap={0}>
-            <Row gap={4}>
+            <Row gap={4} align="flex-start">
               <Column fill gap={0}>
                 <Text variant="strong">{name}</Text>
-                <Text variant="caption">{[lastOpenLabel, ...debtLabels].join(' · ')}</Text>
+                <Text variant="caption">{lastOpenLabel}</Text>
+                {debtLabels.length > 0 && <Text variant="label">{debtLabels.join(' · ')}</Text>}
               </Column>
-              {client && <StreakCount streak={client.streak} />}
+              {client && (
+                <Row style={{ height: MIN_TARGET_SIZE }}>
+                  <StreakCount streak={client.streak} />
+                </Row>
+              )}
             </Row>
             {alert?.kind === 'repurchase' && <RunOutBadge daysLeft={alert.daysLeft} />}
           </Column>

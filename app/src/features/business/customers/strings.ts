@@ -5,8 +5,8 @@ export const customerStrings = defineStrings({
   en: {
     customer: 'Customer',
     deletedCustomer: 'Deleted customer',
-    'stat.openedToday_one': 'opened today',
-    'stat.openedToday_other': 'opened today',
+    'stat.openedToday_one': 'active today',
+    'stat.openedToday_other': 'active today',
     'stat.inactive_one': 'inactive',
     'stat.inactive_other': 'inactive',
     'stat.repurchases_one': 'repurchase',

@@ -64,7 +64,7 @@ export function ProfitChart({ summaries, selectedMonth, lastMonth, onSelect }: P
               <View
                 style={[
                   styles.bar,
-                  { height, backgroundColor: isSelected ? colors[tone] : colors[`${tone}Tint`] },
+                  { height, backgroundColor: colors[tone], opacity: isSelected ? 1 : 0.35 },
                 ]}
               />
             </View>

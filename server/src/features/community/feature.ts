@@ -1,0 +1,16 @@
+import type { ServerFeature } from '../../feature';
+import { registerMembershipRoutes } from './membership';
+import { registerPostPhotoRoutes } from './photo-routes';
+import { sweepPostPhotos } from './post-photos';
+import { registerPostRoutes } from './post-routes';
+import { registerSafetyRoutes } from './safety-routes';
+
+export const communityFeature: ServerFeature = {
+  registerRoutes(router, context) {
+    registerMembershipRoutes(router);
+    registerPostRoutes(router, context);
+    registerPostPhotoRoutes(router, context);
+    registerSafetyRoutes(router, context);
+  },
+  sweep: sweepPostPhotos,
+};

@@ -1,7 +1,9 @@
 import type { ServerFeature } from '../feature';
 import { accountsFeature } from './accounts/feature';
+import { communityFeature } from './community/feature';
 import { invitesFeature } from './invites/feature';
 import { mealPlansFeature } from './meal-plans/feature';
+import { moderationFeature } from './moderation/feature';
 import { photosFeature } from './photos/feature';
 import { teamFeature } from './team/feature';
 import { subscriptionsFeature } from './subscriptions/feature';
@@ -9,8 +11,10 @@ import { subscriptionsFeature } from './subscriptions/feature';
 // prettier-ignore
 export const SERVER_FEATURES: ServerFeature[] = [
   accountsFeature,
+  communityFeature,
   invitesFeature,
   mealPlansFeature,
+  moderationFeature,
   photosFeature,
   teamFeature,
   subscriptionsFeature,

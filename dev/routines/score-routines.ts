@@ -45,7 +45,10 @@ export function readLabelledRoutines(path: string | URL): LabelledRoutine[] {
   return lines.filter((line) => line !== '').map((line) => labelledRoutineSchema.parse(JSON.parse(line)));
 }
 
-export function planRoutine({ locale, text }: LabelledRoutine, index: number): PlanOutput {
+export function planRoutine(
+  { locale, text }: Pick<LabelledRoutine, 'locale' | 'text'>,
+  index: number,
+): PlanOutput {
   return processRow({
     ...BODIES[index % BODIES.length],
     locale,

@@ -17,7 +17,7 @@ const MEAL_BAND = { min: 0.85, max: 1.15 };
 /** The day keeps this fraction of its range free at each end, so that the user can swap foods. */
 const DAY_RANGE_MARGIN = 0.25;
 /** The cost of missing a band by one gram or kcal, where doubling a portion costs about 1. */
-const SLACK_COSTS = { proteinG: 0.05, fatG: 0.03, mealKcal: 0.006 };
+const SLACK_COSTS = { proteinG: 0.05, fatG: 0.03, mealKcal: 0.012 };
 const SOLVER_OPTIONS = { tolerance: 0.3, maxIterations: 300 };
 
 type Coefficients = Record<string, number>;

@@ -16,9 +16,8 @@ const MEAL_LABELS: Record<MealName, Localized> = {
   snack: { es: 'Colación', en: 'Snack' },
 };
 
-const { locale, country, sex, birthYear, heightCm, goal, activityLevel, routineText } = profileSchema.shape;
 const rowSchema = z.object({
-  ...{ locale, country, sex, birthYear, heightCm, goal, activityLevel, routineText },
+  ...profileSchema.omit({ name: true, timeZone: true, units: true, moneyGoal: true }).shape,
   weightKg: weightKgSchema,
   wakeTime: timeSchema.default('07:00'),
   diet: dietSchema.default({}),

@@ -1,17 +1,17 @@
 import { findNextMeal } from '@triada/domain/meal-plans/next-meal';
 import { getWeekday } from '@triada/domain/meal-plans/plan-shape';
 import type { PlannedMeal } from '@triada/domain/meal-plans/records';
+import { sumKcal } from '@triada/domain/meals/records';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Salad from 'lucide-react-native/icons/salad';
 import type { ReactNode } from 'react';
 import { useLocale, useStrings } from '../../i18n/strings';
 import { useDeviceTime } from '../../time/clock';
 import { Button } from '../../ui/button';
-import { Card, ListCard } from '../../ui/card';
+import { Card, Divider, ListCard } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { SectionHeader } from '../../ui/section-header';
@@ -19,7 +19,7 @@ import { Text } from '../../ui/text';
 import { useItemText } from '../meals/use-item-text';
 import { useIsFirstPlanPending } from './first-plan';
 import { PlanFaultNotice } from './plan-notices';
-import { MealHeading } from './planned-meal-card';
+import { MealTitle } from './planned-meal-card';
 import { mealPlanStrings } from './strings';
 import { useMealPlan } from './use-meal-plan';
 import { usePlannedLogs } from './use-planned-logs';
@@ -27,7 +27,7 @@ import { usePlannedLogs } from './use-planned-logs';
 function NextMeal({ day, date }: { day: readonly PlannedMeal[]; date: string }): ReactNode {
   const t = useStrings(mealPlanStrings);
   const locale = useLocale();
-  const { formatPortion } = useItemText();
+  const { formatKcal, formatPortion } = useItemText();
   const time = useDeviceTime((deviceTime) => deviceTime.time);
   const logs = usePlannedLogs(date);
   if (!logs) return null;
@@ -40,14 +40,21 @@ function NextMeal({ day, date }: { day: readonly PlannedMeal[]; date: string }):
 
   return (
     <Card>
-      <MealHeading meal={meal} />
+      {/* The button comes first, so that it shows without scrolling on a small phone. */}
+      <Row wrap gap={8} justify="space-between">
+        <Column gap={0}>
+          <MealTitle meal={meal} />
+          <Text variant="caption">{formatKcal(sumKcal(meal.items))}</Text>
+        </Column>
+        <Button variant="secondary" label={t('ateThis')} onPress={() => logs.logMeal(meal)} />
+      </Row>
+      <Divider />
       {meal.items.map((item, index) => (
         <Row key={index} wrap gap={0} justify="space-between" style={{ columnGap: 8 }}>
           <Text style={{ flexShrink: 1 }}>{item.name[locale]}</Text>
           <Text variant="caption">{formatPortion(item)}</Text>
         </Row>
       ))}
-      <Button variant="secondary" icon={Check} label={t('ateThis')} onPress={() => logs.logMeal(meal)} />
     </Card>
   );
 }

@@ -17,29 +17,13 @@ import { mealStrings } from '../meals/strings';
 import { useItemText } from '../meals/use-item-text';
 import { mealPlanStrings } from './strings';
 
-export function MealHeading({
-  meal,
-  isLogged = false,
-}: {
-  meal: PlannedMeal;
-  isLogged?: boolean;
-}): ReactNode {
-  const t = useStrings(mealPlanStrings);
+export function MealTitle({ meal }: { meal: PlannedMeal }): ReactNode {
   const tMeals = useStrings(mealStrings);
   const { formatTime } = useFormatters();
-  const { formatKcal } = useItemText();
   return (
-    <Row wrap gap={4} justify="space-between">
-      <Text
-        role="heading"
-        variant="strong"
-      >{`${formatTime(meal.time)} · ${tMeals(`meal.${meal.name}`)}`}</Text>
-      {isLogged ? (
-        <Badge tone="money" icon={Check} label={t('logged')} />
-      ) : (
-        <Text color="muted">{formatKcal(sumKcal(meal.items))}</Text>
-      )}
-    </Row>
+    <Text role="heading" variant="strong">
+      {`${formatTime(meal.time)} · ${tMeals(`meal.${meal.name}`)}`}
+    </Text>
   );
 }
 
@@ -65,11 +49,18 @@ export function PlannedMealCard({
   const t = useStrings(mealPlanStrings);
   const locale = useLocale();
   const { formatNumber } = useFormatters();
-  const { formatPortion } = useItemText();
+  const { formatKcal, formatPortion } = useItemText();
 
   return (
     <Card>
-      <MealHeading meal={meal} isLogged={isLogged} />
+      <Row wrap gap={4} justify="space-between">
+        <MealTitle meal={meal} />
+        {isLogged ? (
+          <Badge tone="money" icon={Check} label={t('logged')} />
+        ) : (
+          <Text color="muted">{formatKcal(sumKcal(meal.items))}</Text>
+        )}
+      </Row>
       <View>
         {meal.items.map((item, index) => (
           <Fragment key={index}>

@@ -9,18 +9,20 @@ function containsSpan(outer: TextSpan, inner: TextSpan): boolean {
 }
 
 /** True for the words of "café con leche", "pan sin gluten", "breakfast taco" and "tres leches". */
-function canBeInFoodName(cue: Cue): boolean {
+function canBeInFoodName(cue: Cue, previousCue: Cue | undefined): boolean {
   if (cue.kind === 'time') return !cue.clockTime.isExplicit;
   if (cue.kind === 'meal') return cue.text === 'breakfast';
-  return cue.text === 'free' || isKind(cue, 'food', 'unknownWord', 'and', 'with', 'without');
+  // "Dairy free smoothie" may be a diet followed by a food, and the diet matters more.
+  if (cue.text === 'free') return previousCue?.text !== 'dairy';
+  return isKind(cue, 'food', 'unknownWord', 'and', 'with', 'without');
 }
 
-/** Blanks the other cues, so that the food parser can't take "alergia" for a misspelled "alegría". */
+/** Overwrites the other cues with commas, so that the food parser can't take "alergia" for a misspelled "alegría". */
 function maskCues(text: string, cues: readonly Cue[]): string {
   const characters = text.split('');
-  for (const cue of cues) {
+  for (const [index, cue] of cues.entries()) {
     const isSpanishVerb = cue.kind === 'unknownWord' && cue.text === 'soy';
-    if (isSpanishVerb || !canBeInFoodName(cue)) characters.fill(' ', cue.start, cue.end)[cue.start] = ',';
+    if (isSpanishVerb || !canBeInFoodName(cue, cues[index - 1])) characters.fill(',', cue.start, cue.end);
   }
   return characters.join('');
 }

@@ -1,8 +1,9 @@
 import { isEntryEmpty } from '@triada/domain/progress/entries';
 import { sortBy } from 'es-toolkit/array';
+import { omitBy } from 'es-toolkit/object';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useController, useFormState, type UseFormReturn } from 'react-hook-form';
+import { useController, useFormState, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useToday } from '../../time/clock';
@@ -22,6 +23,13 @@ const SECTIONS = [
   { view: 'measures', Section: MeasuresSection },
   { view: 'photos', Section: PhotoSection },
 ];
+
+/** Disappears as soon as the entry has a value. A cleared field holds null. */
+function EmptyEntryError({ control }: { control: Control<EntryFormValues> }): ReactNode {
+  const t = useStrings(progressStrings);
+  const values = omitBy(useWatch({ control }), (value: unknown) => value === null);
+  return isEntryEmpty(values) && <FieldError message={t('emptyEntry')} />;
+}
 
 interface EntryFormProps {
   form: UseFormReturn<EntryFormValues>;
@@ -54,7 +62,7 @@ export function EntryForm({ form, header, isNewEntry, onSave }: EntryFormProps):
       header={header}
       footer={
         <>
-          {errors.root && <FieldError message={t('emptyEntry')} />}
+          {errors.root && <EmptyEntryError control={control} />}
           <Button label={tCommon('save')} onPress={saveEntry} />
         </>
       }

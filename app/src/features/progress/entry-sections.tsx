@@ -103,9 +103,6 @@ export function PhotoSection({ control }: SectionProps): ReactNode {
       {hasPhoto && (
         <Photo photoId={photoId} size="full" contentFit="contain" label={t('photo')} style={styles.photo} />
       )}
-      <LockedFeature capability="newProgressPhoto">
-        <PhotoSourceButtons onPicked={onChange} />
-      </LockedFeature>
       {hasPhoto && (
         <ChoiceField
           control={control}
@@ -115,11 +112,14 @@ export function PhotoSection({ control }: SectionProps): ReactNode {
           options={POSES.map((value) => ({ value, label: t(`pose.${value}`) }))}
         />
       )}
+      <LockedFeature capability="newProgressPhoto">
+        <PhotoSourceButtons onPicked={onChange} />
+      </LockedFeature>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   circumference: { flexGrow: 1, flexBasis: '40%' },
-  photo: { aspectRatio: 1 },
+  photo: { aspectRatio: 5 / 4 },
 });

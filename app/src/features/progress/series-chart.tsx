@@ -3,6 +3,7 @@ import type { SeriesPoint } from '@triada/domain/progress/series';
 import { curveMonotoneX } from 'd3-shape';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { LineChart } from 'react-native-wagmi-charts';
 import { useToday } from '../../time/clock';
@@ -65,6 +66,8 @@ export function SeriesChart({ points, unit, label, selectedPoint, ...props }: Se
           <LineChart.Path
             color={colors.body}
             width={points.length === 1 ? 10 : 3}
+            // The library follows the cursor with a 0 ms animation, which can divide by zero.
+            animationProps={{ reduceMotion: ReduceMotion.Always }}
             pathProps={{ isTransitionEnabled: false, strokeLinecap: 'round' }}
           />
           <LineChart.Cursor

@@ -8,12 +8,14 @@ function areKeysAdjacent(first: string, second: string): boolean {
 }
 
 /**
- * Levenshtein distance, adjusted for how people mistype. Swapping two letters counts as one. Replacing a
- * letter of a short word counts as two unless the keys are adjacent, because it usually makes another word.
+ * Levenshtein distance, adjusted for how people mistype. Swapping two letters or pressing an adjacent key counts
+ * as one. Any other edit of a short word counts as two, because it usually makes another word.
  */
 export function countTypos(typed: string, intended: string): number {
   const editCount = distance(typed, intended);
-  if (editCount === 0 || editCount > 2 || typed.length !== intended.length) return editCount;
+  if (typed.length !== intended.length)
+    return typed.length < MAX_SHORT_WORD_LENGTH ? editCount + 1 : editCount;
+  if (editCount === 0 || editCount > 2) return editCount;
 
   const index = typed.split('').findIndex((letter, letterIndex) => letter !== intended[letterIndex]);
   if (editCount === 2) {

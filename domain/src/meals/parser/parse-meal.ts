@@ -5,7 +5,7 @@ import { foodNameSchema, type MealItem } from '../records';
 import { findSize, type Amount } from './amounts';
 import { analyzeText } from './analyze-text';
 import { mergeCompounds } from './compounds';
-import { getTableIndex, type FoodIndex } from './food-index';
+import { getTableIndex } from './food-index';
 import type { MatchContext } from './match-name';
 import { splitPhrases, type Phrase } from './phrases';
 import { convertWholeAmount, resolvePortion } from './portions';
@@ -102,7 +102,7 @@ function recognizeEntry(candidate: Candidate, previous: Candidate | undefined): 
 }
 
 /** Reads a meal in Spanish, English or a mix of both. `locale` only decides between equally good matches. */
-export function parseMeal(text: string, locale: Locale, index: FoodIndex = getTableIndex()): ParsedMeal {
+export function parseMeal(text: string, locale: Locale, index = getTableIndex()): ParsedMeal {
   const context = { index, locale };
   const phrases = splitPhrases(analyzeText(text, context, MEAL_TYPO_TOLERANCE));
   const candidates = phrases.flatMap((phrase) => listCandidates(text, phrase, context));

@@ -59,11 +59,7 @@ function listFoodsWithWord({ matchingKeys }: QueryWord, index: FoodIndex): Set<I
 }
 
 /** Finds the foods whose names have words that start with those of `query`. Short, common names come first. */
-export function searchFoods(
-  query: string,
-  locale: Locale,
-  index: FoodIndex = getTableIndex(),
-): LoggableFood[] {
+export function searchFoods(query: string, locale: Locale, index = getTableIndex()): LoggableFood[] {
   if (query.trim().length < MIN_QUERY_LENGTH) return [];
   const terms = tokenizeText(query).slice(0, MAX_QUERY_WORD_COUNT).map(buildTerm);
   const words = (terms.length > 1 ? terms.filter(isSignificantTerm) : terms).map((term) =>

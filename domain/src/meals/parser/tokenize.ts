@@ -11,7 +11,7 @@ export interface Token extends TextSpan {
   text: string;
 }
 
-const LETTER = '[a-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f\\u0300-\\u036f]';
+const LETTER = '[\\u0300-\\u036fa-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f]';
 
 const TOKEN_PATTERN = new RegExp(
   [

@@ -17,6 +17,9 @@ interface Correction {
 
 const MIN_WORD_LENGTH = 3;
 const MAX_WORD_LENGTH = 24;
+const MAX_CACHED_CORRECTION_COUNT = 500;
+
+const correctionCaches = new WeakMap<FoodIndex, Map<string, Correction | undefined>>();
 
 export const getLexiconSpellings = once(() =>
   Array.from(getLexicon().meaningsByWord, ([word, { role }]) => ({
@@ -60,6 +63,17 @@ function findCorrection(word: string, index: FoodIndex, maxTypoCount: number): C
   return best;
 }
 
+/** Each keystroke parses the whole text again, so it meets the same misspelled words. */
+function getCorrection(word: string, index: FoodIndex, maxTypoCount: number): Correction | undefined {
+  const cache = correctionCaches.get(index) ?? new Map<string, Correction | undefined>();
+  correctionCaches.set(index, cache);
+  if (cache.size >= MAX_CACHED_CORRECTION_COUNT) cache.clear();
+
+  const cacheKey = `${word} ${maxTypoCount}`;
+  if (!cache.has(cacheKey)) cache.set(cacheKey, findCorrection(word, index, maxTypoCount));
+  return cache.get(cacheKey);
+}
+
 export function findDiminutiveBase(word: string, index: FoodIndex): string | undefined {
   return listDiminutiveBases(word).find((base) => isKnownWord(base, index));
 }
@@ -89,8 +103,8 @@ function correctTerm(term: Term, index: FoodIndex, tolerance: TypoTolerance): Te
   const maxTypoCount = tolerance.filter((minLength) => text.length >= minLength).length;
   const [misspelledBase] = listDiminutiveBases(text);
   const correction =
-    findCorrection(text, index, maxTypoCount) ??
-    (misspelledBase === undefined ? undefined : findCorrection(misspelledBase, index, 0));
+    getCorrection(text, index, maxTypoCount) ??
+    (misspelledBase === undefined ? undefined : getCorrection(misspelledBase, index, 0));
   if (!correction) return [term];
   return [{ ...buildTerm({ ...term, text: correction.word }), isGuess: !correction.soundsAlike }];
 }

@@ -1,7 +1,4 @@
 import { MAX_ITEMS_PER_MEAL, sumKcal, type MealLog } from '@triada/domain/meals/records';
-import { router } from 'expo-router';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import Flame from 'lucide-react-native/icons/flame';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { commonStrings } from '../../../i18n/common-strings';
@@ -10,18 +7,15 @@ import { useStrings } from '../../../i18n/strings';
 import { getDeviceTime, useDeviceTime } from '../../../time/clock';
 import { Button } from '../../../ui/button';
 import { Divider } from '../../../ui/card';
-import { Chip } from '../../../ui/chip';
-import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { mealStrings } from '../strings';
-import { CaloriesButton } from './calories-button';
-import { CustomFoodChips } from './custom-food-chips';
 import type { MealFormValues } from './meal-form';
 import { MealItemsCard } from './meal-items-card';
 import { MealTextBox } from './meal-text-box';
 import { MealTimeFields } from './meal-time-fields';
+import { OwnFoodChips } from './own-food-chips';
 import { TextFeedback } from './text-feedback';
 import { useMealEditor } from './use-meal-editor';
 import { UsualFoods } from './usual-foods';
@@ -45,7 +39,7 @@ export function MealEditor({ form, header, inputAccessory, onSave, children }: M
   const { formatNumber } = useFormatters();
   const now = useDeviceTime();
   const [date = now.date, time = now.time] = useWatch({ control: form.control, name: ['date', 'time'] });
-  const editor = useMealEditor(form.control);
+  const editor = useMealEditor(form);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const items = [...editor.textItems, ...editor.addedItems].map(({ item }) => item);
@@ -91,11 +85,7 @@ export function MealEditor({ form, header, inputAccessory, onSave, children }: M
       <MealItemsCard title={t('inThisMeal')} items={editor.addedItems} />
       <UsualFoods date={date} time={time} currentItems={items} onAdd={editor.addItems} />
       <Divider />
-      <Row wrap gap={8}>
-        <CaloriesButton icon={Flame} label={t('caloriesOnly')} onAdd={(item) => editor.addItems([item])} />
-        <Chip icon={Bookmark} label={t('myFoods')} onPress={() => router.navigate('/meals/foods')} />
-        <CustomFoodChips onAdd={editor.addItems} />
-      </Row>
+      <OwnFoodChips onAdd={editor.addItems} />
       <MealTimeFields control={form.control} date={date} time={time} />
 
       {isConfirming && (

@@ -1,5 +1,5 @@
 import type { LocalDateTime } from '@triada/domain/time/calendar';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
@@ -10,7 +10,7 @@ import { mealStrings } from '../strings';
 import type { MealFormValues } from './meal-form';
 
 /** `date` and `time` are the form's values, or the defaults that stand for absent ones. */
-export function MealTimeFields({
+export const MealTimeFields = memo(function MealTimeFields({
   control,
   date,
   time,
@@ -30,6 +30,6 @@ export function MealTimeFields({
       </View>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 150 } });

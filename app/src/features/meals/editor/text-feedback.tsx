@@ -33,7 +33,7 @@ function UnrecognizedCard({ editor, entry }: { editor: MealEditorState; entry: M
         <CaloriesButton
           label={t('addCalories')}
           initialName={entry.foodText}
-          onAdd={(item) => editor.addItems([item], entry)}
+          onAdd={(item) => editor.replaceEntry(entry, item)}
         />
         <Chip label={t('createFood')} onPress={openFoodForm} />
       </Row>
@@ -60,7 +60,9 @@ export function TextFeedback({ editor }: { editor: MealEditorState }): ReactNode
           title={t(recognized.some((entry) => entry === activeEntry) ? 'otherMatches' : 'matches')}
         />
       )}
-      <ItemChoices items={suggestions} onSelect={(item) => editor.addItems([item], activeEntry)} />
+      {activeEntry && (
+        <ItemChoices items={suggestions} onSelect={(item) => editor.replaceEntry(activeEntry, item)} />
+      )}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { MealEntry, RecognizedEntry } from '@triada/domain/meals/parser/parse-meal';
 import { readMealInput, removeEntryText, type MealInput } from '@triada/domain/meals/parser/read-input';
 import type { MealItem } from '@triada/domain/meals/records';
-import { useMemo } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useCallback, useMemo } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useLocale } from '../../../i18n/strings';
 import type { MealItemEditorProps } from '../items/meal-item-sheet';
 import { useFoodCatalog } from '../use-food-catalog';
@@ -23,8 +23,10 @@ export interface MealEditorState {
   textItems: EditableItem[];
   addedItems: EditableItem[];
   setText: (text: string) => void;
-  /** Adds `items`, and removes the text of the entry that they replace. */
-  addItems: (items: MealItem[], replacedEntry?: MealEntry) => void;
+  /** Keeps its identity, so that memoized components skip the render of each keystroke. */
+  addItems: (items: MealItem[]) => void;
+  /** Removes the text of `entry`, and adds `item` in its place. */
+  replaceEntry: (entry: MealEntry, item: MealItem) => void;
 }
 
 /** The key survives edits elsewhere in the text, and changes with the entry's food or amount. */
@@ -47,7 +49,7 @@ function useMealInput(text: string): MealInput {
 }
 
 /** Derives a meal's items from the form: those read from the text, with the user's edits, then the added ones. */
-export function useMealEditor(control: Control<MealFormValues>): MealEditorState {
+export function useMealEditor({ control, getValues }: UseFormReturn<MealFormValues>): MealEditorState {
   const { value: text, onChange: changeText } = useController({ control, name: 'text' }).field;
   const { value: overrides, onChange: setOverrides } = useController({ control, name: 'overrides' }).field;
   const { value: addedItems, onChange: setAddedItems } = useController({ control, name: 'addedItems' }).field;
@@ -58,9 +60,14 @@ export function useMealEditor(control: Control<MealFormValues>): MealEditorState
     if (newText === '') setOverrides([]);
   }
 
-  function addItems(items: MealItem[], replacedEntry?: MealEntry): void {
-    setAddedItems([...addedItems, ...items]);
-    if (replacedEntry) setText(removeEntryText(text, replacedEntry));
+  const addItems = useCallback(
+    (items: MealItem[]) => setAddedItems([...getValues('addedItems'), ...items]),
+    [getValues, setAddedItems],
+  );
+
+  function replaceEntry(entry: MealEntry, item: MealItem): void {
+    addItems([item]);
+    setText(removeEntryText(text, entry));
   }
 
   function buildTextItem(entry: RecognizedEntry, index: number): EditableItem {
@@ -92,5 +99,6 @@ export function useMealEditor(control: Control<MealFormValues>): MealEditorState
     addedItems: addedItems.map(buildAddedItem),
     setText,
     addItems,
+    replaceEntry,
   };
 }

@@ -9,9 +9,10 @@ import {
 import { DIET_ID } from '@triada/domain/profile/records';
 import { addDays, type LocalDateTime } from '@triada/domain/time/calendar';
 import { differenceBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useLocale, useStrings } from '../../../i18n/strings';
 import { useRecord, useRecords } from '../../../sync/record-queries';
 import { useToday } from '../../../time/clock';
@@ -31,7 +32,12 @@ interface UsualFoodsProps extends LocalDateTime {
 }
 
 /** What the user eats around this time of day or, without such a history, what is common in the country. */
-export function UsualFoods({ date, time, currentItems, onAdd }: UsualFoodsProps): ReactNode {
+export const UsualFoods = memo(function UsualFoods({
+  date,
+  time,
+  currentItems,
+  onAdd,
+}: UsualFoodsProps): ReactNode {
   const t = useStrings(mealStrings);
   const locale = useLocale();
   const today = useToday();
@@ -80,4 +86,4 @@ export function UsualFoods({ date, time, currentItems, onAdd }: UsualFoodsProps)
       </Row>
     </>
   );
-}
+}, isEqual);

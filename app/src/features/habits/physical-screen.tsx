@@ -5,6 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
+import { useToday } from '../../time/clock';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Notice } from '../../ui/notice';
@@ -13,6 +14,7 @@ import { NextMealCard } from '../meal-plans/next-meal-card';
 import { EnergyCard } from '../meals/energy-card';
 import { MealsSection } from '../meals/meals-section';
 import { mealStrings } from '../meals/strings';
+import { useEnergyTarget } from '../meals/use-energy-target';
 import { useFoodIndexWarmup } from '../meals/use-food-index-warmup';
 import { WorkoutsSection } from '../workouts/workouts-section';
 import { habitStrings } from './strings';
@@ -34,14 +36,16 @@ export function PhysicalScreen(): ReactNode {
   const t = useStrings(habitStrings);
   const tMeals = useStrings(mealStrings);
   const day = useHabitDay();
-  useFoodIndexWarmup();
+  // The content waits for the target, so that the energy card doesn't push the rest down when it arrives.
+  const isTargetLoaded = useEnergyTarget(useToday()) !== undefined;
+  useFoodIndexWarmup(isTargetLoaded);
 
   return (
     <Screen
       header={<Header title={t('module.physical')} />}
       footer={<Button label={tMeals('addMeal')} onPress={() => router.navigate('/meals/new')} />}
     >
-      {day && (
+      {day && isTargetLoaded && (
         <>
           <PhysicalStatus day={day} />
           <EnergyCard date={day.today} />

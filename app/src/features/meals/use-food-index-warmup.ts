@@ -7,8 +7,9 @@ const START_DELAY_MS = 400;
 const FOODS_PER_TASK = 40;
 
 /** Builds the search index in short tasks, so that neither a tap nor the first keystroke waits for it. */
-export function useFoodIndexWarmup(): void {
+export function useFoodIndexWarmup(isEnabled = true): void {
   useEffect(() => {
+    if (!isEnabled) return;
     let timer = setTimeout(runTask, START_DELAY_MS);
 
     function runTask(): void {
@@ -17,5 +18,5 @@ export function useFoodIndexWarmup(): void {
     }
 
     return () => clearTimeout(timer);
-  }, []);
+  }, [isEnabled]);
 }

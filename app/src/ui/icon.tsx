@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Column } from './layout';
 import { useColors, type ColorName, type Tone } from './theme';
 
@@ -12,9 +12,9 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ icon: Glyph, color = 'ink', size = 22 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'ink', size = 22 }: IconProps): ReactNode {
   return <Glyph aria-hidden color={useColors()[color]} size={size} style={{ flexShrink: 0 }} />;
-}
+});
 
 export function IconTile({
   icon,

@@ -49,7 +49,7 @@ function EntryListScreen({ module }: { module: LessonModule }): ReactNode {
       header={<Header title={t(`title.${module}`)} trailing={<Footnote icon={Lock} text={t('private')} />} />}
       data={entries}
       keyExtractor={(entry) => entry.id}
-      onEndReached={() => setShouldLoadAll(true)}
+      onEndReached={() => setShouldLoadAll(firstPage?.length === FIRST_PAGE_FILTER.limit)}
       onEndReachedThreshold={3}
       ListHeaderComponent={module === 'mental' ? crisisHelp : null}
       ListEmptyComponent={entries && emptyState}

@@ -20,17 +20,14 @@ export function MoneyOverview(): ReactNode {
   const today = useToday();
   const month = getMonthRange(today);
   const entries = useRecords('moneyEntry', month);
-  if (!entries) return null;
+  const todayEntries = entries?.filter((entry) => entry.date === today);
 
-  const todayEntries = entries.filter((entry) => entry.date === today);
   return (
     <>
       <SectionHeader title={t('goal')} />
       <GoalCard />
       <SectionHeader title={t('thisMonth')} />
-      <Card>
-        <MonthChart month={month} entries={entries} />
-      </Card>
+      <Card>{entries && <MonthChart month={month} entries={entries} />}</Card>
       <Button
         variant="secondary"
         icon={Plus}
@@ -38,7 +35,7 @@ export function MoneyOverview(): ReactNode {
         onPress={() => router.navigate('/money/new')}
       />
       <ListCard>
-        {todayEntries.map((entry) => (
+        {todayEntries?.map((entry) => (
           <MoneyEntryRow key={entry.id} entry={entry} />
         ))}
         <ListRow

@@ -9,6 +9,7 @@ import type { Ports } from '@triada/server/ports/ports';
 import { buildServer } from '@triada/server/server';
 import type { FastifyInstance } from 'fastify';
 import { createLocalAiService } from '../ai/local-ai-service';
+import { EXAMPLE_OPERATOR } from '../example-operator';
 import { PretendStore } from '../store/pretend-store';
 import { registerPretendStoreRoutes } from '../store/routes';
 import { startInbox, type Inbox } from './inbox';
@@ -42,6 +43,9 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     TOKEN_SECRET: randomBytes(32).toString('hex'),
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'hola@triada.example',
+    OPERATOR_NAME: EXAMPLE_OPERATOR.name,
+    OPERATOR_ADDRESS: EXAMPLE_OPERATOR.address,
+    SUPPORT_EMAIL: EXAMPLE_OPERATOR.supportEmail,
     PORT: '0',
     LOG_LEVEL: 'error',
     ...options.environment,

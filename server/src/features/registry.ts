@@ -1,6 +1,7 @@
 import type { ServerFeature } from '../feature';
 import { accountsFeature } from './accounts/feature';
 import { communityFeature } from './community/feature';
+import { deletionFeature } from './deletion/feature';
 import { invitesFeature } from './invites/feature';
 import { mealPlansFeature } from './meal-plans/feature';
 import { moderationFeature } from './moderation/feature';
@@ -13,6 +14,8 @@ export const SERVER_FEATURES: ServerFeature[] = [
   accountsFeature,
   communityFeature,
   invitesFeature,
+  // After invites, so that a replay releases only the clients who were still linked.
+  deletionFeature,
   mealPlansFeature,
   moderationFeature,
   photosFeature,

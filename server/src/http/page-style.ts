@@ -24,6 +24,15 @@ export const PAGE_STYLE = `
   a { color: inherit; }
   .muted { color: var(--muted); }
   .card { margin: 16px 0; padding: 16px; border: 1px solid var(--line); border-radius: 20px; background: var(--surface); }
+  .error { border-color: var(--body); color: var(--body); font-weight: 600; }
+  label { display: block; margin-bottom: 12px; font-weight: 600; }
+  input {
+    width: 100%; margin-top: 4px; padding: 12px; border: 1px solid var(--muted); border-radius: 12px;
+    background: none; color: inherit; font: inherit; font-weight: 400;
+  }
+  .checkbox { display: flex; align-items: center; gap: 12px; min-height: 44px; font-weight: 400; }
+  .checkbox input { flex: none; width: 24px; height: 24px; margin: 0; accent-color: var(--ink); }
+  nav a { display: block; padding: 10px 0; font-weight: 600; }
   .centered { text-align: center; }
   .code { display: block; font-size: 2rem; font-weight: 800; letter-spacing: 0.12em; -webkit-user-select: all; user-select: all; }
   .button {

@@ -2,29 +2,16 @@ import { refreshEndpoint, signInEndpoint, signOutEndpoint } from '@triada/domain
 import { createEndpointError } from '@triada/domain/api/api-error';
 import type { ServerContext } from '../../feature';
 import type { Router } from '../../http/router';
-import { verifyPassword } from './passwords';
-import { AUTH_IP_LIMIT, SIGN_IN_LIMIT } from './rate-limits';
 import { createSession, refreshSession, revokeSession } from './sessions';
+import { verifyCredentials } from './verify-credentials';
 
 export function registerSessionRoutes(router: Router, context: ServerContext): void {
-  const { rateLimiter, runAsSystem } = context;
+  const { runAsSystem } = context;
 
   router.addPublicRoute(signInEndpoint, async ({ input, ipAddress }) => {
-    await rateLimiter.countRequest(AUTH_IP_LIMIT, ipAddress);
-    await rateLimiter.countRequest(SIGN_IN_LIMIT, input.email);
-
-    const user = await runAsSystem('sign-in', (tx) =>
-      tx
-        .selectFrom('users')
-        .select(['id', 'password_hash'])
-        .where('email', '=', input.email)
-        .executeTakeFirst(),
-    );
-    const isPasswordValid = await verifyPassword(input.password, user?.password_hash);
-    if (!user || !isPasswordValid) throw createEndpointError(signInEndpoint, 'invalid_credentials');
-
-    await rateLimiter.resetCount(SIGN_IN_LIMIT, input.email);
-    return runAsSystem('sign-in', (tx) => createSession(tx, context, user.id));
+    const userId = await verifyCredentials(context, input, ipAddress);
+    if (userId === null) throw createEndpointError(signInEndpoint, 'invalid_credentials');
+    return runAsSystem('sign-in', (tx) => createSession(tx, context, userId));
   });
 
   router.addPublicRoute(refreshEndpoint, async ({ input }) => {

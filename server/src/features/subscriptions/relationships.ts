@@ -74,7 +74,11 @@ export async function releaseClients(tx: Transaction, ambassadorId: string, now:
     .where('ended_at', 'is', null);
   await tx
     .updateTable('users')
-    .set({ role: 'member', covered_until: coverageEnd && shortenCoverage(coverageEnd, now) })
+    .set({
+      role: 'member',
+      has_removal_notice: true,
+      covered_until: coverageEnd && shortenCoverage(coverageEnd, now),
+    })
     .where('id', 'in', clientIds)
     .execute();
 }

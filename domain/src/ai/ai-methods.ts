@@ -1,8 +1,10 @@
 import type { z } from 'zod';
+import { adviseSalesMethod } from '../advisor/contract';
 import { planMealsMethod } from '../meal-plans/plan-meals-method';
 
 // prettier-ignore
 export const AI_METHODS = {
+  adviseSales: adviseSalesMethod,
   planMeals: planMealsMethod,
 };
 

@@ -1,5 +1,6 @@
 import type { ServerFeature } from '../feature';
 import { accountsFeature } from './accounts/feature';
+import { advisorFeature } from './advisor/feature';
 import { communityFeature } from './community/feature';
 import { deletionFeature } from './deletion/feature';
 import { invitesFeature } from './invites/feature';
@@ -12,6 +13,7 @@ import { subscriptionsFeature } from './subscriptions/feature';
 // prettier-ignore
 export const SERVER_FEATURES: ServerFeature[] = [
   accountsFeature,
+  advisorFeature,
   communityFeature,
   invitesFeature,
   // After invites, so that a replay releases only the clients who were still linked.

@@ -8,23 +8,28 @@ import { TabHeader } from '../../ui/header';
 import { Row } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { TeamView } from '../team/team-view';
+import { AdvisorView } from '../advisor/advisor-view';
 import { AlertsButton } from './alerts/alerts-button';
 import { ClientsView } from './customers/clients-view';
 import { SalesView } from './sales/sales-view';
 import { businessStrings } from './strings';
 
-/** Each view renders a whole screen around the `header` that it receives. The first is the default. */
+/** Each view renders a whole screen around the `header` that it receives. */
 const SEGMENTS = [
+  { name: 'advisor', View: AdvisorView },
   { name: 'clients', View: ClientsView },
   { name: 'sales', View: SalesView },
   { name: 'team', View: TeamView },
 ] as const;
 
+/** Clients opens with no connection, and has the button for a new sale. */
+const DEFAULT_SEGMENT = SEGMENTS[1];
+
 /** The Business tab. The `view` search parameter selects the segment. */
 export function BusinessScreen(): ReactNode {
   const t = useStrings(businessStrings);
   const { view } = useLocalSearchParams<{ view?: string }>();
-  const segment = SEGMENTS.find(({ name }) => name === view) ?? SEGMENTS[0];
+  const segment = SEGMENTS.find(({ name }) => name === view) ?? DEFAULT_SEGMENT;
 
   const actions = (
     <Row gap={8}>

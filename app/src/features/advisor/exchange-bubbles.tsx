@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStrings } from '../../i18n/strings';
+import { Card } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { CARD_RADIUS, createStyles } from '../../ui/theme';
+import { openCustomer } from '../business/navigation';
+import { answerStrings } from './answer-strings';
+import type { Reply } from './reply';
+import type { Exchange } from './use-chat';
+
+const MAX_ROW_COUNT = 5;
+
+function ReplyCard({ sentences, rows = [] }: Reply): ReactNode {
+  const t = useStrings(answerStrings);
+  return (
+    <Card>
+      <Text aria-live="polite">{sentences.join(' ')}</Text>
+      {rows.length > 0 && (
+        <View>
+          {rows.slice(0, MAX_ROW_COUNT).map(({ customer, detail, value }, index) => (
+            <ListRow
+              key={index}
+              title={customer.name}
+              subtitle={detail}
+              value={value}
+              onPress={() => openCustomer(customer.id)}
+            />
+          ))}
+        </View>
+      )}
+      {rows.length > MAX_ROW_COUNT && (
+        <Text variant="caption">{t('moreRows', { count: rows.length - MAX_ROW_COUNT })}</Text>
+      )}
+    </Card>
+  );
+}
+
+export function ExchangeBubbles({ question, reply }: Exchange): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.question}>
+        <Text color="background">{question}</Text>
+      </View>
+      {reply && <ReplyCard {...reply} />}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  question: {
+    alignSelf: 'flex-end',
+    maxWidth: '85%',
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: colors.ink,
+  },
+}));

@@ -1,0 +1,100 @@
+import {
+  ACTION_COUNT,
+  type AdvisorAction,
+  type BusinessStats,
+  type CustomerAction,
+  type CustomerStats,
+  type GeneralAction,
+} from '@triada/domain/advisor/contract';
+import { clamp, groupBy, mapValues, maxBy, medianBy } from 'es-toolkit';
+
+const QUIET_AFTER_DAYS = 3;
+const FOLLOW_UP_DAYS = { min: 3, max: 10 };
+const NOTABLE_STREAK_DAYS = 7;
+const DEBT_DUE_DAYS = 30;
+
+/** A lapsed repurchase or a silent client is half as urgent after this many days. */
+const URGENCY_HALF_LIFE_DAYS = 21;
+
+/** Each selected action scales the scores of the others of its kind, so that the three vary. */
+const REPEATED_KIND_FACTOR = 0.5;
+
+interface Candidate extends CustomerAction {
+  /** From 0 to 1. */
+  urgency: number;
+  stake: CustomerStats['profitPerSale'];
+}
+
+function getDecay(dayCount: number): number {
+  return 0.5 ** (Math.abs(dayCount) / URGENCY_HALF_LIFE_DAYS);
+}
+
+function listCandidates(customer: CustomerStats): Candidate[] {
+  const { id: customerId, debt, repurchase, client, profitPerSale, daysSinceLastSale = Infinity } = customer;
+  const candidates: Candidate[] = [];
+  function addCandidate(kind: Candidate['kind'], urgency: number, stake = profitPerSale): void {
+    candidates.push({ kind, customerId, urgency, stake });
+  }
+
+  if (repurchase) addCandidate('repurchase', getDecay(repurchase.daysLeft), repurchase);
+  if (debt) addCandidate('collectDebt', clamp(debt.ageDays / DEBT_DUE_DAYS, 0.3, 1), debt);
+  if (client && client.daysSinceLastOpen >= QUIET_AFTER_DAYS)
+    addCandidate('checkIn', 0.8 * getDecay(client.daysSinceLastOpen));
+  if (daysSinceLastSale >= FOLLOW_UP_DAYS.min && daysSinceLastSale <= FOLLOW_UP_DAYS.max)
+    addCandidate('followUp', 0.08);
+  if (client && client.streak >= NOTABLE_STREAK_DAYS) addCandidate('congratulate', 0.06);
+  return candidates;
+}
+
+/** Scores each candidate as its urgency times its stake, relative to the median stake in the same currency. */
+function scoreCandidates(candidates: Candidate[]): (CustomerAction & { score: number })[] {
+  const stakesByCurrency = groupBy(
+    candidates.flatMap(({ stake }) => stake ?? []),
+    (stake) => stake.currency,
+  );
+  const medianCents = mapValues(stakesByCurrency, (stakes) =>
+    Math.max(
+      medianBy(stakes, (stake) => stake.amountCents),
+      1,
+    ),
+  );
+
+  return candidates.map(({ stake, urgency, ...action }) => {
+    const relativeStake = stake ? Math.max(stake.amountCents, 0) / medianCents[stake.currency] : 0;
+    return { ...action, score: urgency * (1 + Math.log1p(relativeStake)) };
+  });
+}
+
+function selectCustomerActions(customers: CustomerStats[]): CustomerAction[] {
+  let candidates = scoreCandidates(customers.flatMap(listCandidates));
+  const actions: CustomerAction[] = [];
+  while (actions.length < ACTION_COUNT) {
+    const best = maxBy(candidates, ({ score }) => score);
+    if (!best) break;
+
+    actions.push({ kind: best.kind, customerId: best.customerId });
+    candidates = candidates
+      .filter(({ customerId }) => customerId !== best.customerId)
+      .map((other) =>
+        other.kind === best.kind ? { ...other, score: other.score * REPEATED_KIND_FACTOR } : other,
+      );
+  }
+  return actions;
+}
+
+/** Selects missing set-up first, then the most pressing customers, one action each, then routine work. */
+export function selectActions({ isSetUp, productCount, customers }: BusinessStats): AdvisorAction[] {
+  const setUpKinds: GeneralAction['kind'][] = [];
+  if (!isSetUp) setUpKinds.push('setUp');
+  if (productCount === 0) setUpKinds.push('addProducts');
+  if (customers.length === 0) setUpKinds.push('addCustomers');
+
+  const actions: AdvisorAction[] = [
+    ...setUpKinds.map((kind) => ({ kind })),
+    ...selectCustomerActions(customers),
+    { kind: 'recordSale' },
+    { kind: 'inviteClients' },
+    { kind: 'reviewSales' },
+  ];
+  return actions.slice(0, ACTION_COUNT);
+}

@@ -45,6 +45,7 @@ const libraryMatcher = new RegExpMatcher({
     .removePhrasesIf(({ metadata }) =>
       AMBIGUOUS_ENGLISH_WORDS.some((word) => word === metadata?.originalWord),
     )
+    .addPhrase((phrase) => phrase.addWhitelistedTerm('shiitake'))
     .build(),
   ...englishRecommendedTransformers,
 });

@@ -1,0 +1,106 @@
+import type { QueueName } from '@triada/domain/moderation/endpoints';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../i18n/strings';
+import { useAccount } from '../../sync/session-context';
+import { Header } from '../../ui/header';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Sheet } from '../../ui/sheet';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { SCREEN_PADDING } from '../../ui/theme';
+import { AuthorListScreen } from '../community/author-list-screen';
+import { PagedListScreen } from '../community/paged-list-screen';
+import { ReasonList } from '../community/reason-list';
+import { LogEntryCard } from './log-entry-card';
+import { useBans, useLog, useModerationActions, useQueue } from './queries';
+import { ReportedPostCard } from './reported-post-card';
+import { moderationStrings } from './strings';
+
+const VIEWS = ['reported', 'hidden', 'bans', 'log'] as const;
+
+interface ViewProps {
+  header: ReactNode;
+  emptyState: ReactNode;
+}
+
+function QueueView({ queue, ...props }: ViewProps & { queue: QueueName }): ReactNode {
+  const t = useStrings(moderationStrings);
+  const posts = useQueue(queue);
+  const { reviewPost } = useModerationActions();
+  const [selectedPostId, setSelectedPostId] = useState<string>();
+  const closeSheet = (): void => setSelectedPostId(undefined);
+
+  return (
+    <>
+      <PagedListScreen
+        {...props}
+        {...posts}
+        renderItem={(post) => <ReportedPostCard post={post} onHide={() => setSelectedPostId(post.id)} />}
+      />
+      {selectedPostId !== undefined && (
+        <Sheet title={t('hideTitle')} onClose={closeSheet}>
+          <Text color="muted">{t('hideDetail')}</Text>
+          <ReasonList
+            onSelect={(reason) => reviewPost(selectedPostId, { action: 'hide', reason }).then(closeSheet)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function BansView(props: ViewProps): ReactNode {
+  const t = useStrings(moderationStrings);
+  const { setBan } = useModerationActions();
+  return (
+    <AuthorListScreen
+      {...props}
+      query={useBans()}
+      removeLabel={t('unban')}
+      onRemove={(authorId) => setBan(authorId, false)}
+    />
+  );
+}
+
+function LogView(props: ViewProps): ReactNode {
+  return <PagedListScreen {...props} {...useLog()} renderItem={(entry) => <LogEntryCard entry={entry} />} />;
+}
+
+export function ModerationScreen(): ReactNode {
+  const t = useStrings(moderationStrings);
+  const parameters = useLocalSearchParams<{ view?: string }>();
+  const view = VIEWS.find((candidate) => candidate === parameters.view) ?? 'reported';
+  if (useAccount().role !== 'moderator') return <Redirect href="/community" />;
+
+  const viewProps: ViewProps = {
+    header: (
+      <>
+        <Header title={t('title')} />
+        <View style={styles.views}>
+          <SegmentedControl
+            label={t('title')}
+            options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+            value={view}
+            onChange={(value) => router.setParams({ view: value })}
+          />
+        </View>
+      </>
+    ),
+    emptyState: (
+      <EmptyState
+        icon={ShieldCheck}
+        tone="money"
+        title={t(`emptyTitle.${view}`)}
+        message={t(`emptyDetail.${view}`)}
+      />
+    ),
+  };
+  if (view === 'bans') return <BansView {...viewProps} />;
+  if (view === 'log') return <LogView {...viewProps} />;
+  return <QueueView key={view} queue={view} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({ views: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 4 } });

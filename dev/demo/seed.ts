@@ -1,6 +1,7 @@
 import type { DevServer } from '../server/dev-server';
 import { startPlan } from '../store/plans';
 import { seedBusiness } from './business';
+import { seedCommunity } from './community';
 import { createModeratorAccount, createPersonaAccount, type DemoAccounts } from './demo-accounts';
 import { MODERATOR_EMAIL, PERSONAS } from './personas';
 import { seedProgressPhotos } from './progress-photos';
@@ -21,5 +22,6 @@ export async function seedDemoData(server: DevServer): Promise<DemoAccounts> {
   for (const role of ['member', 'client', 'ambassador'] as const) {
     await seedProgressPhotos(server.url, accounts[role], PERSONAS[role]);
   }
+  await seedCommunity(server, accounts);
   return accounts;
 }

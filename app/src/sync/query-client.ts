@@ -1,5 +1,5 @@
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import { ApiError } from '@triada/domain/api/api-error';
 import type { RecordType } from '@triada/domain/sync/record-registry';
 import type { LocalDatabase } from '../db/local-database';
@@ -11,6 +11,24 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/** Restoring an infinite query refetches every stored page. */
+const MAX_STORED_PAGES = 2;
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function serializeQuery(query: PersistedQuery): string {
+  const { data } = query.state;
+  if (!isInfiniteData(data)) return JSON.stringify(query);
+
+  const firstPages = {
+    pages: data.pages.slice(0, MAX_STORED_PAGES),
+    pageParams: data.pageParams.slice(0, MAX_STORED_PAGES),
+  };
+  return JSON.stringify({ ...query, state: { ...query.state, data: firstPages } });
+}
+
 /**
  * Creates the account's query client. A query key starts with 'local' for data in the device's database, or
  * with 'remote' for a server response, which is cached in SQLite for offline use.
@@ -18,6 +36,7 @@ declare module '@tanstack/react-query' {
 export function createQueryClient(database: LocalDatabase): QueryClient {
   const persister = experimental_createQueryPersister({
     maxAge: Infinity,
+    serialize: serializeQuery,
     storage: {
       async getItem(key) {
         const rows = await database.selectRows<{ value: string }>(

@@ -1,5 +1,7 @@
 import type { MedalCode } from '@triada/domain/medals/medals';
+import { router } from 'expo-router';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Users from 'lucide-react-native/icons/users';
 import { useRef, type ReactNode } from 'react';
 import type Svg from 'react-native-svg';
 import { useFormatters } from '../../i18n/formatters';
@@ -43,6 +45,11 @@ export function MedalSheet({ code, earnedOn, onClose }: MedalSheetProps): ReactN
     });
   }
 
+  function postMedal(): void {
+    onClose();
+    router.navigate(`/community/new?medal=${code}`);
+  }
+
   return (
     <Sheet title={name} onClose={onClose}>
       <Column align="center" gap={8}>
@@ -52,6 +59,7 @@ export function MedalSheet({ code, earnedOn, onClose }: MedalSheetProps): ReactN
         </Text>
         <Text variant="caption">{t('earnedOn', { date: formatDate(earnedOn, 'withYear') })}</Text>
       </Column>
+      <Button variant="secondary" icon={Users} label={t('post')} onPress={postMedal} />
       <Button icon={Share2} label={t('share')} onPress={shareMedal} />
     </Sheet>
   );

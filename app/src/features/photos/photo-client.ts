@@ -12,25 +12,31 @@ export interface PhotoClient {
   listMissingPhotoIds(): Promise<string[]>;
 }
 
-export function createPhotoClient(apiConnection: ApiConnection, api: ApiClient, userId: string): PhotoClient {
-  function transferBytes(request: HttpRequest): Promise<ArrayBuffer> {
-    return api.sendWithToken((accessToken) =>
-      sendHttpRequest(
-        apiConnection,
-        { ...request, accessToken, timeoutMs: TRANSFER_TIMEOUT_MS },
-        (response) => response.arrayBuffer(),
-      ),
-    );
-  }
+export function transferBytes(
+  apiConnection: ApiConnection,
+  api: ApiClient,
+  request: HttpRequest,
+): Promise<ArrayBuffer> {
+  return api.sendWithToken((accessToken) =>
+    sendHttpRequest(apiConnection, { ...request, accessToken, timeoutMs: TRANSFER_TIMEOUT_MS }, (response) =>
+      response.arrayBuffer(),
+    ),
+  );
+}
 
+export function createPhotoClient(apiConnection: ApiConnection, api: ApiClient, userId: string): PhotoClient {
   return {
     async uploadPhoto(photoId, jpeg) {
       const path = buildPath({ method: 'PUT', path: PHOTO_ROUTE }, { userId, photoId });
-      await transferBytes({ method: 'PUT', path, body: { contentType: 'image/jpeg', content: jpeg } });
+      await transferBytes(apiConnection, api, {
+        method: 'PUT',
+        path,
+        body: { contentType: 'image/jpeg', content: jpeg },
+      });
     },
     async downloadPhoto(photoId, size) {
       const path = buildPath({ method: 'GET', path: PHOTO_ROUTE }, { userId, photoId }, { size });
-      return new Uint8Array(await transferBytes({ method: 'GET', path }));
+      return new Uint8Array(await transferBytes(apiConnection, api, { method: 'GET', path }));
     },
     listMissingPhotoIds: async () => (await api.callEndpoint(listMissingPhotosEndpoint, {})).photoIds,
   };

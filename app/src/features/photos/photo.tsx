@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryStatus, type UseQueryResult } from '@tanstack/react-query';
 import type { PhotoSize } from '@triada/domain/photos/photo';
 import { Image } from 'expo-image';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -14,15 +14,20 @@ import { usePhotoStore } from './use-photo-store';
 /** A download fails while this device is offline, or until the device that took the photo uploads it. */
 const RETRY_INTERVAL_MS = 10_000;
 
+export const PHOTO_QUERY_OPTIONS = {
+  staleTime: Infinity,
+  retry: false,
+  refetchOnReconnect: true,
+  refetchInterval: (query: { state: { status: QueryStatus } }): number | false =>
+    query.state.status === 'error' ? RETRY_INTERVAL_MS : false,
+};
+
 function usePhotoUri(photoId: string, size: PhotoSize): UseQueryResult<string | null> {
   const photoStore = usePhotoStore();
   return useQuery({
+    ...PHOTO_QUERY_OPTIONS,
     queryKey: ['photo', photoId, size],
     queryFn: () => photoStore.loadPhotoUri(photoId, size),
-    staleTime: Infinity,
-    retry: false,
-    refetchOnReconnect: true,
-    refetchInterval: (query) => (query.state.status === 'error' ? RETRY_INTERVAL_MS : false),
   });
 }
 
@@ -38,11 +43,28 @@ interface PhotoProps {
 }
 
 /** Shows one of the user's own photos from the device, downloading it the first time. */
-export function Photo({ photoId, label, size = 'thumbnail', contentFit, style }: PhotoProps): ReactNode {
+export function Photo({ size = 'thumbnail', ...props }: PhotoProps): ReactNode {
+  const thumbnail = usePhotoUri(props.photoId, 'thumbnail');
+  const uri = usePhotoUri(props.photoId, size).data ?? thumbnail.data;
+  return <PhotoFrame {...props} uri={uri} hasFailed={thumbnail.errorUpdateCount > 0} />;
+}
+
+interface PhotoFrameProps extends Omit<PhotoProps, 'size'> {
+  uri: string | null | undefined;
+  hasFailed: boolean;
+}
+
+/** Shows a local file, or a placeholder while there is none. */
+export function PhotoFrame({
+  photoId,
+  label,
+  uri,
+  hasFailed,
+  contentFit,
+  style,
+}: PhotoFrameProps): ReactNode {
   const t = useStrings(photoStrings);
   const styles = useStyles();
-  const thumbnail = usePhotoUri(photoId, 'thumbnail');
-  const uri = usePhotoUri(photoId, size).data ?? thumbnail.data;
 
   return (
     <View style={[styles.frame, style]}>
@@ -58,7 +80,7 @@ export function Photo({ photoId, label, size = 'thumbnail', contentFit, style }:
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        thumbnail.errorUpdateCount > 0 && (
+        hasFailed && (
           <>
             <Icon icon={CloudOff} color="muted" />
             <Text variant="caption" align="center">

@@ -3,6 +3,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Sun from 'lucide-react-native/icons/sun';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../i18n/strings';
@@ -53,6 +54,7 @@ export function TabsLayout(): ReactNode {
         <Tabs.Screen name="index" options={buildTabOptions(t('tab.today'), Sun)} />
         <Tabs.Screen name="progress" options={buildTabOptions(t('tab.progress'), ChartLine)} />
       </Tabs.Protected>
+      <Tabs.Screen name="community" options={buildTabOptions(t('tab.community'), Users)} />
       <Tabs.Protected guard={hasProfile && hasBusiness}>
         <Tabs.Screen name="business" options={buildTabOptions(t('tab.business'), Briefcase)} />
       </Tabs.Protected>

@@ -42,7 +42,7 @@ beforeEach(() => {
   });
 });
 
-test.each(routeVisits)('$path renders', async ({ path, role }) => {
+test.each(routeVisits)('$route renders', async ({ path, role }) => {
   render(<Root ports={await getDevicePorts(role)} />);
   await waitForScreen();
   act(() => router.navigate(path));

@@ -15,6 +15,8 @@ const PARAMETER_VALUES: Partial<Record<string, string>> = {
 };
 
 export interface RouteVisit {
+  /** The path with its parameter's name in place of a value. */
+  route: string;
   path: string;
   /** The demo account that can open the path, or null if it needs none. */
   role: Role | null;
@@ -48,10 +50,10 @@ export function listRouteVisits(apiUrl: string, accounts: DemoAccounts): Promise
       const role = getRouteRole(fileName);
       const path = `/${fileName.replace(/\([\w-]+\)\//g, '').replace(/(\/?index)?\.tsx$/, '')}`;
       const parameterName = /\[(\w+)\]/.exec(path)?.[1];
-      if (parameterName === undefined) return { role, path };
+      if (parameterName === undefined) return { role, route: path, path };
 
       const value = await findParameterValue(apiUrl, accounts[role ?? 'member'], parameterName);
-      return { role, path: path.replace(`[${parameterName}]`, value) };
+      return { role, route: path, path: path.replace(`[${parameterName}]`, value) };
     }),
   );
 }

@@ -1,8 +1,16 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import type { SqlConnection, SqlDatabases, SqlValue } from '../ports/sql-databases';
 import { MIGRATIONS } from './migrations';
 
-/** A SQLite file behind one queue, because expo-sqlite lets other queries run inside an open transaction. */
+const MAX_CONCURRENT_READS = 32;
+
+/** Keeps the indexes of a large account in memory while its first pull writes them. */
+const PAGE_CACHE_KIB = 16_384;
+
+/**
+ * A SQLite file behind one queue, because expo-sqlite lets other queries run inside an open transaction.
+ * A write runs alone. Reads overlap, so that a screen's queries share their round trips to the database thread.
+ */
 export interface LocalDatabase {
   selectRows<Row>(query: string, parameters?: SqlValue[]): Promise<Row[]>;
   executeStatement(statement: string, parameters?: SqlValue[]): Promise<void>;
@@ -12,10 +20,14 @@ export interface LocalDatabase {
 
 export async function openLocalDatabase(databases: SqlDatabases, fileName: string): Promise<LocalDatabase> {
   const connection = await databases.openDatabase(fileName);
-  const mutex = new Mutex();
+  const semaphore = new Semaphore(MAX_CONCURRENT_READS);
+
+  function runAlone<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return semaphore.runExclusive(operation, MAX_CONCURRENT_READS);
+  }
 
   function runTransaction<Result>(callback: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
-    return mutex.runExclusive(async () => {
+    return runAlone(async () => {
       await connection.executeScript('begin');
       try {
         const result = await callback(connection);
@@ -28,7 +40,7 @@ export async function openLocalDatabase(databases: SqlDatabases, fileName: strin
     });
   }
 
-  await connection.executeScript('pragma foreign_keys = on');
+  await connection.executeScript(`pragma foreign_keys = on; pragma cache_size = -${PAGE_CACHE_KIB}`);
   const [pragma] = await connection.selectRows<{ user_version: number }>('pragma user_version', []);
   const pendingScripts = MIGRATIONS.slice(pragma?.user_version);
   if (pendingScripts.length > 0) {
@@ -39,10 +51,10 @@ export async function openLocalDatabase(databases: SqlDatabases, fileName: strin
   return {
     runTransaction,
     selectRows: (query, parameters = []) =>
-      mutex.runExclusive(() => connection.selectRows(query, parameters)),
+      semaphore.runExclusive(() => connection.selectRows(query, parameters)),
     executeStatement: (statement, parameters = []) =>
-      mutex.runExclusive(() => connection.executeStatement(statement, parameters)),
-    close: () => mutex.runExclusive(() => connection.close()),
+      runAlone(() => connection.executeStatement(statement, parameters)),
+    close: () => runAlone(() => connection.close()),
   };
 }
 

@@ -50,7 +50,7 @@ const COUNTED_UNITS: readonly FoodUnit[] = [
   'bag',
 ];
 /** A piece with this much energy, such as a torta, is also served by halves. */
-const MIN_HALVED_PIECE_KCAL = 250;
+const MIN_HALVED_PIECE_KCAL = 380;
 const MIN_QUARTERED_UNIT_KCAL = 150;
 
 function getQuantityStep({ serving, group }: Food): number {

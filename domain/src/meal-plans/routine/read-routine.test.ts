@@ -18,6 +18,7 @@ test.each([
   ['los sábados me levanto a las 10, entre semana a las 6', '06:00'],
   ['trabajo de noche y me levanto a las 3', '15:00'],
   ['me levanto a medio día', '12:00'],
+  ['I work 7p-7a, up around 3', '15:00'],
   ['wake up 620', '06:20'],
   ['get up at ten past six', '06:10'],
   ['I get up for work at 4', '04:00'],

@@ -58,7 +58,8 @@ function findSubjectFoods(position: Position): FoodCue[] {
     return isTopic(position, precedingFoods[0]) ? [...precedingFoods, ...followingFoods] : followingFoods;
 
   // "Odio madrugar" and "alérgica a la penicilina" are about something else.
-  if (!isReaction && isKind(cues[index + 1], 'unknownWord', 'meal', 'activity', 'wake')) return [];
+  const hasOtherObject = !isReaction && isKind(cues[index + 1], 'unknownWord', 'meal', 'activity', 'wake');
+  if (hasOtherObject && !isTopic(position, precedingFoods[0])) return [];
   // "Shrimp (allergic)", "me encanta el queso pero me cae mal", "camarón no, porque soy alérgica"
   const gap = takeRightWhile(cues.slice(0, index), (other) =>
     isKind(other, 'comma', 'contrast', 'negator', 'complaint', 'sentenceEnd'),
@@ -145,10 +146,18 @@ function findPermittedFoods({ cues, index }: Position, stances: Stances): FoodCu
   });
 }
 
+function isAvoidedByDefault({ isDietName = false, category }: FoodCue, earlierCues: readonly Cue[]): boolean {
+  if (!category?.isUsuallyAvoided) return isDietName;
+  const list = takeRightWhile(earlierCues, (cue) => isKind(cue, 'food', 'and', 'or', 'comma', 'unknownWord'));
+  const verb = earlierCues.at(-list.length - 1);
+  // "I have" also introduces a condition: "I have a dairy thing".
+  return !isKind(verb, 'eating', 'permission') || verb?.text === 'i have';
+}
+
 export function assignStances(text: string, cues: readonly Cue[]): Stances {
   const stances = new Map<FoodCue, Stance>();
   for (const [index, cue] of cues.entries()) {
-    if (isFoodCue(cue) && cue.isDietName) stances.set(cue, 'avoids');
+    if (isFoodCue(cue) && isAvoidedByDefault(cue, cues.slice(0, index))) stances.set(cue, 'avoids');
     if (!isKind(cue, ...NEGATIVE_KINDS)) continue;
     const { foods, stance } = readStatement({ text, cues, index }, stances);
     for (const food of foods)

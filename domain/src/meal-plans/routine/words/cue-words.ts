@@ -19,9 +19,10 @@ export const CUE_WORDS = {
     (?:no|tampoco|ni) (?:me|nos) (?:gusta|agrada|encanta|late|pasa|entra)n?, no se me antojan?,
     me (?:choca|disgusta|desagrada|caga|repugna)n?, (?:no|ni) (?:soporto|tolero|aguanto), libres? de, antes (?:comia|tomaba),
     hates?, dislikes?, despise, detest, loathe, avoid\\w*, quit, gave up, giving up, cut(?:ting)? (?:out|back on), stopped,
-    eliminated, stay(?:ing)? (?:away from|off), steer clear of, (?:im|am|went) off, (?:sick|tired) of, refuse,
+    eliminated, stay(?:ing)? (?:away from|off), steer clear of, (?:im|am|went|been|swore|lay) off, ditched, dropped(?! off), (?:sick|tired) of, refuse,
     (?:cant|cannot) (?:stand|stomach|tolerate|handle|digest), sensitiv\\w+, aversions?, used to (?:eat|drink|have),
-    skip\\w*, me (?:salto|brinco), grossed out by, hart[oae], me (?:aburri|fastidi|enfad|cans)[oe]?, (?:le baj\\w+|bajarle) al?,
+    skip\\w*, me (?:salto|brinco), grossed out by, hart[oae], me (?:aburri?|fastidi|enfad|cans)[oea]?n?, (?:le baj\\w+|bajarle) al?,
+    (?<!como |ceno |desayuno |comer )fuera(?! de\\b), adios, ni loc[oa] como, (?:gotta|to|must) watch, rather die than eat,
     (?:reduc|reduj|limit)\\w+, (?:tengo|have) (?:problemas?|problems?|trouble|issues) (?:con|with), (?:eat|drink|eating) less, cut(?:ting)? down on`,
   /** Usually follows its foods. */
   allergicReaction: `me (?:saca|da|causa|provoca|sale|hace)n? (?:\\w+ )?(?:ronchas?|${ALLERGY}|comezon|urticaria|reaccion|salpullido),
@@ -40,7 +41,8 @@ export const CUE_WORDS = {
     (?:doesnt|dont|does not|do not) (?:agree with me|sit well|sit right), (?:is |are )?(?:gross|disgusting|nasty), yuck, ew+,
     (?:is|are) (?:out|a no|a hard no|off limits|off the table|not (?:for me|my thing|ok|okay|allowed)), (?:isnt|arent) (?:for me|my thing),
     (?:get|got|feel) (?:\\w+ly )?(?:sick|ill|bloated|nauseous)(?: from| after)?, me (?:enfermo|inflamo|pongo mal)(?: con)?, vomito,
-    (?:is|are) (?:bad|a problem) for me, no es lo mio, no thanks, hard pass, free(?! range| time)`,
+    (?:is|are) (?:bad|a problem) for me, no es lo mio, tastes? (?:like (?:soap|dirt)|bad|awful|horrible), saben? (?:feo|horrible|mal|a jabon),
+    no thanks, hard pass, free(?! range| time)`,
   negator: `no, ni, nunca, jamas, tampoco, nada, nada de, cero, not, never, nor, neither, none, nothing with, zero,
     dont, doesnt, didnt, cant, cannot, wont, shouldnt, havent, rarely,
     no (?:me da |tengo )?(?:tiempo|time|alcanzo) (?:de|para|for|a)(?= (?:desayun|cenar|breakfast|lunch))`,
@@ -53,8 +55,8 @@ export const CUE_WORDS = {
     (?:is|are) (?:\\w+ly )?(?:ok|okay|fine|safe|alright), ok, okay, fine, i can (?:eat|have|do), i do eat, but i (?:do |still |sometimes )?eat,
     no (?:problems?|issues?)(?: with)?, dont mind, (?:not|no soy) (?:${ALLERGY}|intolerante?) (?:to|al?)`,
   eating: `como, comemos, tomo, tomamos, bebo, consumo, me echo, compro, pido, preparo, me hago, me llevo, pico, uso, prefiero,
-    me (?:gusta|encanta|fascina)n?, amo, eat, ate, drink, grab, order, make, pack, use, prefer, love, i like, enjoy, i have,
-    (?:no|nunca) (?:me )?(?:pueden? |deben? )?faltan?r?, no perdono, no (?:puedo|quiero|pienso) dejar, no dejo, no me quiten?s?,
+    me (?:gusta|encanta|fascina)n?, amo, eat, ate, drink, grab, order, make, pack, use, prefer, love, i like, enjoy, i have, and have,
+    (?:no|nunca) (?:me )?(?:pueden? |deben? )?faltan?r?, no perdono, no hay dia que no \\w+, no (?:puedo|quiero|pienso) dejar, no dejo, no me quiten?s?,
     (?:no|cant|cannot|dont)(?: \\w+){1,4} (?:sin|without), (?:cant|wont|not) (?:give|giving) up, nothing but, nothing beats,
     (?:never|dont) (?:skip|miss), (?:no|nunca) me salto`,
   /** Looks like one of the above, or like a food, and is neither. */
@@ -81,7 +83,7 @@ export const CUE_WORDS = {
   with: 'con, with, w',
   wake: `(?:levant|lebant|despiert|despert|dispiert)(?:o|e|arme|ar|amos|andome|ad[oa]|a)(?! (?:pesas|a (?:mis?|los) )), me paro, madrugo, amanezco,
     de pie, arriba, abro (?:el|los) ojos?, (?:mi dia|day) (?:empieza|comienza|inicia|starts|begins), (?:empiezo|inicio|start) (?:mi|el|my) d[ia][ay],
-    (?:wake|woke|waking)(?:[ -]?up)?(?! (?:up )?(?:the|my) (?:kids|son|daughter))(?: time)?, awake, out of bed, rise,
+    (?:wake|woke|waking)(?:[ -]?up)?(?! (?:up )?(?:the|my) (?:kids|son|daughter))(?: time)?, wakes? me, awake, out of bed, rise,
     (?<!(?:pick|picking|clean|set|warm|end|wrap|meet|heat|show|stay|kids|them|him|her) )up(?! (?:until|till?|to)\\b)`,
   alarm: 'alarma?, despertador',
   workdays: 'entre semana, weekdays?, work ?days?',
@@ -89,7 +91,8 @@ export const CUE_WORDS = {
   activity: `entro, salgo, llego, regreso, me voy, entreno, corro, camino, shift, leave, home, lift, run, workout, commute,
     (?<!up for |up for the |para ir al |para ir a la |para el )(?:trabajo|gym|gimnasio|escuela|clases?|work|class|school)`,
   nightShift: `(?:trabajo|chambeo|turnos?|guardias?|horario|jornada) (?:es )?(?:de |en la |por las? |toda la |de la )?(?:noches?|nocturn[oa]s?),
-    tercer turno, turno de tercera, velador, (?:night|overnight|third|3rd|noc) ?shifts?, graveyards?, (?:work|working|on) (?:over)?nights, work overnight, overnights`,
+    tercer turno, turno de tercera, velador, (?:night|overnight|third|3rd|noc) ?shifts?, graveyards?, (?:work|working|on) (?:over)?nights, work overnight, overnights,
+    (?:work|trabajo) (?:de |from )?(?:[6-9]|1[01]) ?pm? ?(?:-|to|a) ?[4-8] ?am?`,
 };
 
 /** Words that neither start nor end a scope, and don't count towards its length. */

@@ -7,6 +7,8 @@ export interface FoodCategory {
   words: string;
   /** Names of diets that avoid the category. */
   dietWords?: string;
+  /** People rarely use the word except to avoid it, so it counts as avoided unless they say that they eat it. */
+  isUsuallyAvoided?: boolean;
   label: Localized;
   tags?: FoodTag[];
   /** Apply unless the user eats such a food: "no como carne" may or may not include chicken. */
@@ -21,8 +23,8 @@ export interface FoodCategory {
 
 // prettier-ignore
 export const FOOD_CATEGORIES: FoodCategory[] = [
-  { words: 'lacteos?, dairy, caseina?', dietWords: '(?<=\\b(?:im|am|and|gf)[ /])df', label: { es: 'Lácteos', en: 'Dairy' }, tags: ['milk'] },
-  { words: 'lacto[sz][ae]', label: { es: 'Lactosa', en: 'Lactose' }, tags: ['lactose'] },
+  { words: 'lacteos?, dairy, caseina?', dietWords: '(?<=\\b(?:im|am|and|gf)[ /])df', label: { es: 'Lácteos', en: 'Dairy' }, tags: ['milk'], isUsuallyAvoided: true },
+  { words: 'lacto[sz][ae]', label: { es: 'Lactosa', en: 'Lactose' }, tags: ['lactose'], isUsuallyAvoided: true },
   { words: 'leches?(?: de vaca)?, (?:cows? )?milk, proteina de (?:la )?leche(?: de vaca)?, milk protein', label: { es: 'Leche', en: 'Milk' },
     names: 'leche, milk, latte, milkshake, cappuccino', presumedTags: ['lactose'], allergyTags: ['milk'] },
   { words: '(?:leches|bebidas|esas|las) vegetales, (?:plant|nut) milks?', label: { es: 'Leches vegetales', en: 'Plant milks' },
@@ -35,11 +37,11 @@ export const FOOD_CATEGORIES: FoodCategory[] = [
   { words: 'mari[sz]cos?, crustaceos?, moluscos?, shell? ?fish, crustaceans?', label: { es: 'Mariscos', en: 'Shellfish' }, tags: ['shellfish'] },
   { words: 'sea ?food, del mar, from the (?:sea|ocean)', label: { es: 'Comida del mar', en: 'Seafood' }, tags: ['shellfish'], presumedTags: ['fish'] },
   { words: 'caca[hg]?[uw][ae]tes?, mani, peanuts?', label: { es: 'Cacahuate', en: 'Peanut' }, tags: ['peanut'] },
-  { words: 'tree ?nuts?', label: { es: 'Nueces', en: 'Tree nuts' }, tags: ['treeNut'] },
+  { words: 'tree ?nuts?', label: { es: 'Nueces', en: 'Tree nuts' }, tags: ['treeNut'], isUsuallyAvoided: true },
   { words: 'nue[zs], nue[cs]es, frutos secos, nuts?', label: { es: 'Nueces', en: 'Nuts' }, tags: ['treeNut'], presumedTags: ['peanut'] },
   { words: 'semillas, seeds', label: { es: 'Semillas', en: 'Seeds' }, tags: ['sesame'], names: 'seeds, chia, flaxseed' },
   { words: 'trigo, harinas?(?: de trigo| blancas?| refinadas?)?, wheat, flour', label: { es: 'Trigo', en: 'Wheat' }, tags: ['wheat'] },
-  { words: 'glut[ea]n', label: { es: 'Gluten', en: 'Gluten' }, tags: ['gluten'] },
+  { words: 'glut[ea]n', label: { es: 'Gluten', en: 'Gluten' }, tags: ['gluten'], isUsuallyAvoided: true },
   // In Spanish, "soy" is a verb.
   { words: `so[yj]a, soy(?! [a-z]), (?<=\\b(?:to|and|or|avoid|eat|have|do|of|with) )soy,
       soy(?= (?:allerg(?:y|ies)|intoleran(?:t|ce)|free|and|or|is|makes|gives|products|milk|sauce|dairy|gluten|eggs?|nuts|wheat)\\b)`,
@@ -47,7 +49,7 @@ export const FOOD_CATEGORIES: FoodCategory[] = [
   { words: 'ajonjoli, sesamo, sesame', label: { es: 'Ajonjolí', en: 'Sesame' }, tags: ['sesame'] },
   { words: '(?:carne de )?(?:puerco|[cs]erdo|cochino|marrano|chancho), pork, pig', label: { es: 'Cerdo', en: 'Pork' }, tags: ['pork'] },
   { words: '(?:carne de )?(?:res|vaca), beef', label: { es: 'Res', en: 'Beef' }, tags: ['beef'] },
-  { words: 'carnes? rojas?, red meats?, alpha[ -]gal', label: { es: 'Carne roja', en: 'Red meat' }, tags: ['redMeat'] },
+  { words: 'carnes? rojas?, red meats?', dietWords: 'alpha[ -]gal', label: { es: 'Carne roja', en: 'Red meat' }, tags: ['redMeat'] },
   { words: 'carnes?, meats?, animale?s', label: { es: 'Carne', en: 'Meat' }, tags: ['redMeat'], presumedTags: ['poultry', 'fish', 'shellfish'] },
   { words: 'origen animal, animal products', label: { es: 'Productos animales', en: 'Animal products' },
     tags: ['redMeat', 'poultry', 'fish', 'shellfish', 'gelatin', 'milk', 'egg', 'honey'] },

@@ -1,0 +1,1 @@
+export { PlatePhotoScreen as default } from '../../../features/plates/plate-photo-screen';

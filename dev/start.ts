@@ -1,6 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { APP_NAME } from '@triada/domain/i18n/locale';
 import { migrateDatabase } from '@triada/server/db/migrate';
+import { createLocalAiService } from './ai/local-ai-service';
+import { loadClassifier } from './ai/plates/model/classifier';
+import { startPlateAnalyzer } from './ai/plates/plate-analyzer';
 import { createDatabaseIfMissing, getDatabaseUrl } from './database/admin';
 import { MODERATOR_EMAIL, PERSONAS } from './demo/personas';
 import { seedDemoData } from './demo/seed';
@@ -28,6 +31,7 @@ const server = await startDevServer({
   dataDirectory: fileURLToPath(new URL('../.data', import.meta.url)),
   appOrigins: [appUrl, `http://localhost:${APP_PORT}`, `http://127.0.0.1:${APP_PORT}`],
   environment: { HOST, PORT: API_PORT, PUBLIC_URL: appUrl },
+  ports: { aiService: createLocalAiService(startPlateAnalyzer(loadClassifier)) },
 });
 
 const existingUser = await server.fastify.context.runAsSystem('demo', (tx) =>

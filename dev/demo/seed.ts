@@ -4,6 +4,7 @@ import { seedBusiness } from './business';
 import { seedCommunity } from './community';
 import { createModeratorAccount, createPersonaAccount, type DemoAccounts } from './demo-accounts';
 import { MODERATOR_EMAIL, PERSONAS } from './personas';
+import { seedPlatePhoto } from './plate-photos';
 import { seedProgressPhotos } from './progress-photos';
 import { seedRelationships } from './relationships';
 
@@ -21,6 +22,7 @@ export async function seedDemoData(server: DevServer): Promise<DemoAccounts> {
   await seedBusiness(server.url, accounts.ambassador);
   for (const role of ['member', 'client', 'ambassador'] as const) {
     await seedProgressPhotos(server.url, accounts[role], PERSONAS[role]);
+    await seedPlatePhoto(server.url, accounts[role], PERSONAS[role]);
   }
   await seedCommunity(server, accounts);
   return accounts;

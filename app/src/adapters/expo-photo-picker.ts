@@ -1,11 +1,13 @@
 import { JPEG_QUALITY_PERCENT } from '@triada/domain/photos/photo';
-import { Camera } from 'expo-camera';
+import { Camera, PermissionStatus } from 'expo-camera';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import type { PhotoPicker } from '../ports/photo-picker';
 
 export const expoPhotoPicker: PhotoPicker = {
+  isCameraDenied: async () => (await Camera.getCameraPermissionsAsync()).status === PermissionStatus.DENIED,
+
   requestCameraPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
 
   openPermissionSettings: () => Linking.openSettings(),

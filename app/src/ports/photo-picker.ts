@@ -2,6 +2,8 @@ export type PhotoSource = 'camera' | 'gallery';
 
 /** The camera, the gallery and the platform's image codecs. Each returned URI names a temporary file. */
 export interface PhotoPicker {
+  /** Never prompts. False if the user has not been asked yet. */
+  isCameraDenied(): Promise<boolean>;
   /** Prompts if the system still allows it, and returns whether the permission is granted. */
   requestCameraPermission(): Promise<boolean>;
   openPermissionSettings(): Promise<void>;

@@ -38,7 +38,7 @@ export function createTestPorts(apiUrl) {
       subscribeToTaps: () => () => undefined,
     },
     photoFiles: createMemoryPhotoFiles(),
-    photoPicker: { recoverPickedImage: async () => null },
+    photoPicker: { isCameraDenied: async () => false, recoverPickedImage: async () => null },
     purchases: testPurchases,
     secrets: {
       getSecret: async (key) => secretsByKey.get(key) ?? null,

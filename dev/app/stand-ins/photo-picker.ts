@@ -16,10 +16,11 @@ export function setCameraDenied(isDenied: boolean): void {
 /** The real picker and codecs. In a browser the camera is a file chooser, which works without a webcam. */
 export const browserPhotoPicker: PhotoPicker = {
   ...expoPhotoPicker,
-  async requestCameraPermission() {
+  async isCameraDenied() {
     const browserPermission = await navigator.permissions.query({ name: 'camera' });
-    return browserPermission.state !== 'denied' && !isCameraDenied();
+    return browserPermission.state === 'denied' || isCameraDenied();
   },
+  requestCameraPermission: async () => !(await browserPhotoPicker.isCameraDenied()),
   openPermissionSettings() {
     setCameraDenied(!window.confirm('Phone settings (stand-in): allow the camera?'));
     return Promise.resolve();

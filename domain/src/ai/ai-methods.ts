@@ -1,10 +1,12 @@
 import type { z } from 'zod';
 import { adviseSalesMethod } from '../advisor/contract';
 import { planMealsMethod } from '../meal-plans/plan-meals-method';
+import { analyzePlateMethod } from '../plates/analyze-plate-method';
 
 // prettier-ignore
 export const AI_METHODS = {
   adviseSales: adviseSalesMethod,
+  analyzePlate: analyzePlateMethod,
   planMeals: planMealsMethod,
 };
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { FOOD_TAGS } from '../foods/food';
 import { logDatesShape } from '../habits/records';
 import { createTextSchema } from '../input/text';
+import { photoIdSchema } from '../photos/photo';
 import { defineRecord } from '../sync/record-definition';
 import { timeSchema } from '../time/calendar';
 import { MEAL_UNITS } from './units';
@@ -43,10 +44,11 @@ const mealLogSchema = z.strictObject({
   time: timeSchema,
   source: z.enum(['manual', 'photo', 'plan']),
   items: z.array(mealItemSchema).min(1).max(MAX_ITEMS_PER_MEAL),
+  photoId: photoIdSchema.optional(),
 });
 export type MealLog = z.infer<typeof mealLogSchema>;
 
-export const mealLogRecord = defineRecord({ schema: mealLogSchema });
+export const mealLogRecord = defineRecord({ schema: mealLogSchema, photoDirectory: 'meals' });
 
 /** A food that the user defined. The figures are for one serving. */
 export const customFoodSchema = z.strictObject({

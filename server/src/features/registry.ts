@@ -7,6 +7,7 @@ import { invitesFeature } from './invites/feature';
 import { mealPlansFeature } from './meal-plans/feature';
 import { moderationFeature } from './moderation/feature';
 import { photosFeature } from './photos/feature';
+import { platesFeature } from './plates/feature';
 import { teamFeature } from './team/feature';
 import { subscriptionsFeature } from './subscriptions/feature';
 
@@ -21,6 +22,7 @@ export const SERVER_FEATURES: ServerFeature[] = [
   mealPlansFeature,
   moderationFeature,
   photosFeature,
+  platesFeature,
   teamFeature,
   subscriptionsFeature,
 ];

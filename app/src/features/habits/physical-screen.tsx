@@ -1,6 +1,7 @@
 import { addDays } from '@triada/domain/time/calendar';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { useStrings } from '../../i18n/strings';
 import { useToday } from '../../time/clock';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
+import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { NextMealCard } from '../meal-plans/next-meal-card';
@@ -16,6 +18,7 @@ import { MealsSection } from '../meals/meals-section';
 import { mealStrings } from '../meals/strings';
 import { useEnergyTarget } from '../meals/use-energy-target';
 import { useFoodIndexWarmup } from '../meals/use-food-index-warmup';
+import { plateStrings } from '../plates/strings';
 import { WorkoutsSection } from '../workouts/workouts-section';
 import { habitStrings } from './strings';
 import { useHabitDay, type HabitDay } from './use-habit-day';
@@ -32,6 +35,26 @@ function PhysicalStatus({ day }: { day: HabitDay }): ReactNode {
   );
 }
 
+function MealActions(): ReactNode {
+  const tMeals = useStrings(mealStrings);
+  const tPlates = useStrings(plateStrings);
+  return (
+    <Row wrap gap={8}>
+      <Column style={{ flexGrow: 1 }}>
+        <Button
+          variant="secondary"
+          icon={Camera}
+          label={tPlates('title')}
+          onPress={() => router.navigate('/plate-photo')}
+        />
+      </Column>
+      <Column style={{ flexGrow: 1 }}>
+        <Button label={tMeals('addMeal')} onPress={() => router.navigate('/meals/new')} />
+      </Column>
+    </Row>
+  );
+}
+
 export function PhysicalScreen(): ReactNode {
   const t = useStrings(habitStrings);
   const tMeals = useStrings(mealStrings);
@@ -41,10 +64,7 @@ export function PhysicalScreen(): ReactNode {
   useFoodIndexWarmup(isTargetLoaded);
 
   return (
-    <Screen
-      header={<Header title={t('module.physical')} />}
-      footer={<Button label={tMeals('addMeal')} onPress={() => router.navigate('/meals/new')} />}
-    >
+    <Screen header={<Header title={t('module.physical')} />} footer={<MealActions />}>
       {day && isTargetLoaded && (
         <>
           <PhysicalStatus day={day} />

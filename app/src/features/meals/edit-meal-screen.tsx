@@ -13,11 +13,16 @@ import { Header } from '../../ui/header';
 import { navigateBack } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
+import { PlatePhoto } from '../plates/plate-photo';
 import { MealEditor, type EditedMeal } from './editor/meal-editor';
 import { EMPTY_MEAL_FORM, mealFormSchema } from './editor/meal-form';
 import { mealStrings } from './strings';
 
-function EditMealForm({ meal: { id, date, time, items } }: { meal: RecordOf<'mealLog'> }): ReactNode {
+function EditMealForm({
+  meal: { id, date, time, items, photoId },
+}: {
+  meal: RecordOf<'mealLog'>;
+}): ReactNode {
   const t = useStrings(mealStrings);
   const locale = useLocale();
   const { store } = useSession();
@@ -37,6 +42,7 @@ function EditMealForm({ meal: { id, date, time, items } }: { meal: RecordOf<'mea
       header={<Header title={t('editMeal')} trailing={deleteButton} />}
       onSave={saveMeal}
     >
+      {photoId !== undefined && <PlatePhoto photoId={photoId} />}
       <DiscardGuard control={form.control} />
     </MealEditor>
   );

@@ -15,6 +15,7 @@ import { ListCard } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
+import { PlatePhoto } from '../plates/plate-photo';
 import { mealStrings } from './strings';
 import { useItemText } from './use-item-text';
 
@@ -29,7 +30,13 @@ function MealRow({ meal }: { meal: RecordOf<'mealLog'> }): ReactNode {
 
   return (
     <ListRow
-      leading={<IconTile icon={MEAL_ICONS[mealOfDay]} tone="body" />}
+      leading={
+        meal.photoId === undefined ? (
+          <IconTile icon={MEAL_ICONS[mealOfDay]} tone="body" />
+        ) : (
+          <PlatePhoto variant="thumbnail" photoId={meal.photoId} />
+        )
+      }
       title={meal.items.map((item) => item.name[locale]).join(', ')}
       subtitle={[formatTime(meal.time), t(`meal.${mealOfDay}`), formatKcal(sumKcal(meal.items))].join(' · ')}
       onPress={() => router.navigate(`/meals/${meal.id}`)}

@@ -4,6 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
+import type { PhotoSource } from '../../ports/photo-picker';
 import { usePorts } from '../../ports/ports';
 import { Button } from '../../ui/button';
 import { FieldError } from '../../ui/field';
@@ -17,8 +18,20 @@ const SOURCES = [
   { source: 'gallery', icon: Images },
 ] as const;
 
+interface PhotoSourceButtonsProps {
+  onPicked: (photoId: string) => void;
+  /** Set it where picking a photo is the screen's main action. */
+  primarySource?: PhotoSource;
+  /** Explains the denied permission before the user tries the camera. */
+  isCameraDenied?: boolean;
+}
+
 /** Offers the camera and the gallery. Save the id that `onPicked` receives as a record's `photoId`. */
-export function PhotoSourceButtons({ onPicked }: { onPicked: (photoId: string) => void }): ReactNode {
+export function PhotoSourceButtons({
+  onPicked,
+  primarySource,
+  isCameraDenied = false,
+}: PhotoSourceButtonsProps): ReactNode {
   const t = useStrings(photoStrings);
   const { photoPicker } = usePorts();
   const { pickPhoto, isImporting, error } = usePhotoPicker(onPicked);
@@ -27,7 +40,7 @@ export function PhotoSourceButtons({ onPicked }: { onPicked: (photoId: string) =
     return <Button isBusy variant="secondary" label={t('importing')} onPress={() => undefined} />;
   return (
     <Column gap={8}>
-      {error === 'cameraDenied' && (
+      {(isCameraDenied || error === 'cameraDenied') && (
         <Notice
           icon={CameraOff}
           message={t('error.cameraDenied')}
@@ -37,7 +50,12 @@ export function PhotoSourceButtons({ onPicked }: { onPicked: (photoId: string) =
       <Row wrap gap={8}>
         {SOURCES.map(({ source, icon }) => (
           <View key={source} style={styles.button}>
-            <Button variant="secondary" icon={icon} label={t(source)} onPress={() => pickPhoto(source)} />
+            <Button
+              variant={source === primarySource ? 'primary' : 'secondary'}
+              icon={icon}
+              label={t(source)}
+              onPress={() => pickPhoto(source)}
+            />
           </View>
         ))}
       </Row>

@@ -1,4 +1,4 @@
-import { MAX_ITEMS_PER_MEAL, sumKcal, type MealLog } from '@triada/domain/meals/records';
+import { MAX_ITEMS_PER_MEAL, sumKcal, type MealItem, type MealLog } from '@triada/domain/meals/records';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { commonStrings } from '../../../i18n/common-strings';
@@ -17,7 +17,7 @@ import { MealTextBox } from './meal-text-box';
 import { MealTimeFields } from './meal-time-fields';
 import { OwnFoodChips } from './own-food-chips';
 import { TextFeedback } from './text-feedback';
-import { useMealEditor } from './use-meal-editor';
+import { useMealEditor, type EditableItem } from './use-meal-editor';
 import { UsualFoods } from './usual-foods';
 
 export type EditedMeal = Pick<MealLog, 'date' | 'time' | 'items'>;
@@ -27,13 +27,24 @@ interface MealEditorProps {
   header: ReactNode;
   /** An icon button inside the text box. */
   inputAccessory?: ReactNode;
+  saveLabel?: string;
+  /** Replaces the card of added items, and is rendered above the text box. */
+  renderAddedItems?: (addedItems: EditableItem[], allItems: MealItem[]) => ReactNode;
   onSave: (meal: EditedMeal) => Promise<void>;
   /** Rendered above the text box. */
   children?: ReactNode;
 }
 
 /** The screen on which a meal is typed, searched for and corrected. */
-export function MealEditor({ form, header, inputAccessory, onSave, children }: MealEditorProps): ReactNode {
+export function MealEditor({
+  form,
+  header,
+  inputAccessory,
+  saveLabel,
+  renderAddedItems,
+  onSave,
+  children,
+}: MealEditorProps): ReactNode {
   const t = useStrings(mealStrings);
   const tCommon = useStrings(commonStrings);
   const { formatNumber } = useFormatters();
@@ -64,11 +75,12 @@ export function MealEditor({ form, header, inputAccessory, onSave, children }: M
     else await saveMeal();
   }
 
-  const saveLabel =
+  const defaultSaveLabel =
     items.length > 0 ? t('saveWithKcal', { kcal: formatNumber(sumKcal(items)) }) : tCommon('save');
   return (
-    <Screen header={header} footer={<Button label={saveLabel} onPress={requestSave} />}>
+    <Screen header={header} footer={<Button label={saveLabel ?? defaultSaveLabel} onPress={requestSave} />}>
       {children}
+      {renderAddedItems?.(editor.addedItems, items)}
       <MealTextBox
         text={editor.text}
         error={hasTriedSaving ? findError() : undefined}
@@ -82,7 +94,7 @@ export function MealEditor({ form, header, inputAccessory, onSave, children }: M
         excludedEntries={editor.input.excluded}
       />
       <TextFeedback editor={editor} />
-      <MealItemsCard title={t('inThisMeal')} items={editor.addedItems} />
+      {!renderAddedItems && <MealItemsCard title={t('inThisMeal')} items={editor.addedItems} />}
       <UsualFoods date={date} time={time} currentItems={items} onAdd={editor.addItems} />
       <Divider />
       <OwnFoodChips onAdd={editor.addItems} />

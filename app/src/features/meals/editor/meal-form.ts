@@ -1,4 +1,5 @@
 import type { MealItem } from '@triada/domain/meals/records';
+import type { PlateItem } from '@triada/domain/plates/plate-items';
 import { dateSchema, timeSchema } from '@triada/domain/time/calendar';
 import { z } from 'zod';
 
@@ -14,6 +15,9 @@ export const mealFormSchema = z.object({
   /** Absent until the user chooses one, so that a draft takes the date and time at which it is saved. */
   date: dateSchema.optional(),
   time: timeSchema.optional(),
+  photoId: z.string().nullish(),
+  /** What the analysis found in the photo. Empty if the user chose manual entry instead. */
+  plateItems: z.custom<PlateItem[]>().nullish(),
 });
 export type MealFormValues = z.infer<typeof mealFormSchema>;
 

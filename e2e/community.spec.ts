@@ -199,3 +199,14 @@ test('scrolling loads the next page', async ({ page, stack, createAuthor }) => {
     expect(await getPosts(page, 'Luz Mora').count()).toBe(1);
   }).toPass();
 });
+
+test('an author deletes an own post', async ({ page, createAuthor }) => {
+  await openCommunity(page, await createAuthor('Inés Rico'));
+  await clickButton(page, 'New post');
+  await getField(page, TEXT_LABEL).fill('Posted by mistake');
+  await clickButton(page, 'Post');
+  await selectOption(page, 'My posts');
+  await clickButton(page, 'Delete post');
+  await clickButton(page, 'Delete');
+  await expectText(page, "You haven't posted yet");
+});

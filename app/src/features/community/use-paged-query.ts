@@ -1,5 +1,6 @@
 import {
   infiniteQueryOptions,
+  noop,
   useInfiniteQuery,
   useQueryClient,
   type InfiniteData,
@@ -11,7 +12,7 @@ import { FIRST_PAGE_CURSOR, type Page } from '@triada/domain/community/page';
 export interface PagedQuery<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   /** Replaces all loaded pages with the first. On failure it keeps them, and `query` has the error. */
-  reloadFirstPage: () => Promise<void>;
+  reloadFirstPage: () => Promise<unknown>;
 }
 
 export function usePagedQuery<Item>(
@@ -27,6 +28,6 @@ export function usePagedQuery<Item>(
   });
   return {
     query: useInfiniteQuery(options),
-    reloadFirstPage: () => queryClient.prefetchInfiniteQuery({ ...options, pages: 1 }),
+    reloadFirstPage: () => queryClient.infiniteQuery({ ...options, pages: 1 }).catch(noop),
   };
 }

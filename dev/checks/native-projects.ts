@@ -2,22 +2,43 @@ import assert from 'node:assert/strict';
 import { cp, mkdir, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { localeSchema } from '@triada/domain/i18n/locale';
+import { getInvitePath } from '@triada/domain/invites/invite-code';
+import { getLegalPath } from '@triada/domain/legal/documents';
 import { PHONE_PROJECT_DIRECTORY, runExpo } from '../expo-cli';
 
 const REPOSITORY_DIRECTORY = join(PHONE_PROJECT_DIRECTORY, '..');
 const GENERATED_DIRECTORY_NAMES = new Set(['node_modules', 'android', 'ios', 'dist', '.expo']);
 
-const EXPECTED_HEALTH_PERMISSIONS = ['READ', 'WRITE'].flatMap((access) =>
-  ['DISTANCE', 'EXERCISE', 'WEIGHT'].map((dataType) => `android.permission.health.${access}_${dataType}`),
+const BUILD_ENVIRONMENT = {
+  APP_STORE_BUNDLE_ID: 'example.triada.ios',
+  PLAY_PACKAGE_NAME: 'example.triada.play',
+  PUBLIC_URL: 'https://triada.example',
+};
+
+const EXPECTED_PERMISSIONS = [
+  ...['CAMERA', 'INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'].map((name) => `android.permission.${name}`),
+  ...['READ', 'WRITE'].flatMap((access) =>
+    ['DISTANCE', 'EXERCISE', 'WEIGHT'].map((dataType) => `android.permission.health.${access}_${dataType}`),
+  ),
+  'com.android.vending.BILLING',
+];
+const HEALTH_PRIVACY_ACTIONS = [
+  'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+  'android.intent.action.VIEW_PERMISSION_USAGE',
+];
+const EXPECTED_USAGE_KEYS = ['Camera', 'HealthShare', 'HealthUpdate', 'PhotoLibrary'].map(
+  (name) => `NS${name}UsageDescription`,
 );
-const REQUIRED_USAGE_KEYS = ['NSHealthShareUsageDescription', 'NSHealthUpdateUsageDescription'];
-const FORBIDDEN_USAGE_KEYS = ['NSMicrophoneUsageDescription', 'NSFaceIDUsageDescription'];
 
 /** expo-dev-client adds this key, and strips it from release builds. */
 const DEVELOPMENT_USAGE_KEY = 'NSLocalNetworkUsageDescription';
 
 function listMatches(text: string, pattern: RegExp): string[] {
   return [...text.matchAll(pattern)].flatMap(([, group]) => group ?? []).sort();
+}
+
+function assertIncludes(contents: string, expectedText: string): void {
+  assert(contents.includes(expectedText), `A generated file lacks expectedText=${expectedText}`);
 }
 
 async function readGeneratedFile(directory: string, pathSuffix: string): Promise<string> {
@@ -32,13 +53,23 @@ async function checkAndroidProject(directory: string): Promise<void> {
   const permissions = listMatches(manifest, /<uses-permission android:name="([^"]+)"(?![^>]*"remove")/g);
   console.log(`android: ${permissions.join(', ')}`);
 
-  assert.deepEqual(
-    permissions.filter((name) => name.includes('.health.')),
-    EXPECTED_HEALTH_PERMISSIONS,
+  assert.deepEqual(permissions, EXPECTED_PERMISSIONS);
+  assertIncludes(manifest, 'android:allowBackup="false"');
+  assertIncludes(manifest, 'android:autoVerify="true"');
+  assertIncludes(manifest, `android:host="triada.example" android:pathPrefix="${getInvitePath('')}"`);
+  assertIncludes(manifest, '@drawable/notification_icon');
+  assertIncludes(await readGeneratedFile(directory, 'ic_launcher.xml'), '<monochrome');
+  assertIncludes(
+    await readGeneratedFile(directory, join('app', 'build.gradle')),
+    BUILD_ENVIRONMENT.PLAY_PACKAGE_NAME,
   );
-  assert(!permissions.includes('android.permission.RECORD_AUDIO'), 'The manifest requests RECORD_AUDIO');
-  assert.match(manifest, /androidx\.health\.ACTION_SHOW_PERMISSIONS_RATIONALE/);
-  assert.match(manifest, /android\.intent\.action\.VIEW_PERMISSION_USAGE/);
+
+  const mainActivity = await readGeneratedFile(directory, 'MainActivity.kt');
+  assertIncludes(mainActivity, `"triada://${getLegalPath('privacy')}"`);
+  for (const action of HEALTH_PRIVACY_ACTIONS) {
+    assertIncludes(manifest, action);
+    assertIncludes(mainActivity, action);
+  }
   assert.match(await readGeneratedFile(directory, 'gradle.properties'), /^android\.minSdkVersion=26$/m);
 }
 
@@ -52,8 +83,14 @@ async function checkIosProject(directory: string): Promise<void> {
   console.log(`ios: ${[...healthEntitlements, ...usageKeys].join(', ')}`);
 
   assert.deepEqual(healthEntitlements, ['com.apple.developer.healthkit']);
-  for (const key of REQUIRED_USAGE_KEYS) assert(usageKeys.includes(key), `Info.plist lacks key=${key}`);
-  for (const key of FORBIDDEN_USAGE_KEYS) assert(!usageKeys.includes(key), `Info.plist has key=${key}`);
+  assert.deepEqual(usageKeys, EXPECTED_USAGE_KEYS);
+  assertIncludes(entitlements, 'applinks:triada.example');
+  assertIncludes(
+    await readGeneratedFile(directory, 'project.pbxproj'),
+    BUILD_ENVIRONMENT.APP_STORE_BUNDLE_ID,
+  );
+  assertIncludes(await readGeneratedFile(directory, 'AppDelegate.swift'), 'isExcludedFromBackup = true');
+  assertIncludes(await readGeneratedFile(directory, 'SplashScreen.storyboard'), 'SplashScreenLogo');
   for (const locale of localeSchema.options) {
     const translations = await readGeneratedFile(directory, join(`${locale}.lproj`, 'InfoPlist.strings'));
     for (const key of usageKeys)
@@ -72,7 +109,10 @@ try {
     });
   }
   const projectDirectory = join(copyDirectory, 'app');
-  await runExpo(projectDirectory, ['prebuild', '--no-install'], { stdio: ['ignore', 'pipe', 'inherit'] });
+  await runExpo(projectDirectory, ['prebuild', '--no-install'], {
+    env: BUILD_ENVIRONMENT,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   await checkAndroidProject(join(projectDirectory, 'android'));
   await checkIosProject(join(projectDirectory, 'ios'));
 } finally {

@@ -6,8 +6,9 @@ import { sendRequest } from '../../api/send-request';
 import type { KeyValueStore } from '../../db/key-value-store';
 import type { Ports } from '../../ports/ports';
 import { openSession, type Session } from '../../sync/session';
+import { createAccountFiles, isAccountDeleted } from '../deletion/account-files';
 import { RECORD_RULES } from '../record-rules';
-import { cleanUpSession } from '../session-cleanup';
+import { cleanUpSession, deleteAccountStorage } from '../session-cleanup';
 
 const REFRESH_TOKEN_KEY = 'refreshToken';
 const ACCESS_TOKEN_KEY = 'accessToken';
@@ -18,13 +19,19 @@ export interface AuthState {
   isSigningOut: boolean;
   /** The address of a session that the server ended, until the next sign-in. */
   expiredEmail?: string;
+  /** True from when a deleted account has left the device until the next sign-in. */
+  wasAccountDeleted?: boolean;
 }
+
+type SessionEnding = Pick<AuthState, 'expiredEmail' | 'wasAccountDeleted'> & { shouldKeepData: boolean };
 
 export interface Auth {
   state: StoreApi<AuthState>;
   signIn: (credentials: Credentials) => Promise<void>;
   /** With `shouldKeepData`, the account's database stays on the device for its next sign-in. */
   signOut: (options: { shouldKeepData: boolean }) => Promise<void>;
+  /** Ends the session of an account that the server has deleted, and removes its data from the device. */
+  clearDeletedAccount: () => Promise<void>;
 }
 
 /** Keyed by e-mail address, so that the file is found again if a server restore loses the account's id. */
@@ -38,6 +45,11 @@ export async function createAuth(ports: Ports, deviceStorage: KeyValueStore): Pr
   const { apiConnection, databases, secrets } = ports;
   const state = createStore<AuthState>(() => ({ session: null, isSigningOut: false }));
   const storedAccount = deviceStorage.getEntry<Account>('account');
+  const accountFiles = createAccountFiles({
+    apiConnection,
+    deviceStorage,
+    deleteFromDisk: (databaseName) => deleteAccountStorage(ports, databaseName),
+  });
 
   async function startSession(
     credentials: Omit<Credentials, 'accessToken'> & { accessToken?: string },
@@ -50,30 +62,42 @@ export async function createAuth(ports: Ports, deviceStorage: KeyValueStore): Pr
       recordRules: RECORD_RULES,
       generateId: randomUUID,
       onTokenRefreshed: (accessToken) => void secrets.setSecret(ACCESS_TOKEN_KEY, accessToken),
-      onSessionEnded: () =>
-        void endSession({ shouldKeepData: true, expiredEmail: credentials.account.email }),
+      onSessionEnded: () => void endRevokedSession(session),
     });
     session.state.subscribe(({ account }, previousState) => {
       if (account !== previousState.account) void storedAccount.set(account);
     });
-    state.setState({ session, expiredEmail: undefined });
+    state.setState({ session, expiredEmail: undefined, wasAccountDeleted: false });
   }
 
-  async function endSession(options: { shouldKeepData: boolean; expiredEmail?: string }): Promise<void> {
+  async function endSession({ shouldKeepData, ...outcome }: SessionEnding): Promise<void> {
     const { session } = state.getState();
     if (!session) return;
 
-    const { shouldKeepData, expiredEmail } = options;
+    const accountId = session.state.getState().account.id;
     state.setState({ session: null, isSigningOut: true });
     try {
       await storedAccount.clear();
       await secrets.deleteSecret(REFRESH_TOKEN_KEY);
       await secrets.deleteSecret(ACCESS_TOKEN_KEY);
       await session.close();
-      await cleanUpSession(ports, { databaseName: session.databaseName, shouldKeepData });
+      await cleanUpSession(ports);
+      if (!shouldKeepData) await accountFiles.deleteFiles(session.databaseName, accountId);
     } finally {
-      state.setState({ isSigningOut: false, expiredEmail });
+      state.setState({ isSigningOut: false, ...outcome });
     }
+  }
+
+  function clearDeletedAccount(): Promise<void> {
+    return endSession({ shouldKeepData: false, wasAccountDeleted: true });
+  }
+
+  async function endRevokedSession(session: Session): Promise<void> {
+    const { id, email } = session.state.getState().account;
+    // If the request fails, the files stay, and the next start or sign-in asks again.
+    const isDeleted = await isAccountDeleted(apiConnection, id).catch(() => false);
+    if (state.getState().session !== session) return;
+    await (isDeleted ? clearDeletedAccount() : endSession({ shouldKeepData: true, expiredEmail: email }));
   }
 
   // The iOS keychain outlives an uninstall and the account entry doesn't, so a session needs both.
@@ -83,10 +107,14 @@ export async function createAuth(ports: Ports, deviceStorage: KeyValueStore): Pr
     const accessToken = (await secrets.getSecret(ACCESS_TOKEN_KEY)) ?? undefined;
     await startSession({ account, refreshToken, accessToken });
   }
+  // Offline, this fails, and the next start repeats it.
+  void accountFiles.purgeDeletedAccounts(account?.id).catch(() => undefined);
 
   return {
     state,
+    clearDeletedAccount,
     async signIn(credentials) {
+      await accountFiles.claimFiles(await getDatabaseName(credentials.account), credentials.account.id);
       await secrets.setSecret(REFRESH_TOKEN_KEY, credentials.refreshToken);
       await secrets.setSecret(ACCESS_TOKEN_KEY, credentials.accessToken);
       await storedAccount.set(credentials.account);

@@ -2,17 +2,26 @@ import type { Locale } from '@triada/domain/i18n/locale';
 import { PROFILE_ID } from '@triada/domain/profile/records';
 import { unitSystemSchema } from '@triada/domain/profile/units';
 import { buildPatch } from '@triada/domain/sync/changes';
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { setLocale, useStrings } from '../../i18n/strings';
 import { useSession } from '../../sync/session-context';
-import { Card } from '../../ui/card';
+import { Card, ListCard } from '../../ui/card';
 import { Field } from '../../ui/field';
 import { Header } from '../../ui/header';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { SectionHeader } from '../../ui/section-header';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { SignOutButton } from '../accounts/sign-out-button';
+import { deletionStrings } from '../deletion/strings';
+import { exportStrings } from '../export/strings';
 import { HealthSettings } from '../health/health-settings';
+import { LegalList } from '../legal/legal-links';
 import { LanguageControl } from '../profile/language-control';
 import { useOptionalProfile } from '../profile/profile-context';
 import { profileStrings } from '../profile/strings';
@@ -22,6 +31,8 @@ import { settingsStrings } from './strings';
 export function SettingsScreen(): ReactNode {
   const t = useStrings(settingsStrings);
   const tProfile = useStrings(profileStrings);
+  const tExport = useStrings(exportStrings);
+  const tDeletion = useStrings(deletionStrings);
   const { store } = useSession();
   const profile = useOptionalProfile();
 
@@ -47,6 +58,21 @@ export function SettingsScreen(): ReactNode {
       )}
       {profile && <ReminderSettingsCard />}
       {profile && <HealthSettings />}
+      <SectionHeader title={t('yourData')} />
+      <ListCard>
+        <ListRow
+          leading={<Icon icon={Download} />}
+          title={tExport('title')}
+          onPress={() => router.navigate('/export')}
+        />
+        <ListRow
+          leading={<Icon icon={Trash} color="danger" />}
+          title={tDeletion('title')}
+          onPress={() => router.navigate('/delete-account')}
+        />
+      </ListCard>
+      <SectionHeader title={t('about')} />
+      <LegalList />
       <Card>
         <Text variant="strong">{t('disclaimer')}</Text>
         <Text color="muted">{tProfile('consent.disclaimer.detail')}</Text>

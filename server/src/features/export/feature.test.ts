@@ -177,7 +177,7 @@ describe('the JSON', () => {
     expect((await downloadExport(user)).readJson('account/posts.json').map(({ id }) => id)).toEqual(postIds);
   });
 
-  test('covers every table but those of sign-in and deletion', async () => {
+  test('covers every table but those of sign-in, sync and deletion', async () => {
     const accountTables = ['users', 'purchases', 'invite_codes', 'moderation_log'];
     const exportedNames = [
       'records',
@@ -192,6 +192,7 @@ describe('the JSON', () => {
       'email_codes',
       'rate_limits',
       'sessions',
+      'sync_log',
     ]);
   });
 });

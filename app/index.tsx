@@ -1,3 +1,4 @@
+import { operatorSchema } from '@triada/domain/legal/document';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
@@ -23,6 +24,11 @@ const ports: Ports = {
   dateTimePicker: nativeDateTimePicker,
   health: nativeHealthPlatform,
   notifications: expoNotifications,
+  operator: operatorSchema.parse({
+    name: process.env.EXPO_PUBLIC_OPERATOR_NAME as unknown,
+    address: process.env.EXPO_PUBLIC_OPERATOR_ADDRESS as unknown,
+    supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL as unknown,
+  }),
   photoFiles: expoPhotoFiles,
   photoPicker: expoPhotoPicker,
   purchases: createStorePurchases(Platform.OS === 'ios' ? 'apple' : 'google'),

@@ -2,6 +2,7 @@ import { expoDatabases } from '@triada/app/adapters/expo-databases';
 import type { Ports } from '@triada/app/ports/ports';
 import { Root } from '@triada/app/root';
 import type { ReactNode } from 'react';
+import { EXAMPLE_OPERATOR } from '../example-operator';
 import { API_URL } from './api-url';
 import { DevPanel } from './panel/dev-panel';
 import { browserDateTimePicker } from './stand-ins/date-time-picker';
@@ -19,6 +20,7 @@ const ports: Ports = {
   dateTimePicker: browserDateTimePicker,
   health: browserHealth.platform,
   notifications: browserNotifications,
+  operator: EXAMPLE_OPERATOR,
   photoFiles: browserPhotoFiles,
   photoPicker: browserPhotoPicker,
   purchases: browserPurchases,

@@ -1,11 +1,18 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import ShareSheet from 'react-native-share';
+import { createDownloadError } from '../api/download-error';
 import type { Share } from '../ports/share';
 
 /** On Android, react-native-share's file provider serves the cache directory but not the documents. */
 function getShareDirectory(): Directory {
   return new Directory(Paths.cache, 'shared');
+}
+
+/** expo-file-system reports the status of a refused download only in the error's message. */
+function parseHttpStatus(error: unknown): number | undefined {
+  const match = /response has status:? (\d{3})/.exec(String(error));
+  return match ? Number(match[1]) : undefined;
 }
 
 async function shareText(text: string): Promise<void> {
@@ -21,6 +28,22 @@ export const nativeShare: Share = {
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
     await ShareSheet.open({ url: file.uri, type: mimeType, message: text, failOnCancel: false });
+  },
+
+  async shareDownload({ url, accessToken, fileName, mimeType, signal, onProgress }) {
+    // A download can be large, so only the latest is kept.
+    const directory = new Directory(getShareDirectory(), 'download');
+    if (directory.exists) directory.delete();
+    directory.create({ intermediates: true });
+
+    const file = await File.downloadFileAsync(url, new File(directory, fileName), {
+      headers: { authorization: `Bearer ${accessToken}` },
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    }).catch((error: unknown) => {
+      throw createDownloadError(parseHttpStatus(error), error);
+    });
+    await ShareSheet.open({ url: file.uri, type: mimeType, failOnCancel: false });
   },
 
   async openWhatsApp(phone, text) {

@@ -1,3 +1,4 @@
+import type { Operator } from '@triada/domain/legal/document';
 import { createContext, use } from 'react';
 import type { ApiConnection } from '../api/send-request';
 import type { DateTimePicker } from './date-time-picker';
@@ -17,6 +18,7 @@ export interface Ports {
   dateTimePicker: DateTimePicker;
   health: HealthPlatform;
   notifications: Notifications;
+  operator: Operator;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   purchases: Purchases;

@@ -3,6 +3,7 @@ import { buffer as readBuffer, json as readJson } from 'node:stream/consumers';
 import { createMemoryDatabases } from '@triada/dev/devices/memory-databases';
 import { createMemoryPhotoFiles } from '@triada/dev/devices/memory-photo-files';
 import { createSimulatedHealth } from '@triada/dev/devices/simulated-health';
+import { EXAMPLE_OPERATOR } from '@triada/dev/example-operator';
 import { nativeDateTimePicker } from '../adapters/native-date-time-picker';
 import { testPurchases } from './test-purchases';
 
@@ -37,6 +38,7 @@ export function createTestPorts(apiUrl) {
       clearNotifications: async () => undefined,
       subscribeToTaps: () => () => undefined,
     },
+    operator: EXAMPLE_OPERATOR,
     photoFiles: createMemoryPhotoFiles(),
     photoPicker: { isCameraDenied: async () => false, recoverPickedImage: async () => null },
     purchases: testPurchases,

@@ -3,7 +3,9 @@ import { accountsFeature } from './accounts/feature';
 import { advisorFeature } from './advisor/feature';
 import { communityFeature } from './community/feature';
 import { deletionFeature } from './deletion/feature';
+import { exportFeature } from './export/feature';
 import { invitesFeature } from './invites/feature';
+import { legalFeature } from './legal/feature';
 import { mealPlansFeature } from './meal-plans/feature';
 import { moderationFeature } from './moderation/feature';
 import { photosFeature } from './photos/feature';
@@ -19,6 +21,8 @@ export const SERVER_FEATURES: ServerFeature[] = [
   invitesFeature,
   // After invites, so that a replay releases only the clients who were still linked.
   deletionFeature,
+  exportFeature,
+  legalFeature,
   mealPlansFeature,
   moderationFeature,
   photosFeature,

@@ -7,10 +7,9 @@ import { useSession } from '../../sync/session-context';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { dismissToast } from '../../ui/toast-store';
-import { usePhotoStore } from '../photos/use-photo-store';
 import { useAuth } from './auth-context';
 import { accountStrings } from './strings';
+import { useSendUnsentWork } from './use-send-unsent-work';
 
 const FINAL_SYNC_TIMEOUT_MS = 8000;
 
@@ -19,17 +18,10 @@ export function SignOutButton(): ReactNode {
   const t = useStrings(accountStrings);
   const { signOut } = useAuth();
   const session = useSession();
-  const photoStore = usePhotoStore();
+  const sendUnsentWork = useSendUnsentWork();
   const [unsentCount, setUnsentCount] = useState(0);
 
-  async function sendUnsentWork(): Promise<void> {
-    await session.synchronize();
-    await photoStore.uploadPhotos();
-  }
-
   async function syncAndSignOut(): Promise<void> {
-    dismissToast();
-    await session.store.releaseAllSaves();
     // A failed sync shows up as unsent work.
     await withTimeout(sendUnsentWork, FINAL_SYNC_TIMEOUT_MS).catch(() => undefined);
 

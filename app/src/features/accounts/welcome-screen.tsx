@@ -10,8 +10,10 @@ import { Notice } from '../../ui/notice';
 import { Ring } from '../../ui/ring';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { deletionStrings } from '../deletion/strings';
 import { MODULE_STYLES } from '../habits/module-styles';
 import { habitStrings } from '../habits/strings';
+import { LegalLinks } from '../legal/legal-links';
 import { LanguageControl } from '../profile/language-control';
 import { useAuthState } from './auth-context';
 import { usePendingSignUp } from './pending-sign-up';
@@ -22,7 +24,8 @@ const LOGO_ARCS = HABIT_MODULES.map((module) => ({ tone: MODULE_STYLES[module].t
 export function WelcomeScreen(): ReactNode {
   const t = useStrings(accountStrings);
   const tHabits = useStrings(habitStrings);
-  const { expiredEmail } = useAuthState();
+  const tDeletion = useStrings(deletionStrings);
+  const { expiredEmail, wasAccountDeleted } = useAuthState();
   const pendingSignUp = usePendingSignUp();
 
   // Android may end the app while the user reads the code in their mail app.
@@ -48,6 +51,7 @@ export function WelcomeScreen(): ReactNode {
           action={{ label: t('signIn'), onPress: () => router.navigate('/sign-in') }}
         />
       )}
+      {wasAccountDeleted && <Notice tone="neutral" message={tDeletion('deleted')} />}
       <Column gap={24} align="center" justify="center" style={{ flexGrow: 1 }}>
         <Ring arcs={LOGO_ARCS} size={200}>
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
@@ -63,6 +67,7 @@ export function WelcomeScreen(): ReactNode {
           ))}
         </Row>
       </Column>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -37,6 +37,7 @@ export const coachStrings = defineStrings({
     removedTitle: 'Your coach has freed your seat',
     removedDetail:
       "You're no longer in their subscription, and they no longer see your activity. You keep your data, your streak and your daily habits.",
+    removedGrace: 'You can keep using every feature until {{date}}.',
     understood: 'Got it',
   },
   es: {
@@ -74,6 +75,7 @@ export const coachStrings = defineStrings({
     removedTitle: 'Tu coach liberó tu lugar',
     removedDetail:
       'Ya no estás en su suscripción y ya no ve tu actividad. Conservas tus datos, tu racha y tus hábitos diarios.',
+    removedGrace: 'Puedes seguir usando todas las funciones hasta el {{date}}.',
     understood: 'Entendido',
   },
 });

@@ -5,11 +5,16 @@ import { useAccount, useSession } from '../../sync/session-context';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { useAccess } from '../subscriptions/use-access';
+import { useInstantFormatter } from '../subscriptions/use-instant-formatter';
 import { coachStrings } from './coach-strings';
 
 function RemovalSheet(): ReactNode {
   const t = useStrings(coachStrings);
   const { api } = useSession();
+  const formatInstant = useInstantFormatter();
+  const { isCovered } = useAccess();
+  const coverageEnd = useAccount().coverage?.endsAt;
   const [isDismissed, setIsDismissed] = useState(false);
   if (isDismissed) return null;
 
@@ -22,12 +27,15 @@ function RemovalSheet(): ReactNode {
   return (
     <Sheet title={t('removedTitle')} onClose={dismissNotice}>
       <Text color="muted">{t('removedDetail')}</Text>
+      {isCovered && typeof coverageEnd === 'string' && (
+        <Text>{t('removedGrace', { date: formatInstant(coverageEnd) })}</Text>
+      )}
       <Button label={t('understood')} onPress={dismissNotice} />
     </Sheet>
   );
 }
 
-/** Tells a client, on whichever screen is open, that their coach has removed them. */
+/** Tells a client, on whichever screen is open, that their coach has removed them or deleted their own account. */
 export function RemovalNotice(): ReactNode {
   return useAccount().hasRemovalNotice ? <RemovalSheet /> : null;
 }

@@ -1,3 +1,4 @@
+import { REFERENCES } from '@triada/domain/legal/references';
 import type { EnergyLimit, EnergyTarget } from '@triada/domain/meals/energy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
@@ -14,20 +15,7 @@ import { Text } from '../../ui/text';
 import { mealStrings } from '../meals/strings';
 import { mealPlanStrings } from './strings';
 
-const SOURCES = [
-  {
-    topic: 'energy',
-    citation: 'Mifflin, St Jeor et al., 1990',
-    url: 'https://pubmed.ncbi.nlm.nih.gov/2305711/',
-  },
-  { topic: 'limits', citation: 'AHA/ACC/TOS, 2013', url: 'https://pubmed.ncbi.nlm.nih.gov/24222017/' },
-  { topic: 'foods', citation: 'USDA FoodData Central', url: 'https://fdc.nal.usda.gov/' },
-  {
-    topic: 'pregnancy',
-    citation: 'FDA, EPA',
-    url: 'https://www.fda.gov/food/consumers/advice-about-eating-fish',
-  },
-] as const;
+const SOURCE_TOPICS = ['energy', 'limits', 'foods', 'pregnancy'] as const;
 
 /** The target, the safety limit that set it, the disclaimer and the sources. */
 export function PlanSources({ target: { kcal, appliedLimit } }: { target: EnergyTarget }): ReactNode {
@@ -57,12 +45,12 @@ export function PlanSources({ target: { kcal, appliedLimit } }: { target: Energy
       {isSheetOpen && (
         <Sheet title={t('sources')} onClose={() => setIsSheetOpen(false)}>
           <ListCard>
-            {SOURCES.map(({ topic, citation, url }) => (
+            {SOURCE_TOPICS.map((topic) => (
               <ListRow
                 key={topic}
                 title={t(`source.${topic}`)}
-                subtitle={citation}
-                onPress={() => Linking.openURL(url)}
+                subtitle={REFERENCES[topic].label}
+                onPress={() => Linking.openURL(REFERENCES[topic].url)}
               />
             ))}
           </ListCard>

@@ -12,6 +12,8 @@ import { TabHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SignOutButton } from '../accounts/sign-out-button';
+import { DeleteAccountButton } from '../deletion/delete-account-screen';
+import { LegalLinks } from '../legal/legal-links';
 import { profileStrings } from './strings';
 
 export function ConsentStep(): ReactNode {
@@ -61,7 +63,9 @@ export function ConsentStep(): ReactNode {
           />
         ))}
       </ListCard>
+      <LegalLinks />
       <SignOutButton />
+      <DeleteAccountButton />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { LegalLinks } from '../legal/legal-links';
 import { audienceSchema, DEFAULT_PLANS, getAudience, type Audience } from './audience';
 import { CoverageScreen } from './coverage-screen';
 import { CurrentPlanCard } from './current-plan-card';
@@ -80,6 +81,7 @@ function PlansScreen({ requestedAudience }: { requestedAudience: Audience | unde
         />
       </ListCard>
       <Text variant="caption">{t('terms', { store })}</Text>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
 import { createHttpAiService } from './adapters/http-ai-service';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createConfiguredStores } from './adapters/stores/configured-stores';
-import { ConfigError, parseConfig } from './config';
+import { parseConfig } from './config';
 import { migrateDatabase } from './db/migrate';
 import { buildServer } from './server';
+import { registerShutdownHandlers } from './shutdown';
+import { scheduleSweep } from './sweep';
 
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
@@ -13,15 +15,23 @@ async function startServer(): Promise<void> {
     mailer: createSmtpMailer(config),
     stores: await createConfiguredStores(process.env),
   });
+  scheduleSweep(server);
 
   await migrateDatabase(config.DATABASE_URL);
   await server.listen({ host: config.HOST, port: config.PORT });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  registerShutdownHandlers(server);
+}
+
+/** Lists only messages, because an error's other properties can hold a setting's value or a row's contents. */
+function formatStartupError(error: unknown): string {
+  if (error instanceof AggregateError) return error.errors.map(formatStartupError).join(', ');
+  if (!(error instanceof Error)) return String(error);
+  return error.cause === undefined ? error.message : `${error.message}: ${formatStartupError(error.cause)}`;
 }
 
 try {
   await startServer();
 } catch (error) {
-  console.error(error instanceof ConfigError ? error.message : error);
+  console.error(formatStartupError(error));
   process.exit(1);
 }

@@ -1,7 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Config } from './config';
-import { createDatabase } from './db/database';
+import { openDatabase, DATABASE_TIMEOUTS } from './db/database';
 import { replayLedger } from './db/ledger';
 import { runAsSystem } from './db/transactions';
 import type { ServerContext } from './feature';
@@ -9,14 +9,21 @@ import { loadAccount } from './features/accounts/load-account';
 import { recordOpen } from './features/invites/user-status';
 import { SERVER_FEATURES } from './features/registry';
 import { createAccessTokens } from './http/access-tokens';
-import { registerErrorHandlers } from './http/error-handlers';
+import { registerErrorHandlers, sendErrorResponse } from './http/error-handlers';
+import { registerHealthRoutes } from './http/health-routes';
+import { buildLoggingOptions } from './http/logging';
+import { registerMetrics } from './http/metrics';
+import { registerOpenApi } from './http/openapi';
 import { createRateLimiter } from './http/rate-limiter';
 import { createRouter } from './http/router';
+import { createUserRequestLimiter } from './http/user-request-limiter';
 import type { Ports } from './ports/ports';
-import { scheduleSweep } from './sweep';
 import { registerSyncRoutes } from './sync/routes';
 
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+
+/** The time to receive a whole request. The app abandons an upload sooner. */
+const REQUEST_TIMEOUT_MS = 150_000;
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -26,7 +33,12 @@ declare module 'fastify' {
 
 export async function buildServer(config: Config, ports: Ports): Promise<FastifyInstance> {
   const server = Fastify({
-    logger: { level: config.LOG_LEVEL },
+    ...buildLoggingOptions(config),
+    trustProxy: config.TRUSTED_PROXIES,
+    frameworkErrors: sendErrorResponse,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that arrives on an open connection during shutdown is served, and the connection then closes.
+    return503OnClosing: false,
     bodyLimit: DEFAULT_MAX_BODY_BYTES,
     // The default of 10 s would also limit the replay of the ledgers.
     pluginTimeout: 0,
@@ -35,10 +47,14 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
   server.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(server);
 
-  const db = createDatabase(config.DATABASE_URL, (error) => {
-    server.log.warn(`Database connection failed: ${error.message}`);
+  const { db, pool } = openDatabase(config.DATABASE_URL, {
+    ...DATABASE_TIMEOUTS,
+    max: config.DATABASE_POOL_SIZE,
   });
+  pool.on('error', (error) => server.log.warn(error, 'Idle database connection failed'));
   server.addHook('onClose', () => db.destroy());
+  registerMetrics(server, pool, config);
+  registerHealthRoutes(server, db);
 
   const context: ServerContext = {
     config,
@@ -50,7 +66,14 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
   };
   server.decorate('context', context);
 
-  const router = createRouter({ server, db, accessTokens: context.accessTokens, getNow: ports.getNow });
+  const router = createRouter({
+    server,
+    db,
+    accessTokens: context.accessTokens,
+    countUserRequest: createUserRequestLimiter(config.USER_REQUESTS_PER_MINUTE, ports.getNow),
+    getNow: ports.getNow,
+  });
+  await registerOpenApi(router);
   const recordListeners = SERVER_FEATURES.flatMap(
     (feature) => feature.createRecordListeners?.(context) ?? [],
   );
@@ -62,6 +85,5 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
       if (ledger) await replayLedger(db, config, ledger, ports.getNow());
     }
   });
-  scheduleSweep(server, context);
   return server;
 }

@@ -1,26 +1,48 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import type { ServerContext } from './feature';
+import type { Transaction } from './db/database';
+import type { ServerContext, ServerFeature } from './feature';
 import { SERVER_FEATURES } from './features/registry';
+import { schedulePeriodicJob } from './periodic-job';
 
 const SWEEP_INTERVAL_MS = 15 * 60_000;
 
-/** Purges expired data. Does nothing while another process is sweeping. */
-export function runSweep(context: ServerContext): Promise<void> {
-  return context.runAsSystem('sweep', async (tx) => {
-    const { hasLock } = await tx
-      .selectNoFrom(sql<boolean>`pg_try_advisory_xact_lock(hashtext('sweep'))`.as('hasLock'))
-      .executeTakeFirstOrThrow();
-    if (!hasLock) return;
+type SweepStep = NonNullable<ServerFeature['sweep']>;
 
-    await tx.deleteFrom('rate_limits').where('expires_at', '<=', context.ports.getNow()).execute();
-    for (const feature of SERVER_FEATURES) await feature.sweep?.(tx, context);
+async function sweepRateLimits(tx: Transaction, { ports }: ServerContext): Promise<void> {
+  await tx.deleteFrom('rate_limits').where('expires_at', '<=', ports.getNow()).execute();
+}
+
+/** Does nothing while another process runs the same step. */
+function runStep(context: ServerContext, step: SweepStep, stepIndex: number): Promise<void> {
+  return context.runAsSystem('sweep', async (tx) => {
+    // A step deletes in bulk, and removes files between its statements, so it gets longer timeouts.
+    const { rows } = await sql<{ hasLock: boolean }>`
+      select pg_try_advisory_xact_lock(hashtext('sweep'), ${stepIndex}) as "hasLock",
+        set_config('statement_timeout', '100s', true),
+        set_config('idle_in_transaction_session_timeout', '10min', true)
+    `.execute(tx);
+    if (rows[0]?.hasLock) await step(tx, context);
   });
 }
 
-export function scheduleSweep(server: FastifyInstance, context: ServerContext): void {
-  const timer = setInterval(() => {
-    runSweep(context).catch((error: unknown) => context.logger.error(error, 'Sweep failed'));
-  }, SWEEP_INTERVAL_MS);
-  server.addHook('onClose', () => clearInterval(timer));
+/** Purges expired data. Each step has its own transaction, so that a failure doesn't affect the others. */
+export async function runSweep(context: ServerContext, signal?: AbortSignal): Promise<void> {
+  const steps = [sweepRateLimits, ...SERVER_FEATURES.flatMap((feature) => feature.sweep ?? [])];
+  for (const [stepIndex, step] of steps.entries()) {
+    if (signal?.aborted) return;
+    try {
+      await runStep(context, step, stepIndex);
+    } catch (error) {
+      context.logger.error(error, `Sweep failed at step=${step.name}`);
+    }
+  }
+}
+
+export function scheduleSweep(server: FastifyInstance): void {
+  schedulePeriodicJob(server, {
+    name: 'Sweep',
+    intervalMs: SWEEP_INTERVAL_MS,
+    run: (signal) => runSweep(server.context, signal),
+  });
 }

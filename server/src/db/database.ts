@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import { Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
-import { enablePreparedStatements } from './prepared-statements';
+import { createKyselyPool } from './kysely-pool';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -10,7 +10,16 @@ export type Transaction = KyselyTransaction<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
-export function createPool(databaseUrl: string, onConnectionError?: (error: Error) => void): pg.Pool {
+/** In milliseconds. They keep a stuck request or a dead process from holding a connection or a lock. */
+export const DATABASE_TIMEOUTS = {
+  statement_timeout: 30_000,
+  lock_timeout: 10_000,
+  idle_in_transaction_session_timeout: 30_000,
+  // Enforced by the client, for a network that drops packets without closing the connection.
+  query_timeout: 120_000,
+} satisfies pg.PoolConfig;
+
+export function createPool(databaseUrl: string, poolConfig: pg.PoolConfig = {}): pg.Pool {
   const { user = '', ...clientConfig } = parseIntoClientConfig(databaseUrl);
 
   // pg would convert a `date` column to local midnight, which shifts the date in other time zones.
@@ -23,15 +32,24 @@ export function createPool(databaseUrl: string, onConnectionError?: (error: Erro
     user: user === '' ? (process.env.PGUSER ?? userInfo().username) : user,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types,
+    ...poolConfig,
   });
 
-  // An 'error' event with no listener would end the process. The pool repeats the errors of idle clients.
-  pool.on('connect', (client) => client.on('error', (error) => onConnectionError?.(error)));
+  // An 'error' event with no listener would end the process. The affected query rejects as well.
+  pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', () => undefined);
   return pool;
 }
 
-export function createDatabase(databaseUrl: string, onConnectionError?: (error: Error) => void): Database {
-  const pool = enablePreparedStatements(createPool(databaseUrl, onConnectionError));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+export function openDatabase(
+  databaseUrl: string,
+  poolConfig?: pg.PoolConfig,
+): { db: Database; pool: pg.Pool } {
+  const pool = createPool(databaseUrl, { ...poolConfig, pipeline: true });
+  return { db: new Kysely({ dialect: new PostgresDialect({ pool: createKyselyPool(pool) }) }), pool };
+}
+
+/** For migrations and commands, whose statements have no timeout. */
+export function createDatabase(databaseUrl: string): Database {
+  return openDatabase(databaseUrl).db;
 }

@@ -1,6 +1,6 @@
 import type { Role } from '@triada/domain/accounts/account';
 import { createCommonError } from '@triada/domain/api/api-error';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database, Transaction } from './database';
 
 export interface SessionClaims {
@@ -20,12 +20,14 @@ export type UserCallback<Result> = (tx: Transaction, actor: Actor) => Promise<Re
 
 /**
  * Runs `callback` in a transaction restricted by row-level security to the session's user.
- * Throws `unauthorized` if the session was revoked.
+ * Throws `unauthorized` if the session was revoked. The statement that checks the session also evaluates
+ * `setupExpressions`, which saves them a round trip.
  */
 export function runAsUser<Result>(
   db: Database,
   { userId, sessionId }: SessionClaims,
   callback: UserCallback<Result>,
+  setupExpressions: RawBuilder<unknown> = sql`null`,
 ): Promise<Result> {
   return db.transaction().execute(async (tx) => {
     // PostgreSQL checks this statement's privileges before it runs, so the role applies from the next one.
@@ -33,7 +35,8 @@ export function runAsUser<Result>(
       select
         json_build_object('id', users.id, 'email', email, 'name', name, 'role', role) as actor,
         set_config('triada.user_id', users.id::text, true),
-        set_config('role', 'triada_user', true)
+        set_config('role', 'triada_user', true),
+        ${setupExpressions}
       from sessions join users on users.id = sessions.user_id
       where sessions.id = ${sessionId} and users.id = ${userId}
     `.execute(tx);

@@ -1,21 +1,33 @@
 import { ApiError, createCommonError } from '@triada/domain/api/api-error';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseError } from 'pg';
+
+/** SQLSTATEs for a lost connection, a deadlock, exhausted resources, a timeout and a shutdown. */
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|55P03|57)/;
 
 function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof DatabaseError && TRANSIENT_SQLSTATE_PATTERN.test(error.code)) {
+    return createCommonError('unavailable');
+  }
   if (error.statusCode === 413) return createCommonError('too_large');
   const isClientError = error.statusCode !== undefined && error.statusCode < 500;
   return createCommonError(isClientError ? 'invalid_request' : 'internal');
 }
 
+export function sendErrorResponse(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code } = convertToApiError(error);
+  if (status >= 500 && !(error instanceof ApiError)) request.log.error(error, 'Request failed');
+  void reply.status(status).send({ code });
+}
+
 /** Makes every error response `{ code }`, with no internal detail. */
 export function registerErrorHandlers(server: FastifyInstance): void {
-  server.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
-    const { status, code } = convertToApiError(error);
-    if (code === 'internal') request.log.error(error, 'Request failed');
-    return reply.status(status).send({ code });
-  });
-
+  server.setErrorHandler(sendErrorResponse);
   server.setNotFoundHandler(() => {
     throw createCommonError('not_found');
   });

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
+import { isIPv6 } from 'node:net';
 import { createCommonError } from '@triada/domain/api/api-error';
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 
@@ -14,13 +16,24 @@ export interface RateLimit {
  * that a rollback doesn't undo the count. Call it outside transactions, or a full pool would deadlock.
  */
 export interface RateLimiter {
-  /** Counts a request by `subject`, and throws `rate_limited` if it exceeds the limit. */
+  /** Counts a request by `subject` (a user id, e-mail or IP address), and throws `rate_limited` if it exceeds the limit. */
   countRequest(limit: RateLimit, subject: string): Promise<void>;
   resetCount(limit: RateLimit, subject: string): Promise<void>;
 }
 
+/** An IPv6 subscriber controls a whole /64, so all of its addresses count as one. */
+function normalizeSubject(subject: string): string {
+  if (!isIPv6(subject)) return subject;
+  const address = ipaddr.process(subject);
+  // A dual-stack listener reports IPv4 clients as mapped addresses, which all share one /64.
+  if (address.kind() === 'ipv4') return address.toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(`${subject}/64`).toString();
+}
+
 function hashKey(limit: RateLimit, subject: string): Buffer {
-  return createHash('sha256').update(`${limit.name}:${subject}`).digest();
+  return createHash('sha256')
+    .update(`${limit.name}:${normalizeSubject(subject)}`)
+    .digest();
 }
 
 export function createRateLimiter(db: Database, getNow: () => Date): RateLimiter {

@@ -1,8 +1,16 @@
 import type { Endpoint, EndpointInput, EndpointOutput, EndpointParams } from '@triada/domain/api/endpoint';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import type { RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
 import { runAsUser, type SessionClaims, type UserCallback } from '../db/transactions';
 import type { AccessTokens } from './access-tokens';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Absent for a route that has no JSON contract. */
+    endpoint?: Endpoint;
+  }
+}
 
 export interface PublicRequest<Contract extends Endpoint> {
   input: EndpointInput<Contract>;
@@ -15,7 +23,10 @@ export interface PublicRequest<Contract extends Endpoint> {
 export interface UserSession {
   userId: string;
   /** Opens a transaction as the requesting user. Do slow work, such as outside calls, between transactions. */
-  runAsUser: <Result>(callback: UserCallback<Result>) => Promise<Result>;
+  runAsUser: <Result>(
+    callback: UserCallback<Result>,
+    setupExpressions?: RawBuilder<unknown>,
+  ) => Promise<Result>;
 }
 
 export type UserRequest<Contract extends Endpoint> = PublicRequest<Contract> & UserSession;
@@ -41,6 +52,7 @@ interface RouterOptions {
   server: FastifyInstance;
   db: Database;
   accessTokens: AccessTokens;
+  countUserRequest: (userId: string) => void;
   getNow: () => Date;
 }
 
@@ -50,6 +62,7 @@ function buildRouteOptions(endpoint: Endpoint): Omit<RouteOptions, 'handler'> {
     method: endpoint.method,
     url: endpoint.path,
     bodyLimit: endpoint.maxBodyBytes,
+    config: { endpoint },
     schema: {
       ...(endpoint.params && { params: endpoint.params }),
       ...(endpoint.input && { [inputLocation]: endpoint.input }),
@@ -58,16 +71,21 @@ function buildRouteOptions(endpoint: Endpoint): Omit<RouteOptions, 'handler'> {
   };
 }
 
-export function createRouter({ server, db, accessTokens, getNow }: RouterOptions): Router {
+export function createRouter({ server, db, accessTokens, countUserRequest, getNow }: RouterOptions): Router {
   server.decorateRequest('claims', null);
 
   async function authenticateRequest(request: FastifyRequest): Promise<void> {
-    request.setDecorator('claims', await accessTokens.verifyHeader(request.headers.authorization));
+    const claims = await accessTokens.verifyHeader(request.headers.authorization);
+    countUserRequest(claims.userId);
+    request.setDecorator('claims', claims);
   }
 
   function getUserSession(request: FastifyRequest): UserSession {
     const claims = request.getDecorator<SessionClaims>('claims');
-    return { userId: claims.userId, runAsUser: (callback) => runAsUser(db, claims, callback) };
+    return {
+      userId: claims.userId,
+      runAsUser: (callback, setupExpressions) => runAsUser(db, claims, callback, setupExpressions),
+    };
   }
 
   // Fastify has validated the request against the endpoint's schemas, which justifies the casts.

@@ -9,12 +9,14 @@ import {
 } from '@triada/domain/sync/protocol';
 import { SaveBlocker } from '@triada/domain/sync/save-blocker';
 import { validateRecord } from '@triada/domain/sync/validation';
+import { LOG_ENTRY_BYTES, MAX_STORED_BYTES, measureRecordBytes } from './storage-limit';
 import type { SyncState } from './sync-state';
 
 interface AppliedSaves {
   results: SaveResult[];
   newSaveIds: string[];
   changedRecords: ConfirmedRecord[];
+  storedBytes: number;
 }
 
 function applyTimedChange(record: ConfirmedRecord | undefined, change: Change, now: Date): ConfirmedRecord {
@@ -37,6 +39,7 @@ export function applySaves(saves: Save[], state: SyncState, now: Date): AppliedS
   const loggedSaveIds = new Set(state.loggedSaveIds);
   const newSaveIds = new Set<string>();
   const blocker = new SaveBlocker();
+  let { storedBytes } = state;
 
   function applySave(save: Save): SaveStatus {
     if (loggedSaveIds.has(save.id) || newSaveIds.has(save.id)) return 'accepted';
@@ -49,10 +52,17 @@ export function applySaves(saves: Save[], state: SyncState, now: Date): AppliedS
       candidates.set(key, applyTimedChange(record, change, now));
     }
 
-    for (const record of candidates.values()) {
+    let addedBytes = 0;
+    for (const [key, record] of candidates) {
       const status = validateRecord(record, now);
       if (status !== 'accepted') return status;
+      addedBytes +=
+        measureRecordBytes(record) - measureRecordBytes(changedRecords.get(key) ?? storedRecords.get(key));
     }
+
+    // A save that frees space is accepted even when the account is over the limit.
+    if (addedBytes >= 0 && storedBytes + addedBytes > MAX_STORED_BYTES) return 'storage_full';
+    storedBytes += addedBytes + LOG_ENTRY_BYTES;
 
     for (const [key, record] of candidates) changedRecords.set(key, record);
     newSaveIds.add(save.id);
@@ -66,5 +76,5 @@ export function applySaves(saves: Save[], state: SyncState, now: Date): AppliedS
     results.push({ id: save.id, status });
   }
 
-  return { results, newSaveIds: [...newSaveIds], changedRecords: [...changedRecords.values()] };
+  return { results, newSaveIds: [...newSaveIds], changedRecords: [...changedRecords.values()], storedBytes };
 }

@@ -2,22 +2,23 @@ import type { EndpointInput } from '@triada/domain/api/endpoint';
 import { formatRecordKey, type syncEndpoint, type SyncResponse } from '@triada/domain/sync/protocol';
 import { uniqBy } from 'es-toolkit';
 import { applySaves } from './apply-saves';
-import type { RecordListener, SyncContext } from './record-listener';
-import { lockSyncState, writeSyncState } from './sync-state';
+import type { RecordListener } from './record-listener';
+import type { LockedSyncContext } from './sync-lock';
+import { readSyncState, writeSyncState } from './sync-state';
 
 export async function pushAndPull(
-  context: SyncContext,
+  context: LockedSyncContext,
   { cursor, saves }: EndpointInput<typeof syncEndpoint>,
   listeners: RecordListener[],
 ): Promise<Omit<SyncResponse, 'account' | 'serverTime'>> {
   const changes = saves.flatMap((save) => save.changes);
-  const state = await lockSyncState(context, {
+  const state = await readSyncState(context, {
     cursor,
     saveIds: saves.map((save) => save.id),
     recordKeys: uniqBy(changes, formatRecordKey),
     shouldPull: true,
   });
-  const { results, newSaveIds, changedRecords } = applySaves(saves, state, context.now);
+  const { results, newSaveIds, changedRecords, storedBytes } = applySaves(saves, state, context.now);
 
   let head = state.head;
   if (newSaveIds.length > 0) {
@@ -25,6 +26,7 @@ export async function pushAndPull(
       previousHead: head,
       saveIds: newSaveIds,
       records: changedRecords,
+      storedBytes,
     });
     for (const listener of listeners) await listener(context, changedRecords);
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createCommonError } from '@triada/domain/api/api-error';
 import type { EndpointInput } from '@triada/domain/api/endpoint';
 import {
   formatRecordKey,
@@ -8,11 +9,16 @@ import {
 } from '@triada/domain/sync/protocol';
 import { validateRecord } from '@triada/domain/sync/validation';
 import { isEqual, uniqBy } from 'es-toolkit';
-import type { RecordListener, SyncContext } from './record-listener';
-import { lockSyncState, writeSyncState } from './sync-state';
+import type { RecordListener } from './record-listener';
+import { LOG_ENTRY_BYTES, MAX_STORED_BYTES, measureRecordBytes } from './storage-limit';
+import type { LockedSyncContext } from './sync-lock';
+import { readSyncState, writeSyncState } from './sync-state';
 
 /** Field times can run slightly ahead of the clock. A later time can't have come from a server. */
 const MAX_CLOCK_SKEW_MS = 60_000;
+
+/** Records can arrive before the deletions that made room for them, so the backup and the device each get the limit. */
+const MAX_RESTORED_BYTES = 2 * MAX_STORED_BYTES;
 
 /** A deletion wins, and otherwise each field takes the value with the later server time. */
 function mergeRecords(
@@ -37,12 +43,12 @@ function mergeRecords(
 
 /** Merges offered records. The returned cursor makes the device pull everything again. */
 export async function restoreRecords(
-  context: SyncContext,
+  context: LockedSyncContext,
   input: EndpointInput<typeof restoreEndpoint>,
   listeners: RecordListener[],
 ): Promise<Cursor> {
   const offeredRecords = uniqBy(input.records, formatRecordKey);
-  const state = await lockSyncState(context, {
+  const state = await readSyncState(context, {
     cursor: input.cursor,
     saveIds: [],
     recordKeys: offeredRecords,
@@ -53,6 +59,7 @@ export async function restoreRecords(
   const validRecords: ConfirmedRecord[] = [];
   // A newer server confirmed these, so they are stored. Listeners can't interpret them.
   const newerSchemaRecords: ConfirmedRecord[] = [];
+  let storedBytes = state.storedBytes + LOG_ENTRY_BYTES;
   for (const offered of offeredRecords) {
     if (validateRecord(offered, context.now) === 'invalid') continue;
 
@@ -62,13 +69,17 @@ export async function restoreRecords(
 
     const status = validateRecord(merged, context.now);
     if (status === 'accepted') validRecords.push(merged);
-    if (status === 'later') newerSchemaRecords.push(merged);
+    else if (status === 'later') newerSchemaRecords.push(merged);
+    else continue;
+    storedBytes += measureRecordBytes(merged) - measureRecordBytes(stored);
   }
+  if (storedBytes > MAX_RESTORED_BYTES) throw createCommonError('too_large');
 
   const head = await writeSyncState(context, {
     previousHead: state.head,
     saveIds: [randomUUID()],
     records: [...validRecords, ...newerSchemaRecords],
+    storedBytes,
   });
   for (const listener of listeners) await listener(context, validRecords);
   return { version: 0, head };

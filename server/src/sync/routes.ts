@@ -13,6 +13,7 @@ import type { Router } from '../http/router';
 import { pushAndPull } from './push-and-pull';
 import type { RecordListener, SyncContext } from './record-listener';
 import { restoreRecords } from './restore';
+import { runWithSyncLock } from './sync-lock';
 
 interface SyncRouteOptions {
   loadAccount: (tx: Transaction, userId: string, now: Date) => Promise<Account>;
@@ -23,17 +24,18 @@ interface SyncRouteOptions {
 export function registerSyncRoutes(router: Router, options: SyncRouteOptions): void {
   const { loadAccount, recordListeners, recordOpen } = options;
 
-  router.addUserRoute(syncEndpoint, ({ input, now, runAsUser }) =>
-    runAsUser(async (tx, actor) => {
-      const page = await pushAndPull({ tx, actor, now }, input, recordListeners);
-      if (input.lastOpen) await recordOpen({ tx, actor, now }, input.lastOpen);
-      return { ...page, account: await loadAccount(tx, actor.id, now), serverTime: now.toISOString() };
+  router.addUserRoute(syncEndpoint, (request) =>
+    runWithSyncLock(request, async (context) => {
+      const { input, userId, now } = request;
+      const page = await pushAndPull(context, input, recordListeners);
+      if (input.lastOpen) await recordOpen(context, input.lastOpen);
+      return { ...page, account: await loadAccount(context.tx, userId, now), serverTime: now.toISOString() };
     }),
   );
 
-  router.addUserRoute(restoreEndpoint, ({ input, now, runAsUser }) =>
-    runAsUser(async (tx, actor) => ({
-      cursor: await restoreRecords({ tx, actor, now }, input, recordListeners),
+  router.addUserRoute(restoreEndpoint, (request) =>
+    runWithSyncLock(request, async (context) => ({
+      cursor: await restoreRecords(context, request.input, recordListeners),
     })),
   );
 

@@ -1,54 +1,97 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
-import type { DevServer } from '@triada/dev/server/dev-server';
-import { mapValues, retry } from 'es-toolkit';
+import type { Environment } from '@triada/server/config';
+import { delay } from 'es-toolkit';
 import { execa } from 'execa';
 
-export const PRODUCTION_ENTRY_POINT = new URL('../../server/src/main.ts', import.meta.url);
+const PRODUCTION_ENTRY_POINT = new URL('../../server/src/main.ts', import.meta.url);
+const START_TIMEOUT_MS = 60_000;
+
+type Command = [file: string, ...args: string[]];
+
+export interface ServerProcessOptions {
+  /** Defaults to running the production entry point. */
+  command?: Command;
+  workingDirectory?: string;
+  /** With `pipe`, `stop` returns the output. */
+  outputMode?: 'inherit' | 'ignore' | 'pipe';
+}
 
 export interface ServerProcess {
   url: string;
-  getResidentMegabytes: () => Promise<number>;
-  stop: (signal?: NodeJS.Signals) => Promise<void>;
+  metricsUrl: string;
+  /** Returns the value of a metric that has no labels. */
+  readMetric: (name: string) => Promise<number>;
+  stop: (signal?: NodeJS.Signals) => Promise<{ exitCode: number | undefined; output: string }>;
 }
 
-async function findFreePort(): Promise<number> {
+export async function findFreePort(): Promise<string> {
   const listener = createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
   await once(listener.close(), 'close');
-  return port;
+  return String(port);
 }
 
-/** Starts `entryPoint` in its own process, on loopback, with the database and secret of `devServer`. */
+export function buildNodeCommand(entryPoint: URL): Command {
+  return [process.execPath, '--import', 'tsx', fileURLToPath(entryPoint)];
+}
+
+/** Resolves once `url` gives any HTTP response. Rejects if `child` exits first. */
+export async function waitUntilListening(url: string, child: { exitCode: number | null }): Promise<void> {
+  const deadlineMs = Date.now() + START_TIMEOUT_MS;
+  while (!(await fetch(url, { method: 'HEAD' }).catch(() => null))) {
+    if (child.exitCode !== null || Date.now() > deadlineMs) {
+      throw new Error(`Nothing listens at url=${url}, exitCode=${String(child.exitCode)}`);
+    }
+    await delay(100);
+  }
+}
+
+/** Starts a server in its own process, on free loopback ports. */
 export async function startServerProcess(
-  entryPoint: URL,
-  devServer: DevServer,
-  environment: Record<string, string> = {},
+  environment: Environment,
+  options: ServerProcessOptions = {},
 ): Promise<ServerProcess> {
+  const { command = buildNodeCommand(PRODUCTION_ENTRY_POINT), outputMode = 'inherit' } = options;
   const env = {
-    ...mapValues(devServer.fastify.context.config, String),
-    PORT: String(await findFreePort()),
     ...environment,
+    HOST: '127.0.0.1',
+    METRICS_HOST: '127.0.0.1',
+    PATH: process.env.PATH,
+    PORT: await findFreePort(),
+    METRICS_PORT: await findFreePort(),
   };
-  const child = execa(process.execPath, ['--import', 'tsx', fileURLToPath(entryPoint)], {
+  const [file, ...args] = command;
+  const child = execa(file, args, {
     env,
-    stdio: 'inherit',
+    // Settings of real services in the caller's shell must not reach the server.
+    extendEnv: false,
+    cwd: options.workingDirectory,
+    stdio: ['ignore', outputMode, outputMode],
     reject: false,
+    forceKillAfterDelay: false,
   });
   const url = `http://127.0.0.1:${env.PORT}`;
-  await retry(() => fetch(url), { retries: 300, delay: 100 });
+  const metricsUrl = `http://127.0.0.1:${env.METRICS_PORT}/metrics`;
+  await waitUntilListening(url, child);
 
   return {
     url,
-    async getResidentMegabytes() {
-      const { stdout } = await execa('ps', ['-o', 'rss=', '-p', String(child.pid)]);
-      return Number(stdout) / 1024;
+    metricsUrl,
+    async readMetric(name) {
+      const metrics = await (await fetch(metricsUrl)).text();
+      return Number(new RegExp(`^${name} (.+)$`, 'm').exec(metrics)?.[1]);
     },
     async stop(signal) {
       child.kill(signal);
-      await child;
+      const { exitCode, stdout, stderr } = await child;
+      return { exitCode, output: [stdout, stderr].join('\n').trim() };
     },
   };
+}
+
+export async function readResidentMegabytes(serverProcess: ServerProcess): Promise<number> {
+  return (await serverProcess.readMetric('process_resident_memory_bytes')) / 1024 ** 2;
 }

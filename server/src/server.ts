@@ -1,5 +1,6 @@
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
 import type { Config } from './config';
 import { openDatabase, DATABASE_TIMEOUTS } from './db/database';
 import { replayLedger } from './db/ledger';
@@ -44,7 +45,12 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
     pluginTimeout: 0,
   });
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  // The type provider's serializer encodes, which validates each value twice. No contract has a codec.
+  server.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (output) =>
+        JSON.stringify(schema.parse(output)),
+  );
   registerErrorHandlers(server);
 
   const { db, pool } = openDatabase(config.DATABASE_URL, {

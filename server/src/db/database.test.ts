@@ -1,6 +1,7 @@
 import { startTestServer } from '@triada/dev/testing/test-server';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { DEFERRED } from './kysely-pool';
 
 const server = await startTestServer();
 const { runAsSystem } = server.context;
@@ -23,6 +24,20 @@ test('a rollback undoes the statement that was sent with begin', async () => {
   });
   await expect(transaction).rejects.toThrow('Expected failure');
   await expect(sql`table rolled_back`.execute(server.db)).rejects.toThrow('does not exist');
+});
+
+test('a deferred statement runs before the next one', async () => {
+  const { rows } = await runAsSystem('test', async (tx) => {
+    await sql`${DEFERRED} create table deferred as select 1 as value`.execute(tx);
+    return sql`table deferred`.execute(tx);
+  });
+  expect(rows).toEqual([{ value: 1 }]);
+});
+
+test('a deferred statement that fails rejects the commit', async () => {
+  await expect(runAsSystem('test', (tx) => sql`${DEFERRED} select 1 / 0`.execute(tx))).rejects.toThrow(
+    'division by zero',
+  );
 });
 
 test.each(['select 1 / 0', 'select pg_terminate_backend(pg_backend_pid())'])(

@@ -1,21 +1,34 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
 /** Bounds each connection's memory if a query's text varies, as an `in (...)` list's does. */
 const MAX_PREPARED_STATEMENTS = 500;
 
-/** Sends `begin` and `query` in one socket write. */
-async function beginWithQuery(client: pg.PoolClient, query: pg.QueryConfig): Promise<pg.QueryResult> {
+const DEFERRED_PREFIX = '/* deferred */';
+
+/**
+ * Starts a statement, inside a transaction, whose result isn't needed. It resolves at once and is sent together
+ * with the next statement or the commit, which rejects if it failed.
+ */
+export const DEFERRED = sql.raw(DEFERRED_PREFIX);
+
+/** Sends all of the queries in one socket write, and returns the result of the last. */
+async function sendQueries(
+  client: pg.PoolClient,
+  deferredQueries: pg.QueryConfig[],
+  lastQuery: pg.QueryConfig,
+): Promise<pg.QueryResult> {
   client.connection.stream.cork();
-  const pendingResults = Promise.all([client.query('begin'), client.query(query)]);
+  const deferredResults = deferredQueries.map((query) => client.query(query));
+  const lastResult = client.query(lastQuery);
   client.connection.stream.uncork();
-  const [, result] = await pendingResults;
-  return result;
+  await Promise.all([...deferredResults, lastResult]);
+  return lastResult;
 }
 
 /**
  * Adapts `pool`, which must be in pipeline mode, for Kysely. PostgreSQL parses and plans each parameterized query
- * once per connection, and a transaction's `begin` shares a round trip with its first statement.
+ * once per connection. `begin` and `DEFERRED` statements cost no round trip of their own.
  */
 export function createKyselyPool(pool: pg.Pool): PostgresPool {
   const namesByText = new Map<string, string>();
@@ -30,18 +43,15 @@ export function createKyselyPool(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
-      let isBeginPending = false;
+      const deferredQueries: pg.QueryConfig[] = [];
 
       function executeQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {
-        if (text === 'begin') {
-          isBeginPending = true;
-          return Promise.resolve({ command: 'BEGIN', rows: [] });
-        }
-
         const query = { text, values, name: values.length > 0 ? getStatementName(text) : undefined };
-        if (!isBeginPending) return client.query(query);
-        isBeginPending = false;
-        return beginWithQuery(client, query);
+        if (text === 'begin' || text.startsWith(DEFERRED_PREFIX)) {
+          deferredQueries.push(query);
+          return Promise.resolve({ rows: [] });
+        }
+        return sendQueries(client, deferredQueries.splice(0), query);
       }
 
       // Kysely's other `query` overload takes a cursor, which this dialect is not configured to create.

@@ -1,8 +1,17 @@
-import type { RecordOf, RecordType } from '@triada/domain/sync/record-registry';
+import { createCommonError } from '@triada/domain/api/api-error';
+import {
+  RECORD_REGISTRY,
+  type RecordData,
+  type RecordOf,
+  type RecordType,
+} from '@triada/domain/sync/record-registry';
 import { sql } from 'kysely';
 import type { Transaction } from '../db/database';
 
-/** Lists a user's live records of one type, or only the one with `recordId`. */
+/**
+ * Lists a user's live records of one type, or only the one with `recordId`. Throws `not_allowed` if one doesn't match
+ * this release's schema: a restore stores those unchecked, and skipping one could drop an allergy.
+ */
 export async function listRecords<Type extends RecordType>(
   tx: Transaction,
   userId: string,
@@ -10,10 +19,11 @@ export async function listRecords<Type extends RecordType>(
   recordId?: string,
 ): Promise<RecordOf<Type>[]> {
   const idFilter = recordId === undefined ? sql`` : sql`and id = ${recordId}`;
-  const { rows } = await sql<{ record: RecordOf<Type> }>`
-    select data || jsonb_build_object('id', id) as record
-    from records
+  const { rows } = await sql<{ id: string; data: RecordData<Type> }>`
+    select id, data from records
     where user_id = ${userId} and type = ${type} and data is not null ${idFilter}
   `.execute(tx);
-  return rows.map((row) => row.record);
+  const { schema } = RECORD_REGISTRY[type];
+  if (rows.some(({ data }) => !schema.safeParse(data).success)) throw createCommonError('not_allowed');
+  return rows.map(({ id, data }) => ({ ...data, id }));
 }

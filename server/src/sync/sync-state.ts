@@ -8,6 +8,7 @@ import {
   type RecordKey,
 } from '@triada/domain/sync/protocol';
 import { sql } from 'kysely';
+import { DEFERRED } from '../db/kysely-pool';
 import type { LockedSyncContext } from './sync-lock';
 
 /** A page ends once its records exceed this size, which bounds memory when records are large. */
@@ -99,7 +100,7 @@ export async function writeSyncState({ tx, actor }: LockedSyncContext, write: Sy
   const records = write.records.map((record, index) => ({ ...record, version: previousVersion + index + 1 }));
   const head = { version: previousVersion + Math.max(records.length, 1), token: randomUUID() };
 
-  await sql`
+  await sql`${DEFERRED}
     with upserted as (
       insert into records (user_id, type, id, data, field_times, version)
       select ${actor.id}, type, id, data, "fieldTimes", version

@@ -1,0 +1,21 @@
+import { startTestServer } from '@triada/dev/testing/test-server';
+import { restoreEndpoint } from '@triada/domain/sync/protocol';
+import { buildProfile } from '@triada/domain/testing/fixtures';
+import { mapValues } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { listRecords } from './read-records';
+
+const server = await startTestServer();
+
+test.each([{ activityLevel: 99 }, { birthYear: 9e15, newerField: true }])(
+  'a profile restored with %o never reaches a feature',
+  async (overrides) => {
+    const user = await server.createUser();
+    const data = buildProfile(overrides);
+    const records = [{ type: 'profile', id: 'profile', data, fieldTimes: mapValues(data, () => 1) }];
+    await server.callEndpoint(restoreEndpoint, { user, input: { cursor: null, records } });
+    await expect(listRecords(server.db, user.account.id, 'profile')).rejects.toMatchObject({
+      code: 'not_allowed',
+    });
+  },
+);

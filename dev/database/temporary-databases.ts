@@ -15,8 +15,8 @@ function executeAsAdmin(statement: string): Promise<void> {
   return executeStatement(replaceDatabaseName(getDatabaseUrl(), 'postgres'), statement);
 }
 
-/** Creates a migrated database whose owner is an ordinary role, as on a hosted PostgreSQL service. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a database whose owner is an ordinary role, as on a hosted PostgreSQL service. */
+export async function createEmptyDatabase(): Promise<TemporaryDatabase> {
   const name = generateName();
   const url = new URL(replaceDatabaseName(getDatabaseUrl(), name));
   url.username = name;
@@ -27,7 +27,6 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
     do $$ begin grant triada_user to ${name}; exception when undefined_object then null; end $$;
   `);
   await executeAsAdmin(`create database ${name} owner ${name}`);
-  await migrateDatabase(url.href);
 
   return {
     url: url.href,
@@ -36,6 +35,13 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
       await executeAsAdmin(`drop role ${name}`);
     },
   };
+}
+
+/** Creates a migrated database. */
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const database = await createEmptyDatabase();
+  await migrateDatabase(database.url);
+  return database;
 }
 
 /** Copies a database made by `createTemporaryDatabase`, which must have no open connections. */

@@ -21,8 +21,8 @@ export async function createAccount(
   const response = await fastify.inject({
     method: 'POST',
     url: '/v1/auth/sign-up',
-    // A distinct client address per account, so that bulk seeding stays under the per-address limit.
-    remoteAddress: `2001:db8::${randomUUID().slice(9, 23).replaceAll('-', ':')}`,
+    // A distinct IPv6 prefix per account, so that bulk seeding stays under the per-address limit.
+    remoteAddress: `2001:db8:${randomUUID().slice(4, 13).replace('-', ':')}::1`,
     body: { email, name, code, password: DEV_PASSWORD },
   });
   if (response.statusCode !== 200) throw new Error(`Sign-up failed for email=${email}: ${response.body}`);

@@ -26,18 +26,17 @@ export interface DevServerOptions {
 
 export interface DevServer {
   url: string;
+  /** The settings that another process needs to serve the same data. */
+  environment: Environment;
   fastify: FastifyInstance;
   inbox: Inbox;
   pretendStore: PretendStore;
   close: () => Promise<void>;
 }
 
-/** Starts the product's server with development ports. Tests, benchmarks and `npm run dev` all use it. */
-export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const inbox = await startInbox();
-  const dataDirectory = options.dataDirectory ?? (await mkdtemp(join(tmpdir(), 'triada-')));
-  const config = parseConfig({
-    DATABASE_URL: options.databaseUrl,
+export function buildDevEnvironment(databaseUrl: string, dataDirectory: string, inbox: Inbox): Environment {
+  return {
+    DATABASE_URL: databaseUrl,
     DATA_DIRECTORY: dataDirectory,
     PUBLIC_URL: 'https://triada.example',
     TOKEN_SECRET: randomBytes(32).toString('hex'),
@@ -48,8 +47,18 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     SUPPORT_EMAIL: EXAMPLE_OPERATOR.supportEmail,
     PORT: '0',
     LOG_LEVEL: 'error',
+  };
+}
+
+/** Starts the product's server with development ports. Tests, benchmarks and `npm run dev` all use it. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const inbox = await startInbox();
+  const dataDirectory = options.dataDirectory ?? (await mkdtemp(join(tmpdir(), 'triada-')));
+  const environment = {
+    ...buildDevEnvironment(options.databaseUrl, dataDirectory, inbox),
     ...options.environment,
-  });
+  };
+  const config = parseConfig(environment);
 
   const getNow = options.ports?.getNow ?? ((): Date => new Date());
   const pretendStore = new PretendStore(getNow, options.dataDirectory);
@@ -66,6 +75,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   return {
     url: await fastify.listen({ host: config.HOST, port: config.PORT }),
+    environment,
     fastify,
     inbox,
     pretendStore,

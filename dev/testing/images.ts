@@ -14,6 +14,6 @@ export function createRotatedJpegWithLocation() {
     .toBuffer();
 }
 
-export function readImageMetadata(image) {
+export function readImageMetadata(image: Uint8Array) {
   return sharp(image).metadata();
 }

@@ -55,7 +55,9 @@ export async function storeSyncResponse(
 
   const confirmedSaveIds = new Set<string>();
   for (const { id, status } of response.results) {
-    if (status === 'invalid' || status === 'not_allowed') await setSaveStatus(connection, id, status);
+    if (status === 'invalid' || status === 'not_allowed' || status === 'storage_full') {
+      await setSaveStatus(connection, id, status);
+    }
     // An accepted save's records arrive on the last page, so it stays in the outbox until then.
     if (status === 'accepted' && !response.hasMore) confirmedSaveIds.add(id);
   }

@@ -5,7 +5,7 @@ import type { SqlConnection } from '../ports/sql-databases';
 import { refreshOverlay, type VisibleRecord } from './overlay';
 
 /** An `undoable` save is held back until its undo lapses. The last two are the server's reasons to refuse. */
-export type OutboxStatus = 'pending' | 'undoable' | 'invalid' | 'not_allowed';
+export type OutboxStatus = 'pending' | 'undoable' | 'invalid' | 'not_allowed' | 'storage_full';
 
 export interface OutboxSave extends Save {
   status: OutboxStatus;
@@ -19,7 +19,7 @@ export interface OutboxCounts {
 
 type SqlReader = Pick<SqlConnection, 'selectRows'>;
 
-const IS_REFUSED = `status in ('invalid', 'not_allowed')`;
+const IS_REFUSED = `status in ('invalid', 'not_allowed', 'storage_full')`;
 
 const UNSENT_PHOTO_COUNT = `select count(*) from photos where status != 'sent'
   and id in (select data ->> 'photoId' from records where data ->> 'photoId' is not null)`;

@@ -22,6 +22,19 @@ describe('parseDecimal', () => {
 });
 
 describe('parseCents', () => {
+  test('returns null or a non-negative safe integer for any text', () => {
+    const unit = fc.oneof(
+      { weight: 9, arbitrary: fc.constantFrom(..."0159.,' $-e", '000', '9'.repeat(15), 'MXN', 'pesos') },
+      fc.string({ unit: 'binary', maxLength: 1 }),
+    );
+    fc.assert(
+      fc.property(fc.string({ unit }), (text) => {
+        expect(parseCents(text) ?? 0).toSatisfy((cents) => Number.isSafeInteger(cents) && cents >= 0);
+      }),
+      { numRuns: 2000 },
+    );
+  });
+
   test.each([
     ['1,160.00', 116000],
     ['$1,160', 116000],

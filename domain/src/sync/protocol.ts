@@ -55,6 +55,8 @@ const saveResultSchema = z.object({
     'accepted',
     'invalid',
     'not_allowed',
+    // The account has reached its storage limit.
+    'storage_full',
     // The save uses a type, field or value that only a newer server defines.
     'later',
     // An earlier save of one of the same records was not accepted.

@@ -5,7 +5,7 @@ import { findRecordDefinition } from './record-registry';
 
 const MAX_JSON_DEPTH = 12;
 
-export type ValidationStatus = Exclude<SaveStatus, 'blocked'>;
+export type ValidationStatus = Exclude<SaveStatus, 'blocked' | 'storage_full'>;
 
 function isStorableJson(value: unknown, remainingDepth: number): boolean {
   if (typeof value === 'string') return isStorableText(value);

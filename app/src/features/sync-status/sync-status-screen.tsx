@@ -38,7 +38,9 @@ function RefusedSaveCard({ save }: { save: OutboxSave }): ReactNode {
         {t(getTypeLabelKey(firstChange?.type))}
         {date !== undefined && ` · ${getDayLabel(date)}`}
       </Text>
-      <FieldError message={t(save.status === 'invalid' ? 'reason.invalid' : 'reason.not_allowed')} />
+      {save.status !== 'pending' && save.status !== 'undoable' && (
+        <FieldError message={t(`reason.${save.status}`)} />
+      )}
       <Text color="muted">{t('refusedHelp')}</Text>
       <Button
         variant="secondary"

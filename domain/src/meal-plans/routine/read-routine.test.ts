@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { MAX_ROUTINE_LENGTH } from '../../profile/records';
 import { addStatedMaternalFlags, readRestrictions, readRoutine } from './read-routine';
 
 function readText(routineText) {
@@ -94,3 +95,19 @@ test('any sequence of cue words is read without an error', () => {
     }),
   );
 });
+
+test('any Unicode text is read without an error', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary', maxLength: MAX_ROUTINE_LENGTH, size: 'max' }), (routineText) => {
+      expect(() => [readText(routineText), readRestrictions({ routineText, locale: 'es' })]).not.toThrow();
+    }),
+  );
+});
+
+test.each(['9', 'a', ' ', '1:', 'no ', 'y ', 'a las ', 'alergia al ', 'huevo, '])(
+  'finds the wake time after ten times the length limit of "%s"',
+  (fragment) => {
+    const padding = fragment.repeat((10 * MAX_ROUTINE_LENGTH) / fragment.length);
+    expect(readText(`${padding}. Me levanto a las 5:30`).wakeTime).toBe('05:30');
+  },
+);

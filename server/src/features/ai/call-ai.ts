@@ -47,7 +47,7 @@ export async function callAi<Name extends AiMethodName, Result>(
       return await attemptCall(ports.aiService, call);
     } catch (error) {
       if (error instanceof ApiError && Object.hasOwn(errors, error.code)) throw error;
-      logger.warn(`AI call failed: method=${call.methodName} attempt=${attempt} error=${String(error)}`);
+      logger.warn({ err: error }, `AI call failed: method=${call.methodName} attempt=${attempt}`);
     }
   }
   throw createCommonError('unavailable');

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';
 import { appendToLedger, type Ledger } from '../../db/ledger';
 import type { ServerContext } from '../../feature';
-import { acquireSyncLock } from '../../sync/sync-state';
+import { acquireSyncLock } from '../../sync/sync-lock';
 import { deleteUserPhotos } from '../photos/photo-files';
 import { releaseClients } from '../subscriptions/relationships';
 

@@ -4,11 +4,12 @@ import { getLatestStreak } from '@triada/domain/invites/client-status';
 import type { AppOpen } from '@triada/domain/sync/protocol';
 import { getLocalDate } from '@triada/domain/time/calendar';
 import { sql } from 'kysely';
+import { DEFERRED } from '../../db/kysely-pool';
 import { createRecordListener, type SyncContext } from '../../sync/record-listener';
 
 /** Stores an open unless a later one is stored already. */
 export async function recordOpen({ tx, actor, now }: SyncContext, open: AppOpen): Promise<void> {
-  await sql`
+  await sql`${DEFERRED}
     insert into user_status (user_id, last_open_at, time_zone)
     values (${actor.id}, ${new Date(now.getTime() - open.ageMs)}, resolve_time_zone(${open.timeZone}))
     on conflict (user_id) do update set last_open_at = excluded.last_open_at, time_zone = excluded.time_zone

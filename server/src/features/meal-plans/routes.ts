@@ -16,6 +16,7 @@ import type { ServerContext } from '../../feature';
 import type { Router } from '../../http/router';
 import { pushAndPull } from '../../sync/push-and-pull';
 import { listRecords } from '../../sync/read-records';
+import { runWithSyncLock } from '../../sync/sync-lock';
 import { callAi } from '../ai/call-ai';
 import { requireCapability } from '../subscriptions/access';
 
@@ -52,7 +53,9 @@ export function registerMealPlanRoutes(router: Router, context: ServerContext): 
     // so that cancelling keeps the previous plan.
     if (isFree) {
       const saves = [{ id: randomUUID(), changes: [buildCreate('mealPlan', MEAL_PLAN_ID, plan)] }];
-      await runAsUser((tx, actor) => pushAndPull({ tx, actor, now }, { cursor: null, saves }, []));
+      await runWithSyncLock({ userId, now, runAsUser }, (syncContext) =>
+        pushAndPull(syncContext, { cursor: null, saves }, []),
+      );
     }
     return plan;
   });

@@ -1,7 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Transaction } from '../../db/database';
 import type { ServerContext } from '../../feature';
-import { acquireSyncLock } from '../../sync/sync-state';
+import { acquireSyncLock } from '../../sync/sync-lock';
 import { deletePhoto, type PhotoLocation } from './photo-files';
 
 /** A released reference outlives any upload that was in progress, so that the sweep removes a late file. */

@@ -16,6 +16,9 @@ import { listPhotos } from './photo-references';
 
 const UPLOAD_RATE_LIMIT: RateLimit = { name: 'photo-upload', maxRequests: 1000, windowMinutes: 60 };
 
+/** Per account. Five photos a day reach it in over ten years. */
+const MAX_PHOTO_COUNT = 20_000;
+
 /** The content decides an image's format, because galleries mislabel files. */
 const IMAGE_CONTENT_TYPE_PATTERN = /^(image\/|application\/octet-stream)/;
 
@@ -30,6 +33,21 @@ function locateOwnPhoto(
     if (!location) throw createCommonError('not_found');
     return location;
   });
+}
+
+/** Throws `too_large` if the user's records reference more than `MAX_PHOTO_COUNT` photos. */
+async function checkPhotoCount({ userId, runAsUser }: UserSession): Promise<void> {
+  const excessPhoto = await runAsUser((tx) =>
+    tx
+      .selectFrom('photo_references')
+      .select('photo_id')
+      .where('user_id', '=', userId)
+      .where('released_at', 'is', null)
+      .offset(MAX_PHOTO_COUNT)
+      .limit(1)
+      .executeTakeFirst(),
+  );
+  if (excessPhoto) throw createCommonError('too_large');
 }
 
 export function registerPhotoRoutes(router: Router, context: ServerContext): void {
@@ -47,8 +65,10 @@ export function registerPhotoRoutes(router: Router, context: ServerContext): voi
     schema: { params: photoParamsSchema },
     onRequest: router.authenticateRequest,
     async handler(request) {
-      const location = await locateOwnPhoto(router.getUserSession(request), request.params);
+      const session = router.getUserSession(request);
+      const location = await locateOwnPhoto(session, request.params);
       if (!Buffer.isBuffer(request.body)) throw createCommonError('invalid_request');
+      await checkPhotoCount(session);
       await rateLimiter.countRequest(UPLOAD_RATE_LIMIT, location.userId);
       await storePhoto(config, location, request.body);
 

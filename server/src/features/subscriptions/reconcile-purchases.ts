@@ -1,6 +1,7 @@
 import { storeNameSchema, type StoreName } from '@triada/domain/subscriptions/subscription';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../feature';
+import { schedulePeriodicJob } from '../../periodic-job';
 import { StoreVerificationError, type PurchaseReference } from '../../ports/store';
 import { refreshPurchase } from './refresh-purchase';
 
@@ -42,7 +43,7 @@ async function reconcileStore(
     try {
       await refreshPurchase(context, store, reference);
     } catch (error) {
-      context.logger.error(`Purchase reconciliation failed for store=${storeName}: ${String(error)}`);
+      context.logger.error({ err: error }, `Purchase reconciliation failed for store=${storeName}`);
       if (!(error instanceof StoreVerificationError)) continue;
 
       // The store no longer knows the purchase, so no renewal can follow.
@@ -70,22 +71,9 @@ export async function reconcilePurchases(context: ServerContext, signal?: AbortS
 
 /** Reconciles at start and then periodically. It calls the stores, so it can't run in the sweep's transaction. */
 export function scheduleReconciliation(server: FastifyInstance, context: ServerContext): void {
-  const abortController = new AbortController();
-  let timer: NodeJS.Timeout | undefined;
-  let currentRun: Promise<void> | undefined;
-
-  function startRun(): void {
-    currentRun = reconcilePurchases(context, abortController.signal)
-      .catch((error: unknown) => context.logger.error(error, 'Purchase reconciliation failed'))
-      .finally(() => {
-        timer = setTimeout(startRun, RECONCILE_INTERVAL_MS);
-      });
-  }
-
-  server.addHook('onListen', startRun);
-  server.addHook('preClose', async () => {
-    abortController.abort();
-    await currentRun;
-    clearTimeout(timer);
+  schedulePeriodicJob(server, {
+    name: 'Purchase reconciliation',
+    intervalMs: RECONCILE_INTERVAL_MS,
+    run: (signal) => reconcilePurchases(context, signal),
   });
 }

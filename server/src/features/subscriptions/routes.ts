@@ -27,8 +27,7 @@ export function registerSubscriptionRoutes(router: Router, context: ServerContex
     try {
       return await request();
     } catch (error) {
-      // Only the message is logged, because an HTTP client's error object holds its credentials.
-      context.logger.warn(`Store request failed: ${String(error)}`);
+      context.logger.warn({ err: error }, 'Store request failed');
       throw error instanceof StoreVerificationError ? refusal : createCommonError('unavailable');
     }
   }

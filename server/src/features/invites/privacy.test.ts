@@ -45,7 +45,9 @@ async function storePrivateData(user) {
     body: await createImage().jpeg().toBuffer(),
   });
 
-  const record = { user_id: user.account.id, id: SECRET, data: { note: SECRET }, field_times: {} };
+  // The export's workbook iterates over `items` and `lines`.
+  const data = { note: SECRET, items: [], lines: [] };
+  const record = { user_id: user.account.id, id: SECRET, data, field_times: {} };
   const records = RECORD_TYPES.map((type, index) => ({ ...record, type, version: 100 + index }));
   await server.db.insertInto('records').values(records).execute();
   return photoId;

@@ -4,6 +4,8 @@ import type { SqlDatabases } from '../ports/sql-databases';
 export const expoDatabases: SqlDatabases = {
   async openDatabase(fileName) {
     const database = await openDatabaseAsync(fileName);
+    // A draft commits on every keystroke, and the default journal syncs the disk several times per commit.
+    await database.execAsync('pragma journal_mode = wal');
     return {
       executeScript: (script) => database.execAsync(script),
       async executeStatement(statement, parameters) {

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import Compass from 'lucide-react-native/icons/compass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { EmptyState } from '../../ui/states';
@@ -10,6 +11,8 @@ import { shellStrings } from './strings';
 export function CrashScreen({ retry }: { retry: () => unknown }): ReactNode {
   const t = useStrings(shellStrings);
   const action = { label: useStrings(commonStrings)('retry'), onPress: retry };
+  useEffect(() => hideSplashScreen(), []);
+
   return (
     <EmptyState
       icon={TriangleAlert}

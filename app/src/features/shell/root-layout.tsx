@@ -1,5 +1,6 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import type { ReactNode } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 import { STACK_OPTIONS } from '../../ui/navigation';
 import { useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast-host';
@@ -9,6 +10,8 @@ export function RootLayout(): ReactNode {
   const { session, isSigningOut } = useAuthState();
   const isSignedIn = session !== null || isSigningOut;
   const { background } = useColors();
+  // This layout mounts once both the fonts and the stored session have loaded.
+  useEffect(() => hideSplashScreen(), []);
 
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>

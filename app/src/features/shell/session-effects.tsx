@@ -10,12 +10,14 @@ import { useOptionalProfile } from '../profile/profile-context';
 import { ProfileEffects } from '../profile/profile-effects';
 import { ReminderEffects } from '../reminders/reminder-effects';
 import { PurchaseEffects } from '../subscriptions/purchase-effects';
+import { BackgroundEffects } from './background-effects';
 
 /** Mounts each feature's background work while an onboarded user is signed in. */
 export function SessionEffects(): ReactNode {
   if (!useOptionalProfile()) return null;
   return (
     <>
+      <BackgroundEffects />
       <MedalCelebration />
       <FirstPlanEffects />
       <NotificationEffects />

@@ -1,4 +1,4 @@
-import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { memoize } from 'es-toolkit/function';
 import { useEffect, useState, type ReactNode } from 'react';
 import { DeviceStorageContext, openDeviceStorage } from '../../db/device-storage';
 import type { KeyValueStore } from '../../db/key-value-store';
@@ -13,11 +13,15 @@ interface DeviceState {
   auth: Auth;
 }
 
-async function loadDeviceState(ports: Ports): Promise<DeviceState> {
+/**
+ * Memoized, because Android remounts the root in the same runtime when it recreates the activity. A second
+ * session would share the first one's SQLite connection, and the file could not be deleted at sign-out.
+ */
+const loadDeviceState = memoize(async (ports: Ports): Promise<DeviceState> => {
   const deviceStorage = await openDeviceStorage(ports.databases);
   restoreDeviceLocale(deviceStorage);
   return { deviceStorage, auth: await createAuth(ports, deviceStorage) };
-}
+});
 
 /** Restores the language and the session from the device, with no network, and then renders `children`. */
 export function StartupGate({ children }: { children: ReactNode }): ReactNode {
@@ -27,12 +31,11 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     if (!isLoading) return;
-    void loadDeviceState(ports)
-      .then(setState, (error: unknown) => {
-        console.error('Loading the device state failed', error);
-        setState('failed');
-      })
-      .finally(hideSplashScreen);
+    void loadDeviceState(ports).then(setState, (error: unknown) => {
+      console.error('Loading the device state failed', error);
+      loadDeviceState.cache.delete(ports);
+      setState('failed');
+    });
   }, [ports, isLoading]);
 
   if (isLoading) return null;

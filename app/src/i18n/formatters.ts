@@ -34,7 +34,8 @@ export interface Formatters {
 
 export const getFormatters = memoize((locale: Locale): Formatters => {
   const languageTag = LANGUAGE_TAGS[locale];
-  const timeOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+  // Where a locale defaults to 24 hours, Hermes on Android would format 00:30 as 24:30.
+  const timeOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
   const getDateFormat = memoize(
     (options: Intl.DateTimeFormatOptions) =>
       new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' }),

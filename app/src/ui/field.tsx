@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface FieldProps {
   label?: string;
@@ -12,8 +13,9 @@ interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
   return (
-    <Row gap={4} align="flex-start" role="alert" aria-live="polite">
+    <Row gap={4} align="flex-start" role="alert">
       <Icon icon={CircleAlert} color="danger" size={18} />
       <Column fill>
         <Text variant="caption" color="danger">

@@ -9,24 +9,31 @@ import { navigateBack } from './navigation';
 import { Text } from './text';
 import { SCREEN_PADDING } from './theme';
 import type { Action } from './use-action';
+import { useHardwareBack } from './use-hardware-back';
+
+/** Titles are large already, and a header doesn't scroll, so its height is taken from the content. */
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 interface HeaderProps {
   title: string;
   trailing?: ReactNode;
 }
 
-/** The header of a pushed screen. */
-export function Header({
-  title,
-  trailing,
-  onBack = navigateBack,
-}: HeaderProps & { onBack?: Action }): ReactNode {
+/** The header of a pushed screen. Android's back button also calls a custom `onBack`. */
+export function Header({ title, trailing, onBack }: HeaderProps & { onBack?: Action }): ReactNode {
   const t = useStrings(commonStrings);
+  useHardwareBack(onBack);
+
   return (
     <Row gap={4} style={styles.header}>
-      <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />
+      <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack ?? navigateBack} />
       <Row fill wrap gap={4} justify="space-between">
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {trailing}
@@ -48,7 +55,7 @@ export function TabHeader({ title, overline, trailing, children }: TabHeaderProp
       <Row>
         <Column fill gap={0}>
           {overline !== undefined && <Text variant="caption">{overline}</Text>}
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} numberOfLines={2}>
             {title}
           </Text>
         </Column>

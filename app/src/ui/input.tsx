@@ -4,7 +4,7 @@ import { Icon, type IconSource } from './icon';
 import { Text } from './text';
 import { CONTROL_RADIUS, createStyles, MIN_TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
-import { TEXT_STYLES } from './typography';
+import { MAX_TEXT_SCALE, TEXT_STYLES } from './typography';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -42,6 +42,8 @@ export function Input({
       <TextInput
         {...props}
         aria-label={label}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        cursorColor={colors.ink}
         placeholderTextColor={colors.muted}
         style={[styles.input, isCompact && styles.compactInput, props.multiline && styles.multiline]}
         onFocus={(event) => {

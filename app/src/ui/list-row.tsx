@@ -1,11 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import type { Action } from './use-action';
+
+/** Above this text scale, a value beside the title would leave the title too little width. */
+const MAX_FONT_SCALE_FOR_INLINE_VALUE = 1.4;
 
 interface ListRowProps {
   title: string;
@@ -28,6 +31,8 @@ export function ListRow({
   children,
   onPress,
 }: ListRowProps): ReactNode {
+  const isValueInline = PixelRatio.getFontScale() <= MAX_FONT_SCALE_FOR_INLINE_VALUE;
+  const valueText = value !== undefined && <Text color="muted">{value}</Text>;
   const content = (
     <>
       {leading}
@@ -38,9 +43,10 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {!isValueInline && valueText}
         {children}
       </Column>
-      {value !== undefined && <Text color="muted">{value}</Text>}
+      {isValueInline && valueText}
       {onPress && !trailing && <Icon icon={ChevronRight} color="muted" size={18} />}
     </>
   );

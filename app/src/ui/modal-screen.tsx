@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Modal } from './modal';
 import { createStyles, MAX_CONTENT_WIDTH } from './theme';
-import { ToastHost } from './toast-host';
+import { setToastOffset, useToastStore } from './toast-store';
 
 interface ModalScreenProps {
   label: string;
@@ -13,12 +15,17 @@ interface ModalScreenProps {
 /** Covers the current screen while mounted, so that a form keeps its state and scroll position underneath. */
 export function ModalScreen({ label, onClose, children }: ModalScreenProps): ReactNode {
   const styles = useStyles();
+  const [previousToastOffset] = useState(() => useToastStore.getState().bottomOffset);
+  useEffect(() => () => setToastOffset(previousToastOffset), [previousToastOffset]);
+
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <View style={styles.background}>
-        <View style={styles.content}>{children}</View>
-      </View>
-      <ToastHost />
+    <Modal label={label} onClose={onClose}>
+      {/* The modal covers any tab bar, so its content must apply the bottom safe area. */}
+      <BottomTabBarHeightContext value={undefined}>
+        <View style={styles.background}>
+          <View style={styles.content}>{children}</View>
+        </View>
+      </BottomTabBarHeightContext>
     </Modal>
   );
 }

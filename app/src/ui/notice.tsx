@@ -6,6 +6,7 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import type { ColorName, Tone } from './theme';
 import type { Action } from './use-action';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   message: string;
@@ -15,12 +16,15 @@ interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'streak', icon = Info, action }: NoticeProps): ReactNode {
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
+
   return (
     <Card tone={tone} onPress={action?.onPress}>
       <Row align="flex-start">
         <Icon icon={icon} color={tone} size={20} />
         <Column fill gap={4}>
-          <Text role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+          <Text role={isError ? 'alert' : undefined} aria-live={isError ? undefined : 'polite'}>
             {message}
           </Text>
           {action && (

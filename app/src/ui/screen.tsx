@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useFocusEffect } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, useCallback, useState, type ReactNode, type RefAttributes } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, SCREEN_PADDING } from './theme';
@@ -57,6 +57,8 @@ export function Screen({ children, ...props }: ScreenProps): ReactNode {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        // The numeric keypads of iOS have no key that closes them.
+        keyboardDismissMode="interactive"
         contentContainerStyle={[styles.content, styles.scrollContent]}
       >
         {children}
@@ -65,7 +67,11 @@ export function Screen({ children, ...props }: ScreenProps): ReactNode {
   );
 }
 
-/** A screen whose content is one virtualized list. */
+function ListScrollView(props: ScrollViewProps): ReactNode {
+  return <KeyboardAwareScrollView {...props} bottomOffset={ONE_BUTTON_FOOTER_HEIGHT + FIELD_CLEARANCE} />;
+}
+
+/** A screen whose content is one virtualized list. It keeps a focused search field above the keyboard. */
 export function ListScreen<Item>({
   header,
   footer,
@@ -75,6 +81,7 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame header={header} footer={footer}>
       <FlashList
+        renderScrollComponent={ListScrollView}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // The default would keep a newly added first row scrolled out of view.

@@ -1,15 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../i18n/common-strings';
 import { useStrings } from '../i18n/strings';
 import { IconButton } from './button';
 import { Row } from './layout';
+import { Modal } from './modal';
 import { Text } from './text';
 import { CARD_RADIUS, createStyles, MAX_CONTENT_WIDTH, SCREEN_PADDING } from './theme';
-import { ToastHost } from './toast-host';
 
 interface SheetProps {
   title: string;
@@ -24,21 +24,19 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal transparent animationType="fade" label={title} onClose={onClose}>
       <Pressable
         aria-hidden
         tabIndex={-1}
         onPress={onClose}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + 48 }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom safe area.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + 48 }]}
+      >
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
             <Text role="heading" variant="heading" style={styles.title}>
@@ -51,7 +49,6 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
     </Modal>
   );
 }

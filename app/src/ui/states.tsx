@@ -39,7 +39,12 @@ export function LoadingState({ message }: { message?: string }): ReactNode {
   const t = useStrings(commonStrings);
   return (
     <Column style={styles.state}>
-      <ActivityIndicator size="large" color={useColors().muted} aria-label={message ?? t('loading')} />
+      <ActivityIndicator
+        size="large"
+        color={useColors().muted}
+        accessible
+        accessibilityLabel={message ?? t('loading')}
+      />
       {message !== undefined && (
         <Text color="muted" align="center">
           {message}

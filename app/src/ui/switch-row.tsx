@@ -21,7 +21,8 @@ export function SwitchRow({ label, description, leading, isOn, onToggle }: Switc
     <Row gap={8}>
       {isPending && <ActivityIndicator aria-hidden color={colors.muted} />}
       <Switch
-        aria-label={label}
+        // React Native doesn't map `aria-label` on a Switch.
+        accessibilityLabel={label}
         hitSlop={12}
         trackColor={{ false: colors.muted, true: colors.money }}
         value={isOn}

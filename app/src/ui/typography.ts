@@ -10,6 +10,9 @@ const MEDIUM = 'PlusJakartaSans_500Medium';
 const BOLD = 'PlusJakartaSans_700Bold';
 const EXTRA_BOLD = 'PlusJakartaSans_800ExtraBold';
 
+/** Layouts are designed for text up to 200%. The accessibility sizes of iOS exceed 350%. */
+export const MAX_TEXT_SCALE = 2;
+
 export const TEXT_STYLES = StyleSheet.create({
   figure: { fontFamily: EXTRA_BOLD, fontSize: 44, lineHeight: 52, letterSpacing: -1 },
   title: { fontFamily: EXTRA_BOLD, fontSize: 28, lineHeight: 36, letterSpacing: -0.5 },

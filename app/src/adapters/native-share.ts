@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { Linking } from 'react-native';
-import ShareSheet from 'react-native-share';
+import { Linking, Platform, Share as CoreShareSheet } from 'react-native';
+import FileShareSheet from 'react-native-share';
 import { createDownloadError } from '../api/download-error';
 import type { Share } from '../ports/share';
 
@@ -16,7 +16,16 @@ function parseHttpStatus(error: unknown): number | undefined {
 }
 
 async function shareText(text: string): Promise<void> {
-  await ShareSheet.open({ message: text, failOnCancel: false });
+  await CoreShareSheet.share({ message: text });
+}
+
+/**
+ * React Native shares files only on iOS. There, react-native-share can also dismiss the modal that it was
+ * presented from, which React would still consider open.
+ */
+async function openFileShareSheet(url: string, mimeType: string, message?: string): Promise<void> {
+  if (Platform.OS === 'ios') await CoreShareSheet.share({ url, message });
+  else await FileShareSheet.open({ url, type: mimeType, message, failOnCancel: false });
 }
 
 export const nativeShare: Share = {
@@ -27,7 +36,7 @@ export const nativeShare: Share = {
     const file = new File(getShareDirectory(), fileName);
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
-    await ShareSheet.open({ url: file.uri, type: mimeType, message: text, failOnCancel: false });
+    await openFileShareSheet(file.uri, mimeType, text);
   },
 
   async shareDownload({ url, accessToken, fileName, mimeType, signal, onProgress }) {
@@ -43,7 +52,7 @@ export const nativeShare: Share = {
     }).catch((error: unknown) => {
       throw createDownloadError(parseHttpStatus(error), error);
     });
-    await ShareSheet.open({ url: file.uri, type: mimeType, failOnCancel: false });
+    await openFileShareSheet(file.uri, mimeType);
   },
 
   async openWhatsApp(phone, text) {

@@ -31,6 +31,7 @@ const HEALTH_PERMISSIONS = ['WEIGHT', 'EXERCISE', 'DISTANCE'].flatMap((dataType)
 const {
   NSCameraUsageDescription: cameraPermission,
   NSPhotoLibraryUsageDescription: photosPermission,
+  NSPhotoLibraryAddUsageDescription,
   ...healthPermissionTexts
 } = permissionTexts.en;
 
@@ -47,6 +48,8 @@ const config: ExpoConfig = {
     bundleIdentifier: environment.APP_STORE_BUNDLE_ID,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
+    // The share sheet's "Save Image" requires it.
+    infoPlist: { NSPhotoLibraryAddUsageDescription },
   },
   android: {
     package: environment.PLAY_PACKAGE_NAME,

@@ -26,7 +26,7 @@ const HEALTH_PRIVACY_ACTIONS = [
   'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
   'android.intent.action.VIEW_PERMISSION_USAGE',
 ];
-const EXPECTED_USAGE_KEYS = ['Camera', 'HealthShare', 'HealthUpdate', 'PhotoLibrary'].map(
+const EXPECTED_USAGE_KEYS = ['Camera', 'HealthShare', 'HealthUpdate', 'PhotoLibraryAdd', 'PhotoLibrary'].map(
   (name) => `NS${name}UsageDescription`,
 );
 

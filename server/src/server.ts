@@ -52,6 +52,11 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
         JSON.stringify(schema.parse(output)),
   );
   registerErrorHandlers(server);
+  // The HTTP clients of both phones would otherwise write responses to a disk cache that outlives a sign-out.
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
 
   const { db, pool } = openDatabase(config.DATABASE_URL, {
     ...DATABASE_TIMEOUTS,

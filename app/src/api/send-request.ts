@@ -47,6 +47,14 @@ export interface HttpRequest extends RequestOptions {
   accessToken?: string;
 }
 
+/** On Android, Expo's `fetch` resolves with the bytes received so far if the connection drops during the body. */
+function assertBodyComplete(response: Response, body: unknown): void {
+  if (!(body instanceof ArrayBuffer)) return;
+  const contentLength = Number(response.headers.get('content-length'));
+  if (body.byteLength < contentLength)
+    throw new Error(`The body has byteLength=${body.byteLength}, under contentLength=${contentLength}`);
+}
+
 /** Resolves with what `readBody` reads from a successful response. Rejects with an `ApiError` or a `NetworkError`. */
 export async function sendHttpRequest<Body>(
   { apiUrl, fetch }: ApiConnection,
@@ -70,7 +78,11 @@ export async function sendHttpRequest<Body>(
       body: body?.content,
       signal: controller.signal,
     });
-    if (response.ok) return await readBody(response);
+    if (response.ok) {
+      const responseBody = await readBody(response);
+      assertBodyComplete(response, responseBody);
+      return responseBody;
+    }
 
     const { code = 'internal' } = (await response.json()) as { code?: string };
     throw new ApiError(response.status, code);

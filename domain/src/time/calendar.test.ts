@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { getInstant, getLocalDateTime, getMonthRange, getWeekRange, timeZoneSchema } from './calendar';
 
 test('an evening in Mexico City keeps its local date after UTC midnight', () => {
@@ -9,6 +9,14 @@ test('an evening in Mexico City keeps its local date after UTC midnight', () => 
 });
 
 test('the first hour of a day is hour 00', () => {
+  expect(getLocalDateTime(new Date('2027-03-10T05:30:00Z'), 'America/New_York').time).toBe('00:30');
+});
+
+test('hour 24, as Hermes formats it on Android, is hour 00', () => {
+  const formatGetter = vi.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get');
+  onTestFinished(() => formatGetter.mockRestore());
+  formatGetter.mockReturnValue(() => '03/10/2027, 24:30');
+
   expect(getLocalDateTime(new Date('2027-03-10T05:30:00Z'), 'America/New_York').time).toBe('00:30');
 });
 

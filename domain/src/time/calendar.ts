@@ -60,7 +60,8 @@ export function getLocalDateTime(instant: Date, timeZone: string): LocalDateTime
   // Reads "MM/DD/YYYY, HH:mm" with `format`, which every Hermes platform implements.
   const digitGroups = getFormatter(timeZone).format(instant).split(/\D+/);
   const [month = '', day = '', year = '', hour = '', minute = ''] = digitGroups;
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android numbers the hours from 1 to 24, even with `hourCycle: 'h23'`.
+  return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }
 
 export function getLocalDate(instant: Date, timeZone: string): string {

@@ -87,7 +87,6 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
     .headers({
       'content-security-policy': policy.join('; '),
       'referrer-policy': 'same-origin',
-      'cache-control': 'no-store',
     })
     .send(renderPage(page).markup);
 }

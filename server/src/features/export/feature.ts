@@ -28,7 +28,7 @@ export const exportFeature: ServerFeature = {
         // Imported here, so that a process loads the zip and XLSX libraries only if it serves an export.
         const { createArchive } = await import('./create-archive');
         const archive = createArchive(context, session, query.locale);
-        return reply.type(EXPORT_MIME_TYPE).header('cache-control', 'no-store').send(archive);
+        return reply.type(EXPORT_MIME_TYPE).send(archive);
       },
     });
   },

@@ -17,7 +17,6 @@ import { ListRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
 import { ListScreen } from '../../../ui/screen';
 import { StatTiles } from '../../../ui/stat-tiles';
-import { useHardwareBack } from '../../../ui/use-hardware-back';
 import { ListHeader } from '../list-header';
 import { importStrings } from './import-strings';
 
@@ -66,7 +65,6 @@ export function ImportReview({ lines, onSave, onBack }: ImportReviewProps): Reac
   const { formatMoney } = useFormatters();
   const [invalidLines, otherLines] = partition(lines, (line) => line.status === 'invalid');
   const customers = lines.flatMap((line) => (line.status === 'new' ? line.customer : []));
-  useHardwareBack(onBack);
 
   return (
     <ListScreen

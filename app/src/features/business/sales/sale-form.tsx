@@ -7,7 +7,6 @@ import { Header } from '../../../ui/header';
 import { navigateBack } from '../../../ui/navigation';
 import { Screen } from '../../../ui/screen';
 import type { Action } from '../../../ui/use-action';
-import { useHardwareBack } from '../../../ui/use-hardware-back';
 import { CardSheet, needsConfirmation } from '../customers/card-sheet';
 import { CustomerPicker } from '../customers/customer-picker';
 import type { CustomerDirectory } from '../queries';
@@ -33,7 +32,6 @@ interface CustomerStepProps {
 function CustomerStep({ title, directory, onSelect, onBack }: CustomerStepProps): ReactNode {
   const t = useStrings(saleStrings);
   const [newCustomerName, setNewCustomerName] = useState<string>();
-  useHardwareBack(onBack);
 
   return (
     <>

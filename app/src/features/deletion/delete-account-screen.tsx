@@ -47,6 +47,14 @@ function DeletionForm({ onBack, onExport }: { onBack?: () => void; onExport?: ()
       header={<Header title={t('title')} onBack={onBack} />}
       footer={
         <>
+          <PasswordField
+            control={form.control}
+            name="password"
+            label={tAccounts('password')}
+            hint={t('passwordHint', { email })}
+            errorText={tAccounts('passwordError')}
+            autoComplete="current-password"
+          />
           {errorMessage !== undefined && <FieldError message={errorMessage} />}
           <Button
             variant="secondary"
@@ -67,14 +75,6 @@ function DeletionForm({ onBack, onExport }: { onBack?: () => void; onExport?: ()
         )}
       </Card>
       <BillingWarning />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label={tAccounts('password')}
-        hint={t('passwordHint', { email })}
-        errorText={tAccounts('passwordError')}
-        autoComplete="current-password"
-      />
     </Screen>
   );
 }

@@ -4,6 +4,11 @@ import type pg from 'pg';
 /** Bounds each connection's memory if a query's text varies, as an `in (...)` list's does. */
 const MAX_PREPARED_STATEMENTS = 500;
 
+/** PostgreSQL is unreachable, or no connection became free in time. */
+export class ConnectionUnavailableError extends Error {
+  override readonly name = 'ConnectionUnavailableError';
+}
+
 const DEFERRED_PREFIX = '/* deferred */';
 
 /**
@@ -42,7 +47,9 @@ export function createKyselyPool(pool: pg.Pool): PostgresPool {
 
   return {
     async connect() {
-      const client = await pool.connect();
+      const client = await pool.connect().catch((error: unknown) => {
+        throw new ConnectionUnavailableError('No database connection', { cause: error });
+      });
       const deferredQueries: pg.QueryConfig[] = [];
 
       function executeQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {

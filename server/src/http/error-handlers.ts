@@ -1,12 +1,14 @@
 import { ApiError, createCommonError } from '@triada/domain/api/api-error';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseError } from 'pg';
+import { ConnectionUnavailableError } from '../db/kysely-pool';
 
 /** SQLSTATEs for a lost connection, a deadlock, exhausted resources, a timeout and a shutdown. */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|55P03|57)/;
 
 function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof ConnectionUnavailableError) return createCommonError('unavailable');
   if (error instanceof DatabaseError && TRANSIENT_SQLSTATE_PATTERN.test(error.code)) {
     return createCommonError('unavailable');
   }

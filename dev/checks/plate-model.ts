@@ -7,8 +7,8 @@ import { loadClassifier } from '../ai/plates/model/classifier';
 
 const MAX_SAMPLE_SIZE = 10;
 const SAMPLES = [
-  { label: 'guacamole', expectedFoodId: 'guacamole', minMatchCount: 6 },
-  { label: 'pineapple', expectedFoodId: 'pineapple', minMatchCount: 2 },
+  { label: 'guacamole', expectedFoodId: 'guacamole', minMatchCount: 5 },
+  { label: 'pineapple', expectedFoodId: 'pineapple', minMatchCount: 1 },
   { label: 'pet', expectedFoodId: undefined, minMatchCount: 10 },
 ];
 

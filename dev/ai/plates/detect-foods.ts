@@ -1,12 +1,14 @@
 import { findFood } from '@triada/domain/foods/foods';
 import type { DetectedFood } from '@triada/domain/plates/analyze-plate-method';
-import { orderBy, sumBy, uniqBy } from 'es-toolkit';
+import { compact, orderBy, sumBy, uniqBy } from 'es-toolkit';
 import sharp from 'sharp';
 import { FOOD_CLASSES } from './food-classes';
 import { INPUT_EDGE_PIXELS, type ClassifyPixels } from './model/model-contract';
 
 /** High, because the model gives a dish that it has no class for to the closest class. */
-const MIN_FOOD_PROBABILITY = 0.7;
+const MIN_PHOTO_PROBABILITY = 0.7;
+/** Higher, because part of a dish often resembles another food. */
+const MIN_CROP_PROBABILITY = 0.9;
 const MIN_ALTERNATIVE_PROBABILITY = 0.05;
 
 /** The photo is resized to a square of this size, from which four overlapping crops are taken. */
@@ -30,8 +32,8 @@ function readCropPixels(image: Buffer): Promise<Buffer[]> {
   );
 }
 
-/** Returns the likeliest food at its usual serving, or null if its probability is below `MIN_FOOD_PROBABILITY`. */
-function selectFood(probabilities: Float32Array): DetectedFood | null {
+/** Returns the likeliest food at its usual serving, or null if its probability is below `minProbability`. */
+function selectFood(probabilities: Float32Array, minProbability: number): DetectedFood | null {
   const scoredClasses = FOOD_CLASSES.map((foodClass) => ({
     ...foodClass,
     probability: sumBy(foodClass.classIndices, (index) => probabilities[index] ?? 0),
@@ -40,7 +42,7 @@ function selectFood(probabilities: Float32Array): DetectedFood | null {
     ({ probability }) => probability >= MIN_ALTERNATIVE_PROBABILITY,
   );
   const food = best && findFood(best.foodId);
-  if (!food || best.probability < MIN_FOOD_PROBABILITY) return null;
+  if (!food || best.probability < minProbability) return null;
 
   const { grams, kcal } = food.serving;
   const alternativeFoodIds = [...others.map(({ foodId }) => foodId), ...best.similarFoodIds];
@@ -50,10 +52,7 @@ function selectFood(probabilities: Float32Array): DetectedFood | null {
 /** Classifies the whole of `jpeg`, then crops of it to find further foods. */
 export async function detectFoods(classifyPixels: ClassifyPixels, jpeg: Buffer): Promise<DetectedFood[]> {
   const [photoPixels, crops] = await Promise.all([readPixels(jpeg), readCropPixels(jpeg)]);
-  const foods: DetectedFood[] = [];
-  for (const pixels of [photoPixels, ...crops]) {
-    const food = selectFood(await classifyPixels(pixels));
-    if (food) foods.push(food);
-  }
-  return uniqBy(foods, (food) => food.foodId);
+  const foods = [selectFood(await classifyPixels(photoPixels), MIN_PHOTO_PROBABILITY)];
+  for (const pixels of crops) foods.push(selectFood(await classifyPixels(pixels), MIN_CROP_PROBABILITY));
+  return uniqBy(compact(foods), (food) => food.foodId);
 }

@@ -7,7 +7,7 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { useToday } from '../../time/clock';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -39,18 +39,16 @@ function MealActions(): ReactNode {
   const tMeals = useStrings(mealStrings);
   const tPlates = useStrings(plateStrings);
   return (
-    <Row wrap gap={8}>
-      <Column style={{ flexGrow: 1 }}>
-        <Button
-          variant="secondary"
-          icon={Camera}
-          label={tPlates('title')}
-          onPress={() => router.navigate('/plate-photo')}
-        />
-      </Column>
-      <Column style={{ flexGrow: 1 }}>
+    <Row gap={8}>
+      <Column fill>
         <Button label={tMeals('addMeal')} onPress={() => router.navigate('/meals/new')} />
       </Column>
+      <IconButton
+        variant="outlined"
+        icon={Camera}
+        label={tPlates('title')}
+        onPress={() => router.navigate('/plate-photo')}
+      />
     </Row>
   );
 }

@@ -31,7 +31,9 @@ export function ImportCustomersScreen(): ReactNode {
   const [lines, setLines] = useState<ListedLine[]>();
 
   const reviewList = form.handleSubmit(async ({ text }) => {
-    const parsedLines = parseCustomerList(text, country, await store.listRecords('customer'));
+    const cards = await store.listRecords('customer');
+    const existingCustomers = cards.map((card) => ({ ...card, owedCents: card.openingBalance?.amountCents }));
+    const parsedLines = parseCustomerList(text, country, existingCustomers);
     if (parsedLines) setLines(parsedLines);
     else form.setError('text', { type: SERVER_ERROR_TYPE, message: t('sizeError', { max: MAX_LIST_LINES }) });
   });

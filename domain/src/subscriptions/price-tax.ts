@@ -1,7 +1,6 @@
+import { STANDARD_IVA_PCT } from '../business/records';
 import { saleFigures } from '../business/sale-figures';
 import type { Country, UsState } from '../profile/country';
-
-const IVA_PCT = 16;
 
 /** State base rates, without local taxes, from the sales-tax package 2.25.0 (MIT). Absent states have none. */
 // prettier-ignore
@@ -33,7 +32,7 @@ export function getPriceTax(
   price: { priceCents: number; currency: string },
   usState?: UsState,
 ): PriceTax | null {
-  if (price.currency === 'MXN') return computePriceTax('MX', price.priceCents, IVA_PCT);
+  if (price.currency === 'MXN') return computePriceTax('MX', price.priceCents, STANDARD_IVA_PCT);
   if (price.currency !== 'USD' || usState === undefined) return null;
   return computePriceTax('US', price.priceCents, US_STATE_TAX_PCTS[usState] ?? 0);
 }

@@ -86,6 +86,15 @@ describe('streak', () => {
     expect(await getStatus()).toMatchObject({ streak: 2 });
   });
 
+  test('a date from a wrong clock counts at the first open once it is near', async () => {
+    await server.pushChanges(client, buildCompleteDays(addDays(today, 4), 5));
+    const now = new Date(Date.now() + 2 * MS_PER_DAY);
+    await server.runAsUser(client, (tx, actor) =>
+      recordOpen({ tx, actor, now }, { ageMs: 0, timeZone: 'UTC' }),
+    );
+    expect(await getStatus()).toMatchObject({ streak: 5 });
+  });
+
   test('a date from a wrong clock is ignored', async () => {
     await server.pushChanges(client, [
       ...buildCompleteDays(today, 3),

@@ -8,6 +8,7 @@ import type { StoreName } from '@triada/domain/subscriptions/subscription';
 import type { ServerContext } from '../../feature';
 import type { RateLimit } from '../../http/rate-limiter';
 import type { Router } from '../../http/router';
+import { verifySession } from '../../http/verify-session';
 import { StoreVerificationError, type Store } from '../../ports/store';
 import { loadAccount } from '../accounts/load-account';
 import { refreshPurchase } from './refresh-purchase';
@@ -40,8 +41,7 @@ export function registerSubscriptionRoutes(router: Router, context: ServerContex
   });
 
   router.addUserRoute(submitReceiptEndpoint, async ({ params, input, now, runAsUser }) => {
-    // Checks that the session was not revoked, before a system transaction acts for it.
-    const userId = await runAsUser((_tx, actor) => Promise.resolve(actor.id));
+    const userId = await verifySession({ runAsUser });
     const store = getStore(params.store);
     await context.rateLimiter.countRequest(RECEIPT_LIMIT, userId);
 

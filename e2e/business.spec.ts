@@ -157,6 +157,21 @@ test('a pasted list saves its valid lines and keeps the others to correct', asyn
   await waitForSync(page);
 });
 
+test('an archived customer leaves the list until her next sale', async ({ page, createSeller }) => {
+  await openBusiness(page, await createSeller({ changes: buildBusinessWithSale() }));
+  await clickButton(page, /^Ana López/);
+  await clickButton(page, /^Archive/);
+  await clickButton(page, 'Back');
+  await expectText(page, 'Nobody matches');
+
+  await clickButton(page, 'New sale');
+  await getField(page, 'Search by name or phone').fill('ana');
+  await clickButton(page, /^Ana López/);
+  await clickButton(page, /^Vanilla shake/);
+  await clickButton(page, 'Save sale');
+  await expect(getButton(page, /^Ana López/)).toContainText('No app');
+});
+
 test.describe('with a linked client', () => {
   test.beforeEach(async ({ page, stack, createSeller }) => {
     const seller = await createSeller({ changes: buildBusinessWithSale({ downPaymentCents: 0 }) });

@@ -3,8 +3,8 @@ import { buildLine, buildSale } from '../testing/business-fixtures';
 import { buildSuppression, listAlerts } from './alerts';
 import { listSupplies } from './supplies';
 
-function listAlertsOn(today, { sales = [], daysSinceLastOpen = 0, states = [] }) {
-  const customers = [{ id: 'ana', supplies: listSupplies(sales), client: { daysSinceLastOpen } }];
+function listAlertsOn(today, { sales = [], daysSinceLastOpen = 0, states = [], isArchived = false }) {
+  const customers = [{ id: 'ana', isArchived, supplies: listSupplies(sales), client: { daysSinceLastOpen } }];
   return listAlerts({ customers, states, today, statusDate: today });
 }
 
@@ -18,6 +18,10 @@ describe('repurchase alerts', () => {
 
   test('there is no alert six days before the run-out date', () => {
     expect(listAlertsOn('2027-03-26', { sales })).toEqual([]);
+  });
+
+  test('an archived customer raises no alert', () => {
+    expect(listAlertsOn('2027-03-27', { sales, isArchived: true })).toEqual([]);
   });
 
   test('the alert is overdue after the run-out date', () => {

@@ -56,6 +56,7 @@ export function isSameOccurrence(alert: Alert, sinceDate: string): boolean {
 }
 
 function listRepurchaseAlerts(customer: Customer, today: string): RepurchaseAlert[] {
+  if (customer.isArchived) return [];
   return customer.supplies.flatMap((supply) => {
     const daysLeft = getDaysLeft(supply, today);
     if (daysLeft > REPURCHASE_NOTICE_DAYS) return [];

@@ -46,3 +46,8 @@ test("a join gives the client's new card what the seller typed, and nothing from
     { type: 'customer', id: 'typed', fields: { joinedToId: 'client-2' } },
   ]);
 });
+
+test('an archived former client is listed again once she links', () => {
+  const [luis] = buildCustomers([{ id: getClientCardId('2'), name: 'Luis', isArchived: true }]);
+  expect(luis.isArchived).toBe(false);
+});

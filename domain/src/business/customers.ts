@@ -1,6 +1,7 @@
 import { orderBy } from 'es-toolkit/array';
 import { foldText } from '../input/fold-text';
 import type { ClientStatus } from '../invites/client-status';
+import type { Currency } from '../profile/country';
 import { buildEdit, buildPatch } from '../sync/changes';
 import type { Change } from '../sync/protocol';
 import { listBalances, type Balance, type CustomerLedger } from './balances';
@@ -30,6 +31,8 @@ export interface Customer extends CustomerSummary {
   joinedCards: CustomerCard[];
   /** Absent for a customer who is not a linked client. */
   client?: ClientStatus;
+  /** Keeps her out of lists and alerts. Her sales and debts still count. Never true for a linked client. */
+  isArchived: boolean;
 }
 
 const EMPTY_SUMMARY: CustomerSummary = { balances: [], supplies: [], totals: [] };
@@ -77,7 +80,17 @@ export function listCustomers({ cards, clients, summariesById, fallbackName }: C
     const name = card?.name ?? client?.name ?? fallbackName;
     const searchText = foldText([name, client?.name, card?.phone].join(' '));
     const joinedCards = joinedCardsById.get(id) ?? [];
-    return { id, name, searchText, card, client, joinedCards, ...(summariesById.get(id) ?? EMPTY_SUMMARY) };
+    const isArchived = card?.isArchived === true && client === undefined;
+    return {
+      id,
+      name,
+      searchText,
+      card,
+      client,
+      joinedCards,
+      isArchived,
+      ...(summariesById.get(id) ?? EMPTY_SUMMARY),
+    };
   });
   return orderBy(customers, [({ client }) => client?.daysSinceLastOpen ?? -1, 'searchText'], ['desc', 'asc']);
 }
@@ -99,6 +112,11 @@ export function listOwedBalances({ balances }: CustomerSummary): Balance[] {
   return balances.filter((balance) => balance.owedCents > 0);
 }
 
+/** What each of `customers` who has a debt in `currency` owes in it. */
+export function listReceivables(customers: readonly Customer[], currency: Currency): Balance[] {
+  return customers.flatMap(listOwedBalances).filter((balance) => balance.currency === currency);
+}
+
 /** A join pairs a typed card with a client. */
 export function listJoinCandidates(customer: Customer, customers: readonly Customer[]): Customer[] {
   const hasTypedCard = ({ id, card }: Customer): boolean => card !== undefined && !isClientCardId(id);
@@ -118,4 +136,8 @@ export function buildJoin(typedCard: CustomerCard, client: Customer): Change[] {
     buildEdit('customer', client.id, { name, phone, locale }, mergedFields),
     buildPatch('customer', typedCard.id, { joinedToId: client.id }),
   ];
+}
+
+export function buildArchiveChange(customerId: string, isArchived: boolean): Change {
+  return buildPatch('customer', customerId, { isArchived });
 }

@@ -65,6 +65,7 @@ export const customerSchema = z.strictObject({
   openingBalance: z.strictObject(datedAmountShape).optional(),
   /** The linked client's card that this typed card was joined to. */
   joinedToId: referenceSchema.optional(),
+  isArchived: z.boolean().optional(),
 });
 export type CustomerCard = z.infer<typeof customerSchema> & { id: string };
 

@@ -1,3 +1,4 @@
+import { buildListPriceConversions } from '@triada/domain/business/list-prices';
 import {
   BUSINESS_SETTINGS_ID,
   businessSettingsSchema,
@@ -18,7 +19,8 @@ import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useSession } from '../../sync/session-context';
 import { Button } from '../../ui/button';
-import { RadioList } from '../../ui/check-row';
+import { ListCard } from '../../ui/card';
+import { CheckRow, RadioList } from '../../ui/check-row';
 import { Field } from '../../ui/field';
 import { Header } from '../../ui/header';
 import { navigateBack } from '../../ui/navigation';
@@ -26,7 +28,7 @@ import { Footnote } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useProfile } from '../profile/profile-context';
 import { EditGate } from './fallback-screens';
-import { useBusinessSettings } from './queries';
+import { useBusinessSettings, useProducts } from './queries';
 import { businessStrings } from './strings';
 import { TaxRateField } from './tax-rate-field';
 
@@ -49,16 +51,26 @@ function SetupForm({ settings, onSaved }: SetupFormProps): ReactNode {
     taxPct: DEFAULT_TAX_PCTS[profile.country],
     ...initialValues,
   });
-  const country = useWatch({ control: form.control, name: 'country' });
+  const products = useProducts() ?? [];
+  const [country, typedTaxPct] = useWatch({ control: form.control, name: ['country', 'taxPct'] });
+  const taxPct = businessSettingsSchema.shape.taxPct.safeParse(typedTaxPct).data;
+  const priceConversions =
+    settings && taxPct !== undefined
+      ? buildListPriceConversions(products, settings, { country, taxPct })
+      : [];
+  const [convertsPrices, setConvertsPrices] = useState(true);
   const [separatesIva, setSeparatesIva] = useState(settings?.taxPct !== 0);
 
-  function resetTaxRate(taxPct: number): void {
-    setSeparatesIva(taxPct > 0);
-    form.setValue('taxPct', taxPct, { shouldDirty: true, shouldValidate: true });
+  function resetTaxRate(newTaxPct: number): void {
+    setSeparatesIva(newTaxPct > 0);
+    form.setValue('taxPct', newTaxPct, { shouldDirty: true, shouldValidate: true });
   }
 
   const saveSettings = form.handleSubmit(async (values) => {
-    await store.saveChanges([buildEdit('businessSettings', BUSINESS_SETTINGS_ID, initialValues, values)]);
+    await store.saveChanges([
+      buildEdit('businessSettings', BUSINESS_SETTINGS_ID, initialValues, values),
+      ...(convertsPrices ? priceConversions : []),
+    ]);
     onSaved?.();
   });
 
@@ -104,6 +116,17 @@ function SetupForm({ settings, onSaved }: SetupFormProps): ReactNode {
       )}
       {(country === 'US' || separatesIva) && (
         <TaxRateField control={form.control} name="taxPct" country={country} hint={t(`taxHint.${country}`)} />
+      )}
+      {priceConversions.length > 0 && (
+        <ListCard>
+          <CheckRow
+            role="checkbox"
+            label={t(taxPct === 0 ? 'addIvaToPrices' : 'removeIvaFromPrices')}
+            description={t('priceConversionDetail')}
+            isChecked={convertsPrices}
+            onPress={() => setConvertsPrices(!convertsPrices)}
+          />
+        </ListCard>
       )}
       {settings && <Footnote icon={Info} text={t('pastSalesStay')} />}
       <DiscardGuard control={form.control} />

@@ -35,6 +35,9 @@ export const businessStrings = defineStrings({
     'taxHint.MX': 'It is 16% in most of the country, and 8% in the border zone.',
     'taxHint.US': "It's added on top of your price. Type 0 if you don't collect it.",
     taxError: 'Type a rate from 0 to {{max}}, with up to three decimals.',
+    addIvaToPrices: 'Add IVA to my list prices',
+    removeIvaFromPrices: 'Remove IVA from my list prices',
+    priceConversionDetail: 'So that your next sales show the right profit.',
     pastSalesStay: 'Changes here never alter past sales.',
   },
   es: {
@@ -70,6 +73,9 @@ export const businessStrings = defineStrings({
     'taxHint.MX': 'Es 16% en casi todo el país y 8% en la zona fronteriza.',
     'taxHint.US': 'Se suma a tu precio. Escribe 0 si no lo cobras.',
     taxError: 'Escribe una tasa de 0 a {{max}}, con hasta tres decimales.',
+    addIvaToPrices: 'Sumar el IVA a mis precios de lista',
+    removeIvaFromPrices: 'Quitar el IVA de mis precios de lista',
+    priceConversionDetail: 'Para que tus próximas ventas den la ganancia correcta.',
     pastSalesStay: 'Estos cambios no alteran tus ventas anteriores.',
   },
 });

@@ -7,9 +7,9 @@ import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { customerStrings } from './strings';
 
-export function useLastOpenLabel({ client }: Customer): string {
+export function useLastOpenLabel({ client, isArchived }: Customer): string {
   const t = useStrings(customerStrings);
-  if (!client) return t('noApp');
+  if (!client) return t(isArchived ? 'archived' : 'noApp');
   return client.openedToday ? t('openedToday') : t('lastOpened', { count: client.daysSinceLastOpen });
 }
 

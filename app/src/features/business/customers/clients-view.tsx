@@ -137,7 +137,11 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
 
   const { customers } = directory;
   const filter = CLIENT_FILTERS.find((name) => name === params.filter) ?? 'all';
-  const matches = searchCustomers(filterCustomers(customers, filter, alertsByCustomerId), query);
+  const searchesEveryone = filter === 'all' && query.trim() !== '';
+  const matches = searchCustomers(
+    searchesEveryone ? customers : filterCustomers(customers, filter, alertsByCustomerId),
+    query,
+  );
   const hasClients = customers.some(({ client }) => client);
   const isStatusOutdated = hasClients && clientsQuery.isError;
   const inviteCard = canEdit && <InviteCard />;

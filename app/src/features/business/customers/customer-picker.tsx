@@ -38,7 +38,8 @@ export function CustomerPicker({
 }: CustomerPickerProps): ReactNode {
   const t = useStrings(customerStrings);
   const [query, setQuery] = useState('');
-  const matches = sortBy(searchCustomers(customers, query), ['searchText']);
+  const candidates = query.trim() === '' ? customers.filter(({ isArchived }) => !isArchived) : customers;
+  const matches = sortBy(searchCustomers(candidates, query), ['searchText']);
 
   return (
     <ListScreen

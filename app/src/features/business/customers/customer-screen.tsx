@@ -16,6 +16,7 @@ import { ListHeader } from '../list-header';
 import { openNewSale } from '../navigation';
 import { useCanEditBusiness, useCustomerLedger } from '../queries';
 import { businessStrings } from '../strings';
+import { ArchiveCard } from './archive-card';
 import { CustomerGate } from './customer-gate';
 import { BalanceCard, ContactCard, JoinCard, SupplyRow } from './customer-sections';
 import { LedgerRow, listLedgerEntries } from './ledger-row';
@@ -79,6 +80,7 @@ function CustomerPage({ customer, customers }: { customer: Customer; customers: 
       ListFooterComponent={
         <Column style={{ paddingTop: 12 }}>
           {canEdit && <JoinCard customer={customer} customers={customers} />}
+          {canEdit && <ArchiveCard customer={customer} />}
           {customer.client && <RemoveClientButton client={customer.client} onRemoved={navigateBack} />}
         </Column>
       }

@@ -1,3 +1,4 @@
+import { buildArchiveChange } from '@triada/domain/business/customers';
 import { getSaleTotals } from '@triada/domain/business/sale-figures';
 import { applyCurrentTerms, buildSaleLine, listSellableProducts } from '@triada/domain/business/sale-lines';
 import { findSupply } from '@triada/domain/business/supplies';
@@ -56,7 +57,11 @@ function NewSaleForm(sources: SaleFormSources): ReactNode {
     const { date, instant } = getDeviceTime();
     const lines = applyCurrentTerms(values.lines, products, settings);
     const sale = { ...convertToSale(values, date), lines, recordedAt: instant };
-    await store.saveChanges([buildCreate('sale', randomUUID(), sale)]);
+    const customer = directory.customersByCardId.get(sale.customerId);
+    await store.saveChanges([
+      buildCreate('sale', randomUUID(), sale),
+      ...(customer?.isArchived ? [buildArchiveChange(customer.id, false)] : []),
+    ]);
     showToast({ message: t('saved', { amount: formatMoney(getSaleTotals(sale).profitCents) }) });
     await closeDraft();
   });

@@ -1,6 +1,6 @@
-import { listOwedBalances } from '@triada/domain/business/customers';
+import { listReceivables } from '@triada/domain/business/customers';
 import type { MonthSummary } from '@triada/domain/business/sales-summary';
-import type { Currency } from '@triada/domain/profile/country';
+import { currencySchema, type Currency } from '@triada/domain/profile/country';
 import { getMonthRange } from '@triada/domain/time/calendar';
 import { uniq } from 'es-toolkit/array';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -52,9 +52,7 @@ function SalesList({ directory, allSummaries, latestSummary, ...screenProps }: S
   const month = selectedMonth ?? currentMonth;
   const summaries = allSummaries.filter((summary) => summary.currency === currency);
   const monthSummary = summaries.find((summary) => summary.month === month);
-  const balances = directory.customers
-    .flatMap(listOwedBalances)
-    .filter((balance) => balance.currency === currency);
+  const balances = listReceivables(directory.customers, currency);
   const { sales = [], loadMore } = useMonthSales(month, currency);
 
   const overview = (
@@ -113,7 +111,14 @@ export function SalesView({ header }: { header: ReactNode }): ReactNode {
     <Button label={tBusiness('newSale')} onPress={() => openNewSale()} />
   );
 
-  if (directory && summaries && latestSummary) {
+  if (!directory || !summaries) {
+    return (
+      <Screen header={header} footer={footer}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  if (latestSummary) {
     return (
       <SalesList
         header={header}
@@ -127,11 +132,14 @@ export function SalesView({ header }: { header: ReactNode }): ReactNode {
   return (
     <Screen header={header} footer={footer}>
       <BusinessNotice />
-      {summaries?.length === 0 ? (
-        <EmptyState icon={ReceiptText} tone="money" title={t('emptyTitle')} message={t('emptyMessage')} />
-      ) : (
-        <LoadingState />
-      )}
+      {currencySchema.options.map((currency) => (
+        <OwedCard
+          key={currency}
+          currency={currency}
+          balances={listReceivables(directory.customers, currency)}
+        />
+      ))}
+      <EmptyState icon={ReceiptText} tone="money" title={t('emptyTitle')} message={t('emptyMessage')} />
     </Screen>
   );
 }

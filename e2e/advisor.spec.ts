@@ -57,10 +57,17 @@ test("a question about a customer is answered without sending the customer's nam
   expect((await adviceRequest).postData()).not.toMatch(/marco/i);
 });
 
-test('a question asked offline can be retried', async ({ page, stack, createUser }) => {
+test('a suggested question is answered offline', async ({ page, stack, createUser }) => {
+  await openAdvisor({ page, stack, createUser }, [DEBTOR]);
+  await blockApi(page);
+  await clickButton(page, 'Who owes me?');
+  await expectText(page, 'One person owes you $450.00.');
+});
+
+test('a question typed offline can be retried', async ({ page, stack, createUser }) => {
   await openAdvisor({ page, stack, createUser }, [DEBTOR]);
   const unblockApi = await blockApi(page);
-  await clickButton(page, 'Who owes me?');
+  await askQuestion(page, 'who has not paid');
   await expectText(page, 'Needs connection');
 
   await unblockApi();

@@ -4,6 +4,9 @@ import { classifyQuestion } from './classify-question';
 const QUESTIONS_BY_TOPIC = {
   debts: [
     '¿Quién me debe?',
+    'pagos pendientes',
+    'cuánto dinero tengo en la calle',
+    'who is behind on payments',
     'kien me deve mas',
     'a quien le tengo que cobrar',
     'Who owes me?',
@@ -11,6 +14,8 @@ const QUESTIONS_BY_TOPIC = {
   ],
   repurchases: [
     '¿A quién se le acaba?',
+    'quién necesita más producto',
+    'a quien le puedo vender hoy',
     'recompras de esta semana',
     'Who is running out?',
     'who needs a refill',
@@ -24,6 +29,12 @@ const QUESTIONS_BY_TOPIC = {
   unknown: [
     'va a llover?',
     'hello',
+    'what is the best product for diabetes',
+    'cual es el mejor producto para bajar de peso',
+    'how much tax do I owe',
+    'cuanto cobre este mes',
+    'como va mi equipo',
+    'como borro una venta',
     'cuanto voy a ganar',
     'how much did I sell yesterday',
     'que producto se vende menos',

@@ -4,8 +4,8 @@ import {
   type BusinessStats,
   type CustomerAction,
   type CustomerStats,
-  type GeneralAction,
 } from '@triada/domain/advisor/contract';
+import { isActionOpen } from '@triada/domain/advisor/open-actions';
 import { clamp, groupBy, mapValues, maxBy, medianBy } from 'es-toolkit';
 
 const QUIET_AFTER_DAYS = 3;
@@ -83,18 +83,15 @@ function selectCustomerActions(customers: CustomerStats[]): CustomerAction[] {
 }
 
 /** Selects missing set-up first, then the most pressing customers, one action each, then routine work. */
-export function selectActions({ isSetUp, productCount, customers }: BusinessStats): AdvisorAction[] {
-  const setUpKinds: GeneralAction['kind'][] = [];
-  if (!isSetUp) setUpKinds.push('setUp');
-  if (productCount === 0) setUpKinds.push('addProducts');
-  if (customers.length === 0) setUpKinds.push('addCustomers');
-
+export function selectActions(stats: BusinessStats): AdvisorAction[] {
   const actions: AdvisorAction[] = [
-    ...setUpKinds.map((kind) => ({ kind })),
-    ...selectCustomerActions(customers),
+    { kind: 'setUp' },
+    { kind: 'addProducts' },
+    { kind: 'addCustomers' },
+    ...selectCustomerActions(stats.customers),
     { kind: 'recordSale' },
     { kind: 'inviteClients' },
     { kind: 'reviewSales' },
   ];
-  return actions.slice(0, ACTION_COUNT);
+  return actions.filter((action) => isActionOpen(action, stats)).slice(0, ACTION_COUNT);
 }

@@ -41,7 +41,7 @@ export function listCustomerStats(
     } = customer;
     const [balance] = listOwedBalances(customer);
     const alert = alertsByCustomerId.get(customer.id);
-    const lastSaleDate = getLastSaleDate(customer);
+    const lastSaleDate = customer.isArchived ? undefined : getLastSaleDate(customer);
 
     return {
       id: index,

@@ -30,7 +30,7 @@ function AdvisorChat({ header, figures }: { header: ReactNode; figures: Business
   const scrollViewRef = useRef<ScrollView>(null);
   const { exchanges, call, askQuestion } = useChat(figures);
   const lastExchange = exchanges.at(-1);
-  const suggestions = SUGGESTED_TOPICS.map((topic) => t(`suggestion.${topic}`));
+  const suggestions = SUGGESTED_TOPICS.map((topic) => ({ topic, question: t(`suggestion.${topic}`) }));
 
   function scrollToExchange({ nativeEvent }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - CONTENT_STYLE.paddingTop });
@@ -58,8 +58,8 @@ function AdvisorChat({ header, figures }: { header: ReactNode; figures: Business
           </Column>
         ))}
         <Row wrap gap={8}>
-          {suggestions.map((suggestion) => (
-            <Chip key={suggestion} label={suggestion} onPress={() => askQuestion(suggestion)} />
+          {suggestions.map(({ topic, question }) => (
+            <Chip key={topic} label={question} onPress={() => askQuestion(question, topic)} />
           ))}
         </Row>
       </ScrollView>

@@ -1,3 +1,4 @@
+import { getLastSaleDate } from '@triada/domain/advisor/customer-stats';
 import { isClientInactive } from '@triada/domain/business/alerts';
 import { listOwedBalances } from '@triada/domain/business/customers';
 import { currencySchema } from '@triada/domain/profile/country';
@@ -67,7 +68,7 @@ export function buildBestCustomerReply({ customers, t, formatAmount }: ReplyCont
   };
 }
 
-export function buildCustomerReply({ mentionedCustomers, t, formatAmount }: ReplyContext): Reply {
+export function buildCustomerReply({ mentionedCustomers, t, formatAmount, formatDate }: ReplyContext): Reply {
   const [customer] = mentionedCustomers;
   const rows = mentionedCustomers.map((mentionedCustomer) => ({ customer: mentionedCustomer }));
   if (!customer) return { sentences: [t('unknown')] };
@@ -77,5 +78,21 @@ export function buildCustomerReply({ mentionedCustomers, t, formatAmount }: Repl
   const sentences = listOwedBalances(customer).map(({ owedCents, currency }) =>
     t('owes', { name, amount: formatAmount(owedCents, currency) }),
   );
-  return { sentences: sentences.length > 0 ? sentences : [t('owesNothing', { name })], rows };
+  if (sentences.length === 0) sentences.push(t('owesNothing', { name }));
+
+  const lastSaleDate = getLastSaleDate(customer);
+  if (lastSaleDate === undefined) return { sentences, rows };
+  const supplySentences = customer.supplies
+    .filter(({ soldOn }) => soldOn === lastSaleDate)
+    .map(({ lastLine, runOutDate }) =>
+      t('supply', { product: lastLine.productName, date: formatDate(runOutDate, 'withYear') }),
+    );
+  return {
+    sentences: [
+      ...sentences,
+      t('lastPurchase', { date: formatDate(lastSaleDate, 'withYear') }),
+      ...supplySentences,
+    ],
+    rows,
+  };
 }

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
@@ -10,16 +11,18 @@ import { answerStrings } from './answer-strings';
 import type { Reply } from './reply';
 import type { Exchange } from './use-chat';
 
-const MAX_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 5;
+const ROW_COUNT_STEP = 20;
 
 function ReplyCard({ sentences, rows = [] }: Reply): ReactNode {
   const t = useStrings(answerStrings);
+  const [visibleRowCount, setVisibleRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Card>
       <Text aria-live="polite">{sentences.join(' ')}</Text>
       {rows.length > 0 && (
         <View>
-          {rows.slice(0, MAX_ROW_COUNT).map(({ customer, detail, value }, index) => (
+          {rows.slice(0, visibleRowCount).map(({ customer, detail, value }, index) => (
             <ListRow
               key={index}
               title={customer.name}
@@ -30,8 +33,13 @@ function ReplyCard({ sentences, rows = [] }: Reply): ReactNode {
           ))}
         </View>
       )}
-      {rows.length > MAX_ROW_COUNT && (
-        <Text variant="caption">{t('moreRows', { count: rows.length - MAX_ROW_COUNT })}</Text>
+      {rows.length > visibleRowCount && (
+        <Button
+          variant="text"
+          color="money"
+          label={t('moreRows')}
+          onPress={() => setVisibleRowCount(visibleRowCount + ROW_COUNT_STEP)}
+        />
       )}
     </Card>
   );

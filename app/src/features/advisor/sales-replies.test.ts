@@ -9,6 +9,7 @@ function buildMonth(month, productName, profitCents, currency = 'USD') {
     month,
     currency,
     profitCents,
+    totalCents: profitCents * 3,
     saleCount: 2,
     products: [{ productId: productName, productName, profitCents }],
   };
@@ -29,8 +30,21 @@ const context = {
 
 test('last month is compared with the month before it', () => {
   expect(buildSalesReply({ ...context, period: 'lastMonth' }).sentences).toEqual([
-    "December's profit was $60.00 USD from 2 sales.",
-    "That's $10.00 USD more than in all of November.",
+    "December's profit was $60.00 USD from 2 sales worth $180.00 USD.",
+    "That's $10.00 USD more profit than in all of November.",
+  ]);
+});
+
+test('a first month is compared with nothing', () => {
+  expect(buildSalesReply({ ...context, months: context.months.slice(2) }).sentences).toEqual([
+    'So far in January, your profit is $20.00 USD from 2 sales worth $60.00 USD.',
+  ]);
+});
+
+test('a month with no sales still reports the month before it', () => {
+  expect(buildSalesReply({ ...context, months: context.months.slice(0, 2) }).sentences).toEqual([
+    'You have no sales in January.',
+    "December's profit was $60.00 USD from 2 sales worth $180.00 USD.",
   ]);
 });
 

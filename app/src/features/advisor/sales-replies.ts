@@ -1,3 +1,4 @@
+import type { MonthSummary } from '@triada/domain/business/sales-summary';
 import { currencySchema } from '@triada/domain/profile/country';
 import { getMonthRange } from '@triada/domain/time/calendar';
 import { groupBy, maxBy } from 'es-toolkit/array';
@@ -11,28 +12,42 @@ function getComparisonKey(differenceCents: number): 'more' | 'less' | 'same' {
   return differenceCents > 0 ? 'more' : 'less';
 }
 
+function describeMonth(
+  { month, currency, profitCents, totalCents, saleCount }: MonthSummary,
+  { today, t, formatDate, formatAmount }: ReplyContext,
+): string {
+  return t(month === getMonthRange(today).from ? 'thisMonth' : 'lastMonth', {
+    month: formatDate(month, 'month'),
+    amount: formatAmount(profitCents, currency),
+    total: formatAmount(totalCents, currency),
+    count: saleCount,
+  });
+}
+
 export function buildSalesReply(context: ReplyContext): Reply {
   const { period = 'thisMonth', today, months, t, formatDate, formatAmount } = context;
   const month = getMonthRange(today, MONTH_OFFSETS[period]).from;
   const previousMonth = getMonthRange(month, -1).from;
   const summaries = months.filter((summary) => summary.month === month);
-  if (summaries.length === 0)
-    return { sentences: [t('noMonthSales', { month: formatDate(month, 'month') })] };
+  const previousSummaries = months.filter((summary) => summary.month === previousMonth);
+  if (summaries.length === 0) {
+    return {
+      sentences: [
+        t('noMonthSales', { month: formatDate(month, 'month') }),
+        ...previousSummaries.map((summary) => describeMonth(summary, context)),
+      ],
+    };
+  }
 
-  const sentences = summaries.flatMap(({ currency, profitCents, saleCount }) => {
-    const previous = months.find(
-      (summary) => summary.month === previousMonth && summary.currency === currency,
-    );
-    const differenceCents = profitCents - (previous?.profitCents ?? 0);
+  const sentences = summaries.flatMap((summary) => {
+    const previous = previousSummaries.find(({ currency }) => currency === summary.currency);
+    if (!previous) return describeMonth(summary, context);
+    const differenceCents = summary.profitCents - previous.profitCents;
     return [
-      t(period, {
-        month: formatDate(month, 'month'),
-        amount: formatAmount(profitCents, currency),
-        count: saleCount,
-      }),
+      describeMonth(summary, context),
       t(getComparisonKey(differenceCents), {
         month: formatDate(previousMonth, 'month'),
-        amount: formatAmount(Math.abs(differenceCents), currency),
+        amount: formatAmount(Math.abs(differenceCents), summary.currency),
       }),
     ];
   });

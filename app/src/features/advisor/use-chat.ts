@@ -1,5 +1,6 @@
 import { adviseSalesEndpoint, type AdvisorAnswer } from '@triada/domain/advisor/contract';
 import { maskCustomerNames } from '@triada/domain/advisor/mask-names';
+import type { Customer } from '@triada/domain/business/customers';
 import { useState } from 'react';
 import { useFormatters } from '../../i18n/formatters';
 import { getLocale, useStrings } from '../../i18n/strings';
@@ -42,8 +43,8 @@ export interface Exchange {
 interface Chat {
   exchanges: Exchange[];
   call: AiCall;
-  /** Replaces an unanswered question, if there is one. */
-  askQuestion: (question: string) => Promise<void>;
+  /** Replaces an unanswered question, if there is one. With a `topic`, it needs no connection. */
+  askQuestion: (question: string, topic?: AdvisorAnswer['topic']) => Promise<void>;
 }
 
 export function useChat({ stats, customers, alerts }: BusinessFigures): Chat {
@@ -56,17 +57,16 @@ export function useChat({ stats, customers, alerts }: BusinessFigures): Chat {
   };
   const [exchanges, setExchanges] = useState<Exchange[]>([]);
 
-  async function requestReply(question: string, signal: AbortSignal): Promise<Reply> {
-    const { text, mentionedCustomers } = maskCustomerNames(question, customers);
-    const input = { locale: getLocale(), stats, question: text };
-    const { answer } = await callAiEndpoint(session, adviseSalesEndpoint, { input, signal });
-
+  async function buildReply(
+    { topic, period }: AdvisorAnswer,
+    mentionedCustomers: Customer[] = [],
+  ): Promise<Reply> {
     const months = await loadMonthSummaries(session.database);
-    const buildReply = REPLY_BUILDERS[answer?.topic ?? 'unknown'];
-    return buildReply({
+    const today = getDeviceTime().date;
+    return REPLY_BUILDERS[topic]({
       ...wording,
-      period: answer?.period,
-      today: getDeviceTime().date,
+      period,
+      today,
       customers,
       mentionedCustomers,
       alerts,
@@ -74,10 +74,19 @@ export function useChat({ stats, customers, alerts }: BusinessFigures): Chat {
     });
   }
 
-  async function askQuestion(question: string): Promise<void> {
+  async function requestReply(question: string, signal: AbortSignal): Promise<Reply> {
+    const { text, mentionedCustomers } = maskCustomerNames(question, customers);
+    const input = { locale: getLocale(), stats, question: text };
+    const { answer } = await callAiEndpoint(session, adviseSalesEndpoint, { input, signal });
+    return buildReply(answer ?? { topic: 'unknown' }, mentionedCustomers);
+  }
+
+  async function askQuestion(question: string, topic?: AdvisorAnswer['topic']): Promise<void> {
     const answeredExchanges = exchanges.filter((exchange) => exchange.reply);
     setExchanges([...answeredExchanges, { question }]);
-    const reply = await call.runCall((signal) => requestReply(question, signal));
+    const reply = await call.runCall((signal) =>
+      topic ? buildReply({ topic }) : requestReply(question, signal),
+    );
     if (reply) setExchanges([...answeredExchanges, { question, reply }]);
   }
 

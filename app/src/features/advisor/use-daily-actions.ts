@@ -4,6 +4,7 @@ import {
   type CustomerAction,
   type GeneralAction,
 } from '@triada/domain/advisor/contract';
+import { isActionOpen } from '@triada/domain/advisor/open-actions';
 import type { Customer } from '@triada/domain/business/customers';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
@@ -28,7 +29,7 @@ function resolveAction(action: AdvisorAction, customers: Customer[]): DailyActio
   return customer ? [{ kind: action.kind, cardId: customer.id }] : [];
 }
 
-/** Returns the last actions at once, and asks for new ones whenever the figures change. */
+/** Returns at once those of the last actions that are still open, and asks for new ones whenever the figures change. */
 export function useDailyActions({ stats, customers }: BusinessFigures): DailyActions {
   const session = useSession();
   const call = useAiCall();
@@ -55,5 +56,11 @@ export function useDailyActions({ stats, customers }: BusinessFigures): DailyAct
     if (isFocused) startRefresh();
   }, [statsJson, isFocused]);
 
-  return { actions, call, refreshActions };
+  function isOpen(action: DailyAction): boolean {
+    if (!('cardId' in action)) return isActionOpen(action, stats);
+    const customerId = customers.findIndex(({ id }) => id === action.cardId);
+    return isActionOpen({ kind: action.kind, customerId }, stats);
+  }
+
+  return { actions: actions.filter(isOpen), call, refreshActions };
 }

@@ -98,6 +98,20 @@ test('check 6: a product sold 26 days ago shows a badge, and sells again in thre
   await expectText(page, "You're all caught up");
 });
 
+test('on a small phone the profit and the credit option show without scrolling', async ({
+  page,
+  createSeller,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openBusiness(page, await createSeller({ changes: buildBusiness() }));
+  await clickButton(page, 'New sale');
+  await clickButton(page, /^Ana López/);
+  await clickButton(page, /^Vanilla shake/);
+
+  await expect(page.getByRole('radio', { name: 'On credit' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('$350.00', { exact: true })).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a sync announces an alert without a name, and the alert can be snoozed', async ({
   page,
   createSeller,

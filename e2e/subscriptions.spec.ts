@@ -171,3 +171,11 @@ test('a client sees prices only once her coverage has ended', async ({ page, sta
   await page.reload();
   await expectText(page, '$129.00');
 });
+
+test('a new ambassador is led to her business', async ({ page, createUser }) => {
+  await openSubscription(page, await createUser());
+  await selectOption(page, 'For my business');
+  await clickButton(page, 'Start my 14 free days');
+  await clickButton(page, 'Go to my business');
+  await expect(getButton(page, /Set up my business/)).toBeVisible();
+});

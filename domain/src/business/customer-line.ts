@@ -32,6 +32,7 @@ const NAME_WITH_NUMBER_PATTERN =
 const SEVERAL_NAMES_PATTERN = /^[^,\d]*\p{L}(?:, ?\p{L}[^,\d]*){2,}$/u;
 /** A check mark, a checked box or WhatsApp's strikethrough, any of which may mean "paid". */
 const SETTLED_MARK_PATTERN = /[✓✔✅☑]|\[x\]|~.+~/iu;
+const SPREADSHEET_ERROR_PATTERN = /#¡?[A-Z/0]+[!?]/;
 const WORD_SEPARATOR_PATTERN = /[\s,;:|"=$*_/~]+/;
 
 /** Words that label a phone or an amount, or stand for an empty cell. */
@@ -74,6 +75,7 @@ export function parseCustomerLine(
   country: Country,
 ): { customer: ParsedCustomer } | { error: LineError } {
   if (line.includes('@')) return { error: 'extraText' };
+  if (SPREADSHEET_ERROR_PATTERN.test(line)) return { error: 'amount' };
   if (SEVERAL_NAMES_PATTERN.test(line) && line.split(',').every((cell) => listWords(cell).length > 0))
     return { error: 'severalNames' };
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { MAX_LIST_LINES, parseCustomerList } from './customer-list';
+import { formatInvalidLines, MAX_LIST_LINES, parseCustomerList } from './customer-list';
 import { customerSchema } from './records';
 
 const ANA = { name: 'Ana López', phone: '+525512345678', owedCents: 116_050 };
@@ -70,6 +70,7 @@ test.each([
   ['Ana liquidó 200', 'amount'],
   ['Ana le debo 200', 'amount'],
   ['Ana 200 ✅', 'amount'],
+  ['Ana\t#¡DIV/0!', 'amount'],
   ['~Ana 200~', 'amount'],
   ['Ana debe mil quinientos', 'amount'],
   ['Ana, Bety, Carla', 'severalNames'],
@@ -120,6 +121,11 @@ test("leaves out a spreadsheet's other columns", () => {
 
 test('an amount in a column of payments is not read as a debt', () => {
   expect(listStatuses('Nombre,Abono\nAna,200\nBety,')).toEqual(['ignored', 'invalid', 'new']);
+});
+
+test('the lines left to correct keep their header', () => {
+  const lines = parseCustomerList('Nombre,Abono\nAna,200\nBety,', 'MX', []);
+  expect(formatInvalidLines(lines)).toBe('Nombre,Abono\nAna,200');
 });
 
 test('a namesake with another phone is a new customer', () => {

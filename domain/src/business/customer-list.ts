@@ -110,3 +110,12 @@ export function parseCustomerList(
       : { ...source, status: 'invalid', error: 'conflictingAmount' };
   });
 }
+
+/** Returns the text of the invalid lines, under the header that explains their columns. Empty if there are none. */
+export function formatInvalidLines(lines: readonly ListedLine[]): string {
+  if (!lines.some(({ status }) => status === 'invalid')) return '';
+  return lines
+    .filter(({ status, text }) => status === 'invalid' || isHeader(normalizeLine(text)))
+    .map(({ text }) => text)
+    .join('\n');
+}

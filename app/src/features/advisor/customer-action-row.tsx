@@ -11,6 +11,7 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/formatters';
 import { useStrings } from '../../i18n/strings';
+import { customerStrings } from '../business/customers/strings';
 import type { MessageTopic } from '../business/customers/use-customer-messages';
 import { openNewPayment } from '../business/navigation';
 import { useAmountFormat } from '../business/use-amount-format';
@@ -29,9 +30,10 @@ function getRunOutKey(daysLeft: number): 'ranOutOn' | 'runsOutToday' | 'runsOutO
   return daysLeft < 0 ? 'ranOutOn' : 'runsOutOn';
 }
 
-/** Words an action with the device's current figures. Renders nothing once its reason is gone. */
+/** Words an action with the device's current figures. */
 export function CustomerActionRow({ kind, customer, alert, onMessage }: CustomerActionRowProps): ReactNode {
   const t = useStrings(advisorStrings);
+  const tCustomers = useStrings(customerStrings);
   const { formatDate } = useFormatters();
   const formatAmount = useAmountFormat();
   const { name, client } = customer;
@@ -61,13 +63,15 @@ export function CustomerActionRow({ kind, customer, alert, onMessage }: Customer
         icon={HandCoins}
         tone="money"
         title={t('stillOwes', { name, amount: formatAmount(balance.owedCents, balance.currency) })}
-        detail={t('owedSince', { date: formatDate(balance.debts[0].date, 'withYear') })}
-        buttonLabel={t('recordPayment')}
+        detail={tCustomers(balance.debts[0].saleId === undefined ? 'owedBefore' : 'owedSince', {
+          date: formatDate(balance.debts[0].date, 'withYear'),
+        })}
+        buttonLabel={tCustomers('recordPayment')}
         onPress={() => openNewPayment(customer.id)}
       />
     );
   }
-  if (kind === 'checkIn' && client && !client.openedToday) {
+  if (kind === 'checkIn' && client) {
     return (
       <ActionRow
         icon={HeartHandshake}
@@ -89,7 +93,7 @@ export function CustomerActionRow({ kind, customer, alert, onMessage }: Customer
       />
     );
   }
-  if (kind === 'congratulate' && client && client.streak > 0) {
+  if (kind === 'congratulate' && client) {
     return (
       <ActionRow
         icon={Flame}

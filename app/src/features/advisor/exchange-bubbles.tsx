@@ -13,13 +13,27 @@ import type { Exchange } from './use-chat';
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_STEP = 20;
+const AMOUNT_PATTERN = /(−?\$[\d,]+\.\d\d)/;
 
 function ReplyCard({ sentences, rows = [] }: Reply): ReactNode {
   const t = useStrings(answerStrings);
   const [visibleRowCount, setVisibleRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Card>
-      <Text aria-live="polite">{sentences.join(' ')}</Text>
+      <Text aria-live="polite">
+        {sentences
+          .join(' ')
+          .split(AMOUNT_PATTERN)
+          .map((part, index) =>
+            AMOUNT_PATTERN.test(part) ? (
+              <Text key={index} variant="strong">
+                {part}
+              </Text>
+            ) : (
+              part
+            ),
+          )}
+      </Text>
       {rows.length > 0 && (
         <View>
           {rows.slice(0, visibleRowCount).map(({ customer, detail, value }, index) => (

@@ -43,6 +43,7 @@ export function PlanPicker({ selectedPlan, onSelect }: PlanPickerProps): ReactNo
           onChange={(value) => onSelect(value === audience ? selectedPlan : DEFAULT_PLANS[value])}
         />
       )}
+      {audience === 'ambassador' && <Text variant="caption">{t('seatsHint')}</Text>}
       <Column role="radiogroup" aria-label={t('plans')} gap={8}>
         {listPlans(audience).map((plan) => (
           <PlanOption

@@ -1,5 +1,6 @@
 import { getPurchaseKind } from '@triada/domain/subscriptions/plan-change';
 import { isAmbassadorPlan, type Plan } from '@triada/domain/subscriptions/plans';
+import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
 import { commonStrings } from '../../i18n/common-strings';
@@ -74,6 +75,8 @@ export function PurchaseButton({ plan, actions }: { plan: Plan; actions: Purchas
   const offersQuery = useStoreOffers();
   const offer = offersQuery.data?.find((candidate) => candidate.plan === plan);
 
+  if (purchaseKind === 'current' && isAmbassadorPlan(plan))
+    return <Button label={t('openBusiness')} onPress={() => router.dismissTo('/business')} />;
   if (purchaseKind === 'current' || purchaseKind === 'otherStore') return null;
   if (offer) return <OfferButton offer={offer} isChange={purchaseKind === 'change'} actions={actions} />;
   if (offersQuery.isFetching)

@@ -5,6 +5,7 @@ export const purchaseStrings = defineStrings({
   en: {
     startTrial: 'Start my {{days}} free days',
     subscribe: 'Subscribe',
+    openBusiness: 'Go to my business',
     changePlan: 'Change to {{plan}}',
     trialSummary: 'Then {{price}}. Cancel anytime.',
     priceSummary: '{{price}}. Cancel anytime.',
@@ -45,6 +46,7 @@ export const purchaseStrings = defineStrings({
   es: {
     startTrial: 'Empezar mis {{days}} días gratis',
     subscribe: 'Suscribirme',
+    openBusiness: 'Ir a mi negocio',
     changePlan: 'Cambiar a {{plan}}',
     trialSummary: 'Luego, {{price}}. Cancela cuando quieras.',
     priceSummary: '{{price}}. Cancela cuando quieras.',

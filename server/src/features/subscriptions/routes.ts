@@ -40,8 +40,8 @@ export function registerSubscriptionRoutes(router: Router, context: ServerContex
     return { trialRefusal: store.signTrialRefusal?.(input.plan, input.appTransactionId) };
   });
 
-  router.addUserRoute(submitReceiptEndpoint, async ({ params, input, now, runAsUser }) => {
-    const userId = await verifySession({ runAsUser });
+  router.addUserRoute(submitReceiptEndpoint, async ({ params, input, now, ...session }) => {
+    const userId = await verifySession(session);
     const store = getStore(params.store);
     await context.rateLimiter.countRequest(RECEIPT_LIMIT, userId);
 
@@ -50,7 +50,7 @@ export function registerSubscriptionRoutes(router: Router, context: ServerContex
     );
     if (result.status !== 'verified') throw createEndpointError(submitReceiptEndpoint, result.status);
     if (result.ownerId !== userId) throw createEndpointError(submitReceiptEndpoint, 'other_account');
-    return { account: await runAsUser((tx) => loadAccount(tx, userId, now)) };
+    return { account: await session.runAsUser((tx) => loadAccount(tx, userId, now)) };
   });
 
   router.addPublicRoute(storeNotificationEndpoint, async ({ params, input, headers }) => {

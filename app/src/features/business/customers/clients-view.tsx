@@ -79,13 +79,17 @@ function FilterChips({ filter }: { filter: ClientFilter }): ReactNode {
   );
 }
 
-function ClientsFooter(): ReactNode {
+function ClientsFooter({ hasCustomers }: { hasCustomers: boolean }): ReactNode {
   const t = useStrings(customerStrings);
   const tBusiness = useStrings(businessStrings);
   return (
     <Row gap={8}>
       <Column fill>
-        <Button label={tBusiness('newSale')} onPress={() => openNewSale()} />
+        {hasCustomers ? (
+          <Button label={tBusiness('newSale')} onPress={() => openNewSale()} />
+        ) : (
+          <Button label={t('pasteList')} onPress={() => router.navigate('/business/customers/import')} />
+        )}
       </Column>
       <IconButton
         variant="outlined"
@@ -99,20 +103,10 @@ function ClientsFooter(): ReactNode {
 
 function EmptyClients({ hasCustomers }: { hasCustomers: boolean }): ReactNode {
   const t = useStrings(customerStrings);
-  const canEdit = useCanEditBusiness();
   if (hasCustomers)
     return <EmptyState icon={SearchX} title={t('noMatches')} message={t('noMatchesMessage')} />;
 
-  const action = { label: t('pasteList'), onPress: () => router.navigate('/business/customers/import') };
-  return (
-    <EmptyState
-      icon={Users}
-      tone="mind"
-      title={t('emptyTitle')}
-      message={t('emptyMessage')}
-      action={canEdit ? action : undefined}
-    />
-  );
+  return <EmptyState icon={Users} tone="mind" title={t('emptyTitle')} message={t('emptyMessage')} />;
 }
 
 /** The `filter` search parameter selects one of `CLIENT_FILTERS`. */
@@ -150,7 +144,7 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
     <>
       <ListScreen
         header={header}
-        footer={canEdit && <ClientsFooter />}
+        footer={canEdit && <ClientsFooter hasCustomers={customers.length > 0} />}
         data={matches}
         keyExtractor={(customer) => customer.id}
         ListHeaderComponent={

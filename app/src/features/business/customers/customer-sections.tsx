@@ -86,7 +86,11 @@ export function BalanceCard({ customerId, balance, onRemind }: BalanceCardProps)
         </Text>
         <Text variant="title">{formatAmount(Math.abs(balance.owedCents), balance.currency)}</Text>
         {oldestDebt && (
-          <Text variant="caption">{t('owedSince', { date: formatDate(oldestDebt.date, 'withYear') })}</Text>
+          <Text variant="caption">
+            {t(oldestDebt.saleId === undefined ? 'owedBefore' : 'owedSince', {
+              date: formatDate(oldestDebt.date, 'withYear'),
+            })}
+          </Text>
         )}
       </Column>
       {oldestDebt && canEdit && (

@@ -1,5 +1,10 @@
 import type { ParsedCustomer } from '@triada/domain/business/customer-line';
-import { MAX_LIST_LINES, parseCustomerList, type ListedLine } from '@triada/domain/business/customer-list';
+import {
+  formatInvalidLines,
+  MAX_LIST_LINES,
+  parseCustomerList,
+  type ListedLine,
+} from '@triada/domain/business/customer-list';
 import { buildCreate } from '@triada/domain/sync/changes';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
@@ -12,6 +17,7 @@ import { useSession } from '../../../sync/session-context';
 import { Button } from '../../../ui/button';
 import { Header } from '../../../ui/header';
 import { navigateBack } from '../../../ui/navigation';
+import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast-store';
@@ -29,6 +35,7 @@ export function ImportCustomersScreen(): ReactNode {
   const country = useBusinessCountry();
   const { form, draft } = useDraftForm('customerList', listFormSchema, { text: '' });
   const [lines, setLines] = useState<ListedLine[]>();
+  const [hasRemainingLines, setHasRemainingLines] = useState(false);
 
   const reviewList = form.handleSubmit(async ({ text }) => {
     const cards = await store.listRecords('customer');
@@ -38,7 +45,7 @@ export function ImportCustomersScreen(): ReactNode {
     else form.setError('text', { type: SERVER_ERROR_TYPE, message: t('sizeError', { max: MAX_LIST_LINES }) });
   });
 
-  async function saveCustomers(customers: ParsedCustomer[], invalidLines: ListedLine[]): Promise<void> {
+  async function saveCustomers(customers: ParsedCustomer[]): Promise<void> {
     await store.saveChanges(
       customers.map(({ owedCents, ...contact }) =>
         buildCreate('customer', randomUUID(), {
@@ -49,8 +56,10 @@ export function ImportCustomersScreen(): ReactNode {
     );
     showToast({ message: t('saved', { count: customers.length }) });
 
-    if (invalidLines.length > 0) {
-      form.setValue('text', invalidLines.map((line) => line.text).join('\n'));
+    const remainingText = formatInvalidLines(lines ?? []);
+    if (remainingText !== '') {
+      form.setValue('text', remainingText);
+      setHasRemainingLines(true);
       setLines(undefined);
     } else {
       await draft.clear();
@@ -67,7 +76,11 @@ export function ImportCustomersScreen(): ReactNode {
           header={<Header title={t('title')} />}
           footer={<Button label={t('review')} onPress={reviewList} />}
         >
-          <Text color="muted">{t('intro')}</Text>
+          {hasRemainingLines ? (
+            <Notice message={t('remainingNotice')} />
+          ) : (
+            <Text color="muted">{t('intro')}</Text>
+          )}
           <TextField
             multiline
             autoCorrect={false}

@@ -55,7 +55,7 @@ function LineRow({ line }: { line: ListedLine }): ReactNode {
 
 interface ImportReviewProps {
   lines: ListedLine[];
-  onSave: (customers: ParsedCustomer[], invalidLines: ListedLine[]) => Promise<void>;
+  onSave: (customers: ParsedCustomer[]) => Promise<void>;
   onBack: () => void;
 }
 
@@ -71,10 +71,7 @@ export function ImportReview({ lines, onSave, onBack }: ImportReviewProps): Reac
       header={<Header title={t('review')} onBack={onBack} />}
       footer={
         customers.length > 0 ? (
-          <Button
-            label={t('save', { count: customers.length })}
-            onPress={() => onSave(customers, invalidLines)}
-          />
+          <Button label={t('save', { count: customers.length })} onPress={() => onSave(customers)} />
         ) : (
           <Button label={t('fix')} onPress={onBack} />
         )

@@ -14,6 +14,7 @@ export const importStrings = defineStrings({
     'stat.new': 'to add',
     'stat.owed': 'owed to you',
     invalidNotice: 'The lines to fix stay in your list, so you can correct them after saving the rest.',
+    remainingNotice: 'The rest are saved. Correct these lines and check the list again.',
     line: 'Line {{number}}: {{text}}',
     'status.duplicate': 'Already on your list. Skipped.',
     'status.ignored': 'Looks like a heading or a total. Skipped.',
@@ -43,6 +44,7 @@ export const importStrings = defineStrings({
     'stat.owed': 'te deben',
     invalidNotice:
       'Los renglones por corregir se quedan en tu lista para que los arregles después de guardar.',
+    remainingNotice: 'Los demás ya se guardaron. Corrige estos renglones y revisa la lista otra vez.',
     line: 'Renglón {{number}}: {{text}}',
     'status.duplicate': 'Ya está en tu lista. Se omite.',
     'status.ignored': 'Parece un título o un total. Se omite.',

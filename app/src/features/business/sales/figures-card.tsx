@@ -28,10 +28,12 @@ export function FiguresCard({ lines, currency }: Pick<Sale, 'lines' | 'currency'
 
   return (
     <Card tone={tone}>
-      <AmountRow
-        label={t(country === 'US' && taxCents > 0 ? 'totalWithTax' : 'total')}
-        amount={formatAmount(totalCents, currency)}
-      />
+      {totalCents !== lines[0]?.priceChargedCents && (
+        <AmountRow
+          label={t(country === 'US' && taxCents > 0 ? 'totalWithTax' : 'total')}
+          amount={formatAmount(totalCents, currency)}
+        />
+      )}
       {taxPct !== 0 && (
         <AmountRow
           label={taxPct === undefined ? taxName : `${taxName} ${taxPct}%`}

@@ -7,7 +7,6 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { MoneyField } from '../../../forms/number-field';
 import { useFormatters } from '../../../i18n/formatters';
 import { useStrings } from '../../../i18n/strings';
 import { useDayLabel } from '../../../i18n/use-day-label';
@@ -18,12 +17,11 @@ import { Card } from '../../../ui/card';
 import { DateTimeDialog } from '../../../ui/date-time-input';
 import { Column, Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
-import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import { customerStrings } from '../customers/strings';
 import { FiguresCard } from './figures-card';
-import { hasValidPrice, PAYMENT_KINDS, type SaleFormValues } from './sale-form-values';
+import { hasValidPrice, type SaleFormValues } from './sale-form-values';
 import { saleStrings } from './strings';
 
 interface CustomerAndDateProps {
@@ -42,7 +40,7 @@ export function CustomerAndDateFields({ form, customer, onChangeCustomer }: Cust
 
   return (
     <Card>
-      <Row>
+      <Row style={{ marginVertical: -8 }}>
         <Touchable
           aria-label={t('changeCustomer', { name: customer.name })}
           onPress={onChangeCustomer}
@@ -83,7 +81,7 @@ interface CheckoutFieldsProps {
   lines: SaleLine[];
 }
 
-/** The live figures of `lines`, how the sale is paid, and when its first product runs out. */
+/** The live figures of `lines`, what remains owed, and when its first product runs out. */
 export function CheckoutFields({ form, lines }: CheckoutFieldsProps): ReactNode {
   const t = useStrings(saleStrings);
   const { formatDate, formatMoney } = useFormatters();
@@ -99,31 +97,10 @@ export function CheckoutFields({ form, lines }: CheckoutFieldsProps): ReactNode 
   const remainingCents = getSaleTotals({ lines: pricedLines, currency }).totalCents - paidCents;
   const [firstSupply] = listSupplies([{ date, currency, lines }]);
 
-  function changePaymentKind(kind: SaleFormValues['paymentKind']): void {
-    if (kind === paymentKind) return;
-    // Unparsed text in the hidden field would block saving.
-    form.setValue('downPaymentCents', 0);
-    form.setValue('paymentKind', kind, { shouldDirty: true });
-  }
-
   return (
     <>
       <FiguresCard lines={pricedLines} currency={currency} />
       {hasLoss && <Notice icon={TriangleAlert} message={t('lossWarning')} />}
-      <SegmentedControl
-        label={t('paymentKind')}
-        options={PAYMENT_KINDS.map((value) => ({ value, label: t(`paymentKind.${value}`) }))}
-        value={paymentKind}
-        onChange={changePaymentKind}
-      />
-      {paymentKind === 'partial' && (
-        <MoneyField
-          control={form.control}
-          name="downPaymentCents"
-          label={t('downPayment')}
-          errorText={t('downPaymentError')}
-        />
-      )}
       {paymentKind !== 'paid' && remainingCents > 0 && (
         <Text variant="strong" color="streak" align="center">
           {t('remainder', { amount: formatMoney(remainingCents) })}

@@ -10,6 +10,7 @@ import type { Action } from '../../../ui/use-action';
 import { CardSheet, needsConfirmation } from '../customers/card-sheet';
 import { CustomerPicker } from '../customers/customer-picker';
 import type { CustomerDirectory } from '../queries';
+import { PaymentFields } from './payment-fields';
 import { CheckoutFields, CustomerAndDateFields } from './sale-fields';
 import type { SaleFormValues } from './sale-form-values';
 import { SaleLinesField } from './sale-lines-field';
@@ -90,7 +91,12 @@ export function SaleForm({
   return (
     <Screen
       header={<Header title={title} trailing={headerAction} />}
-      footer={<Button label={t('saveSale')} onPress={onSave} />}
+      footer={
+        <>
+          {lines.length > 0 && <PaymentFields form={form} />}
+          <Button label={t('saveSale')} onPress={onSave} />
+        </>
+      }
     >
       <CustomerAndDateFields
         form={form}

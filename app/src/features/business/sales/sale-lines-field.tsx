@@ -69,7 +69,7 @@ function LineFields({ form, line, index, onRemove }: LineFieldsProps): ReactNode
           onChange={changeQuantity}
         />
       </Row>
-      <Row>
+      <Row style={{ marginVertical: -4 }}>
         <Column fill>
           <Text variant="label">{priceLabel}</Text>
         </Column>

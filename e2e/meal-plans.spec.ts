@@ -123,6 +123,7 @@ test('a new allergy flags the plan offline, and replacing it is free', async ({ 
   await page.getByRole('checkbox', { name: 'Egg' }).click();
   await clickButton(page, 'Save');
   await expectText(page, "Don't eat this");
+  await expect(getVisibleText(page, 'No egg')).toHaveCount(1); // Only under "What I understood".
 
   await restoreApi();
   await clickButton(page, /Replace my plan/);

@@ -145,3 +145,14 @@ test('a stored meal switches language with the app', async ({ page, createUser }
 
   await expect(getButton(page, /^Huevo.*143 kcal/)).toBeVisible();
 });
+
+test('the suggested foods leave out what the routine forbids', async ({ page, createUser }) => {
+  // Each time of day suggests at least one of these.
+  const profile = { routineText: 'allergic to chicken and bananas' };
+  await signIn(page, (await createUser({ profile })).email);
+  await typeMeal(page, '');
+  await expect(
+    page.getByRole('button', { name: /^(Coffee|White rice|Corn tortilla)$/ }).first(),
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: /^(Chicken breast|Banana)$/ })).toHaveCount(0);
+});

@@ -1,7 +1,7 @@
 import type { Food, FoodGroup } from '@triada/domain/foods/food';
 import { getFoods } from '@triada/domain/foods/foods';
 import { MAIN_MEAL_NAMES, type MealName } from '@triada/domain/meal-plans/plan-shape';
-import { getNameTerms } from '@triada/domain/meal-plans/routine/food-names';
+import { getNameTerms } from '@triada/domain/meals/parser/food-names';
 import type { UsualMeal } from '@triada/domain/meal-plans/routine/usual-meals';
 import { maxBy, uniq } from 'es-toolkit';
 import { hasRole, includesRole } from './food-roles';
@@ -20,6 +20,7 @@ const SUBSTITUTED_GROUPS: readonly FoodGroup[] = [
   'bread',
   'cereal',
   'drink',
+  'milk',
 ];
 
 /** Finds an allowed food of the same kind: a bean taco for a steak taco, gluten-free toast for toast. */

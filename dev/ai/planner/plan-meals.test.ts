@@ -87,6 +87,25 @@ test('no two days of a week are the same', () => {
   expect(new Set(days.map((day) => listFoodIds(day).join())).size).toBe(7);
 });
 
+test('a day of whole pieces fits the narrow range at the floor', () => {
+  const body = {
+    sex: 'female',
+    birthYear: 1958,
+    heightCm: 150,
+    weightKg: 58,
+    goal: 'lose',
+    activityLevel: 1,
+  };
+  const routineText = 'trabajo de noche y me levanto a las 2 de la tarde sopa y tacos';
+  const days = planDays({ ...body, locale: 'es', country: 'MX', routineText });
+  expect(days.map(sumDayKcal).filter((kcal) => kcal < 1200 || kcal > 1260)).toEqual([]);
+});
+
+test("milk becomes lactose-free milk for someone who can't have lactose", () => {
+  const days = planDays({ routineText: 'ceno un vaso de leche', diet: { lactose: true } });
+  expect(listFoodIds(days.flat())).toContain('lactose-free-milk');
+});
+
 test('another seed gives another plan', () => {
   expect(listFoodIds(planDays({}, 1).flat())).not.toEqual(listFoodIds(planDays({}, 2).flat()));
 });

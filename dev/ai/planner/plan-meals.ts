@@ -2,6 +2,7 @@ import type { Food } from '@triada/domain/foods/food';
 import type { PlanRequest, ProposedPlan } from '@triada/domain/meal-plans/plan-meals-method';
 import { PLAN_DAY_COUNT } from '@triada/domain/meal-plans/plan-shape';
 import { readRoutine } from '@triada/domain/meal-plans/routine/read-routine';
+import { sumKcal } from '@triada/domain/meals/records';
 import { range, uniq } from 'es-toolkit';
 import { SeededRandom } from '../../random';
 import { completeMeal } from './complete-meal';
@@ -14,6 +15,8 @@ import { rotateOwnMeals } from './week-rotation';
 
 /** Unheated fresh cheese and deli meat, which the planner doesn't suggest in pregnancy. */
 const LISTERIA_RISK_FOOD_IDS = ['panela-cheese', 'panela-sandwich', 'sandwich', 'turkey-sandwich'];
+
+const MAX_ATTEMPTS_PER_DAY = 4;
 
 /** Plans a week by rules. The same request gives the same plan. */
 export function planMeals(request: PlanRequest): ProposedPlan {
@@ -37,7 +40,7 @@ export function planMeals(request: PlanRequest): ProposedPlan {
     slot === slots.findLast(({ name }) => name === slot.name) ? rotateOwnMeals(ownMeals, slot.name) : [],
   );
 
-  const days = range(PLAN_DAY_COUNT).map((dayIndex) => {
+  function planDay(dayIndex: number, attemptNumber: number): ProposedPlan['days'][number] {
     const ownFoodsBySlot = rotations.map((rotation) => rotation[dayIndex] ?? []);
     selector.startDay();
     selector.recordUse(ownFoodsBySlot.flat());
@@ -46,6 +49,10 @@ export function planMeals(request: PlanRequest): ProposedPlan {
       foods: completeMeal(ownFoodsBySlot[slotIndex] ?? [], slot, selector),
     }));
     const itemsByMeal = solvePortions(trimDay(meals, ownFoodsBySlot.flat(), target.kcal), target);
+    // A day of whole tacos may have no portions within a narrow range. The selector then picks other foods.
+    const dayKcal = sumKcal(itemsByMeal.flat());
+    if ((dayKcal < target.minKcal || dayKcal > target.maxKcal) && attemptNumber < MAX_ATTEMPTS_PER_DAY)
+      return planDay(dayIndex, attemptNumber + 1);
 
     return {
       meals: meals.map(({ time, name }, mealIndex) => ({
@@ -60,6 +67,7 @@ export function planMeals(request: PlanRequest): ProposedPlan {
         })),
       })),
     };
-  });
-  return { days };
+  }
+
+  return { days: range(PLAN_DAY_COUNT).map((dayIndex) => planDay(dayIndex, 1)) };
 }

@@ -20,8 +20,8 @@ export interface FoodRestrictions {
 export function buildFoodRestrictions(
   profile: Pick<Profile, 'routineText' | 'locale'>,
   profileDiet: Diet,
+  stated = readRestrictions(profile),
 ): FoodRestrictions {
-  const stated = readRestrictions(profile);
   const diet: Diet = { ...pickBy(profileDiet, (value) => value === true), ...stated.diet };
   const { gluten, pregnant, breastfeeding } = diet;
 

@@ -5,6 +5,7 @@ import { buildFoodRestrictions, type FoodRestrictions } from './food-restriction
 import type { PlanRequest } from './plan-meals-method';
 import { WEEKDAYS } from './plan-shape';
 import { sumDayKcal, type MealPlan } from './records';
+import type { StatedRestrictions } from './routine/stated-restrictions';
 
 const KCAL_TOLERANCE = 0.05;
 
@@ -23,8 +24,8 @@ export interface PlanRules extends FoodRestrictions {
   minStoredKcal: number;
 }
 
-export function buildPlanRules(inputs: PlanInputs): PlanRules {
-  const restrictions = buildFoodRestrictions(inputs, inputs.diet);
+export function buildPlanRules(inputs: PlanInputs, stated?: StatedRestrictions): PlanRules {
+  const restrictions = buildFoodRestrictions(inputs, inputs.diet, stated);
   const { diet } = restrictions;
   const target = computeEnergyTarget({ ...inputs, diet });
   // The target for losing weight is the lowest intake that the safety limits allow.

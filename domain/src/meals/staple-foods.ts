@@ -1,8 +1,6 @@
-import type { FoodMeal } from '../foods/food';
+import type { Food, FoodMeal } from '../foods/food';
 import { findFood } from '../foods/foods';
-import { getForbiddenTags, isFoodAllowed } from '../foods/restrictions';
 import type { Country } from '../profile/country';
-import type { Diet } from '../profile/records';
 import { buildMealItem } from './items';
 import type { MealItem } from './records';
 
@@ -22,10 +20,13 @@ const STAPLE_FOOD_IDS: Record<Country, Record<FoodMeal, string[]>> = {
 };
 
 /** Lists the foods to offer to someone who has logged nothing at this time of day. */
-export function listStapleItems(country: Country, meal: FoodMeal, diet: Diet): MealItem[] {
-  const forbiddenTags = getForbiddenTags(diet);
+export function listStapleItems(
+  country: Country,
+  meal: FoodMeal,
+  allowsFood: (food: Food) => boolean,
+): MealItem[] {
   return STAPLE_FOOD_IDS[country][meal]
     .flatMap((id) => findFood(id) ?? [])
-    .filter((food) => isFoodAllowed(food, forbiddenTags))
+    .filter(allowsFood)
     .map((food) => buildMealItem(food));
 }

@@ -45,7 +45,7 @@ test('the previous day offers its meal closest in time', () => {
 });
 
 test('staples leave out what the diet forbids', () => {
-  const listStapleIds = (diet) => listStapleItems('MX', 'snack', diet).map((item) => item.foodId);
-  expect(listStapleIds({})).toContain('peanuts');
-  expect(listStapleIds({ peanut: true })).not.toContain('peanuts');
+  const listStapleIds = (allowsFood) => listStapleItems('MX', 'snack', allowsFood).map((item) => item.foodId);
+  expect(listStapleIds(() => true)).toContain('peanuts');
+  expect(listStapleIds((food) => !food.tags.includes('peanut'))).not.toContain('peanuts');
 });

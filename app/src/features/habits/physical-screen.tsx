@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
@@ -62,7 +63,22 @@ export function PhysicalScreen(): ReactNode {
   useFoodIndexWarmup(isTargetLoaded);
 
   return (
-    <Screen header={<Header title={t('module.physical')} />} footer={<MealActions />}>
+    <Screen
+      header={
+        <Header
+          title={t('module.physical')}
+          trailing={
+            <Button
+              variant="secondary"
+              icon={Plus}
+              label={t('addWorkout')}
+              onPress={() => router.navigate('/workouts/new')}
+            />
+          }
+        />
+      }
+      footer={<MealActions />}
+    >
       {day && isTargetLoaded && (
         <>
           <PhysicalStatus day={day} />

@@ -4,6 +4,7 @@ export const habitStrings = defineStrings({
   namespace: 'habits',
   en: {
     greeting: 'Hi, {{name}}',
+    addWorkout: 'Workout',
     'module.physical': 'Body',
     'module.mental': 'Mind',
     'module.financial': 'Money',
@@ -31,6 +32,7 @@ export const habitStrings = defineStrings({
   },
   es: {
     greeting: 'Hola, {{name}}',
+    addWorkout: 'Ejercicio',
     'module.physical': 'Cuerpo',
     'module.mental': 'Mente',
     'module.financial': 'Dinero',

@@ -45,7 +45,8 @@ export function PlanWeek({ plan, rules, fault, today }: CheckedPlan & { today: s
       <DaySummary
         label={isToday ? tCommon('today') : upperFirst(formatDate(date, 'weekday'))}
         meals={day}
-        diet={rules.diet}
+        // A badge such as "No egg" would be false of a plan that has a forbidden food.
+        diet={fault === 'forbiddenFood' ? {} : rules.diet}
       />
       {day.map((meal) => (
         <PlannedMealCard

@@ -4,15 +4,17 @@ import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { setLocale } from '../../i18n/strings';
 import { useSession } from '../../sync/session-context';
 import { useDeviceTime } from '../../time/clock';
+import { useStatedRestrictionsPreload } from '../meal-plans/use-stated-restrictions';
 import { useProfile } from './profile-context';
 
-/** Applies the profile's language to the app, and the device's time zone to the profile. */
+/** Applies the profile's language and routine to the app, and the device's time zone to the profile. */
 export function ProfileEffects(): null {
   const profile = useProfile();
   const { store } = useSession();
   const deviceTimeZone = useDeviceTime((time) => time.timeZone);
 
   useLayoutEffect(() => setLocale(profile.locale), [profile.locale]);
+  useStatedRestrictionsPreload();
 
   // Doesn't react to the profile's zone, or two devices in different zones would overwrite it forever.
   const saveTimeZone = useEffectEvent((timeZone: string) => {

@@ -50,7 +50,7 @@ cornbread | Pan de maíz | Cornbread | 2 BLD US | 1 piece=65 | milk lactose egg 
 hush-puppies | Bolitas de maíz fritas | Hush puppies | 3 BLD US | 3 piece=22 | milk lactose egg wheat gluten | fndds 52209010 296 6.16 40.21 13.25
 breadsticks | Palitos de pan | Breadsticks | 3 BLD | 2 piece=43 | milk lactose wheat gluten soy | fndds 51184200 342 12.18 44.39 12.85
 bruschetta | Bruschetta | Bruschetta | 3 BLD | 2 piece=45 | milk lactose wheat gluten | fndds 51136000 171 4.29 21.32 7.61
-saltine-crackers | Galletas saladas | Saltine crackers; crackers; saltines | 1 BLDS | 5 piece=3 packet=15 | wheat gluten soy | fndds 54325000 418 9.46 74.05 8.64
+saltine-crackers | Galletas saladas; saladitas | Saltine crackers; crackers; saltines | 1 BLDS | 5 piece=3 packet=15 | wheat gluten soy | fndds 54325000 418 9.46 74.05 8.64
 wheat-crackers | Galletas integrales; galletas habaneras | Wheat crackers | 2 LDS | 5 piece=5 | wheat gluten soy | fndds 54338000 441 8.94 70.14 15.26
 rice-cake | Galleta de arroz inflado; galletas de arroz | Rice cake | 2 BS | 2 piece=9 | - | fndds 54318500 392 7.1 81.1 4.3
 `,

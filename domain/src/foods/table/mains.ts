@@ -131,6 +131,7 @@ egg-sandwich | Sándwich de huevo | Egg sandwich; breakfast sandwich; egg and ch
 sausage-egg-muffin | Muffin de huevo y salchicha | Sausage egg muffin | 2 B US | 1 piece=180 | milk lactose egg wheat gluten soy pork redMeat | fndds 34001310 264 12.89 16.04 16.52
 ham-egg-muffin | Muffin de huevo y jamón | Ham egg muffin; egg muffin | 3 B US | 1 piece=145 | milk lactose egg wheat gluten soy pork redMeat | fndds 34001330 222 12.17 19.32 10.74
 bacon-egg-and-cheese-biscuit | Bísquet de huevo con tocino | Bacon egg and cheese biscuit; bacon egg and cheese | 2 B US | 1 piece=160 | milk lactose egg wheat gluten soy pork redMeat | fndds 34001540 315 12.98 19.63 20.42
+sausage-egg-and-cheese-biscuit | Bísquet de huevo con salchicha | Sausage egg and cheese biscuit; sausage egg and cheese | 3 B US | 1 piece=190 | milk lactose egg wheat gluten soy pork redMeat | fndds 34001520 316 12.01 17.04 22.14
 sausage-biscuit | Bísquet con salchicha | Sausage biscuit | 3 B US | 1 piece=110 | milk lactose egg wheat gluten soy pork redMeat | fndds 34002130 372 10.66 27.21 24.47
 croissant-sandwich | Cuernito de jamón y huevo | Croissant sandwich | 3 B | 1 piece=155 | milk lactose egg wheat gluten soy pork redMeat | fndds 34001430 284 12.29 18.81 17.76
 bagel-sandwich | Bagel con huevo | Bagel sandwich | 3 B US | 1 piece=185 | milk lactose egg wheat gluten soy sesame | fndds 34001600 251 11.97 31.81 8.43

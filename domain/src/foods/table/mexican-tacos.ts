@@ -44,7 +44,7 @@ tacos-dorados-de-papa | Tacos dorados de papa; flautas de papa | Potato flautas 
 gringa | Gringa | Gringa | 2 LD MX | 1 piece=145 | - | recipe flour-tortilla=45 carne-al-pastor=55 oaxaca-cheese=35 pineapple=10
 mulita | Mulita | Mulita | 3 LD MX | 1 piece=143 | - | recipe corn-tortilla=56 grilled-steak=45 oaxaca-cheese=30 guacamole=12
 volcan | Volcán; vampiro | Volcán taco | 3 LD MX | 2 piece=83 | - | recipe tostada-shell=15 steak=35 oaxaca-cheese=25 red-salsa=8
-quesadilla | Quesadilla; quesadilla de queso; quesadilla de maíz | Quesadilla; cheese quesadilla | 1 BLD | 2 piece=60 | - | recipe corn-tortilla=30 oaxaca-cheese=30
+quesadilla | Quesadilla; quesadilla de queso; quesadilla de maíz; queca | Quesadilla; cheese quesadilla | 1 BLD | 2 piece=60 | - | recipe corn-tortilla=30 oaxaca-cheese=30
 quesadilla-de-harina | Quesadilla de harina | Flour quesadilla | 2 BLD | 2 piece=70 | - | recipe flour-tortilla=35 chihuahua-cheese=35
 quesadilla-de-pollo | Quesadilla de pollo | Chicken quesadilla | 2 LD | 2 piece=110 | - | recipe flour-tortilla=40 chihuahua-cheese=30 chicken-breast=40
 quesadilla-de-bistec | Quesadilla de bistec; quesadilla de carne | Steak quesadilla | 2 LD | 2 piece=110 | - | recipe flour-tortilla=40 chihuahua-cheese=30 steak=40

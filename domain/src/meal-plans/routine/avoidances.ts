@@ -1,13 +1,14 @@
+import { difference, uniq } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
 import type { Food, FoodGroup, FoodTag } from '../../foods/food';
 import { getFoods, getIngredientFoods } from '../../foods/foods';
+import { DISHES_BY_INGREDIENT, MIXTURES_BY_GROUP } from '../../foods/implied-ingredients';
 import type { Locale, Localized } from '../../i18n/locale';
+import { findFoodsNaming, getNameTerms } from '../../meals/parser/food-names';
 import type { FoodMention } from '../../meals/parser/mentions';
 import { ALLERGIES } from '../../profile/records';
 import type { FoodCue } from './cues';
-import { findFoodsNaming, getNameTerms } from './food-names';
 import type { FoodCategory } from './words/food-categories';
-import { DISHES_BY_INGREDIENT, MIXTURES_BY_GROUP } from './words/implied-ingredients';
 
 /** Something that the routine says the user doesn't eat. */
 export interface Avoidance {
@@ -15,7 +16,7 @@ export interface Avoidance {
   isAllergy: boolean;
   tags: FoodTag[];
   /** The foods that are it or name it. */
-  foodIds: Set<string>;
+  foodIds: string[];
   isAllowedAsIngredient?: boolean;
 }
 
@@ -32,8 +33,8 @@ const ALLERGEN_GROUPS: readonly FoodGroup[] = [
 ];
 
 export function isAvoided(food: Food, { tags, foodIds, isAllowedAsIngredient }: Avoidance): boolean {
-  if (foodIds.has(food.id) || food.tags.some((tag) => tags.includes(tag))) return true;
-  return !isAllowedAsIngredient && getIngredientFoods(food).some(({ id }) => foodIds.has(id));
+  if (foodIds.includes(food.id) || food.tags.some((tag) => tags.includes(tag))) return true;
+  return !isAllowedAsIngredient && getIngredientFoods(food).some(({ id }) => foodIds.includes(id));
 }
 
 function findFoodIds(nameLists: readonly (string | undefined)[]): string[] {
@@ -54,7 +55,7 @@ function avoidCategory(category: FoodCategory, isAllergy: boolean, eatenFoods: r
     isAllowedAsIngredient,
   } = category;
   const groupFoods = getFoods().filter((food) => groups.includes(food.group));
-  const foodIds = new Set([...groupFoods.map(({ id }) => id), ...findFoodIds([names])]);
+  const foodIds = uniq([...groupFoods.map(({ id }) => id), ...findFoodIds([names])]);
   const avoidance = {
     label,
     isAllergy,
@@ -76,7 +77,7 @@ function avoidCategory(category: FoodCategory, isAllergy: boolean, eatenFoods: r
 function avoidFood(typedName: string, { food, isApproximate }: FoodMention, isAllergy: boolean): Avoidance {
   if (isApproximate) {
     const label = { es: upperFirst(typedName), en: upperFirst(typedName) };
-    return { label, isAllergy, tags: [], foodIds: new Set([food.id, ...findFoodIds([typedName])]) };
+    return { label, isAllergy, tags: [], foodIds: uniq([food.id, ...findFoodIds([typedName])]) };
   }
 
   // "Arroz" stands for every rice, and "arroz blanco" for one, although both are names of the same food.
@@ -97,7 +98,7 @@ function avoidFood(typedName: string, { food, isApproximate }: FoodMention, isAl
       isAllergy && ALLERGEN_GROUPS.includes(food.group)
         ? ALLERGIES.filter((tag) => food.tags.includes(tag))
         : [],
-    foodIds: new Set([
+    foodIds: uniq([
       food.id,
       ...findFoodIds([typedName, ...listNames('es'), ...listNames('en'), ...impliedNames]),
     ]),
@@ -119,9 +120,10 @@ export function buildAvoidance(
 
   // A substitute that the user names only shares a word with the food: almond milk, turkey bacon, sweet potato.
   const namesakeIds = findFoodIds([text]);
-  for (const { id, group } of eatenFoods) {
-    const isSubstitute = id !== mention.food.id && group === mention.food.group && namesakeIds.includes(id);
-    if (isSubstitute) avoidance.foodIds.delete(id);
-  }
-  return avoidance;
+  const substituteIds = eatenFoods
+    .filter(
+      ({ id, group }) => id !== mention.food.id && group === mention.food.group && namesakeIds.includes(id),
+    )
+    .map(({ id }) => id);
+  return { ...avoidance, foodIds: difference(avoidance.foodIds, substituteIds) };
 }

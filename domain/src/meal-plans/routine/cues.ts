@@ -46,6 +46,10 @@ export function compileWords(words: string): RegExp[] {
   return words.split(/,\s+/).map(compilePattern);
 }
 
+export function matchesAny(text: string, patterns: readonly RegExp[]): boolean {
+  return patterns.some((pattern) => text.search(pattern) !== -1);
+}
+
 const getVocabulary = once(() => {
   const entries: (readonly [string, CueMeaning])[] = [
     ...Object.entries(CUE_WORDS).map(([kind, words]) => [words, { kind: kind as PlainKind }] as const),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MAX_ROUTINE_LENGTH } from '../../profile/records';
-import { addStatedMaternalFlags, readRestrictions, readRoutine } from './read-routine';
+import { readRestrictions, readRoutine } from './read-routine';
 
 function readText(routineText) {
   return readRoutine({ routineText, locale: 'es', wakeTime: '07:07' });
@@ -20,6 +20,7 @@ test.each([
   ['trabajo de noche y me levanto a las 3', '15:00'],
   ['me levanto a medio día', '12:00'],
   ['I work 7p-7a, up around 3', '15:00'],
+  ['work graveyard sleep till 3pm', '15:00'],
   ['wake up 620', '06:20'],
   ['get up at ten past six', '06:10'],
   ['I get up for work at 4', '04:00'],
@@ -79,7 +80,7 @@ test.each([
   ['my wife is pregnant', {}],
   ['ya no estoy embarazada', {}],
 ])('the maternal flags of "%s" are %j', (text, expected) => {
-  expect(addStatedMaternalFlags({}, text)).toEqual(expected);
+  expect(readRestrictions({ routineText: text, locale: 'es' }).diet).toEqual(expected);
 });
 
 test('any sequence of cue words is read without an error', () => {

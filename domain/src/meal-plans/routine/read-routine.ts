@@ -1,12 +1,12 @@
 import { uniq } from 'es-toolkit/array';
-import type { Diet, Profile } from '../../profile/records';
+import type { Profile } from '../../profile/records';
 import { formatDayMinutes, parseDayMinutes } from '../day-minutes';
 import type { MealName } from '../plan-shape';
-import { isKind, normalizeRoutine, scanCues } from './cues';
+import { normalizeRoutine, scanCues, type Cue } from './cues';
 import { addFoodCues } from './food-cues';
 import { findMarkers, findSkippedMeals } from './meal-markers';
-import { assignStances, NEGATIVE_KINDS } from './stances';
-import { collectRestrictions, readDietFlags, type StatedRestrictions } from './stated-restrictions';
+import { assignStances } from './stances';
+import { collectRestrictions, type StatedRestrictions } from './stated-restrictions';
 import { removeOtherPeople } from './subjects';
 import { readMealHabits, type MealHabits } from './usual-meals';
 import { findWakeMinutes, hasNightShift } from './wake-time';
@@ -18,10 +18,15 @@ export interface Routine extends MealHabits {
   skippedMeals: MealName[];
 }
 
+function listCues(text: string, locale: Profile['locale']): Cue[] {
+  // An empty text needs no food index.
+  return text === '' ? [] : removeOtherPeople(text, addFoodCues(text, scanCues(text), locale));
+}
+
 /** Reads when and what the user eats. */
 export function readRoutine(profile: Pick<Profile, 'routineText' | 'locale' | 'wakeTime'>): Routine {
   const text = normalizeRoutine(profile.routineText);
-  const cues = removeOtherPeople(text, addFoodCues(text, scanCues(text), profile.locale));
+  const cues = listCues(text, profile.locale);
   const isNightShift = hasNightShift(cues);
   const wakeMinutes = findWakeMinutes(cues, isNightShift) ?? parseDayMinutes(profile.wakeTime);
   const markers = findMarkers(cues);
@@ -36,21 +41,9 @@ export function readRoutine(profile: Pick<Profile, 'routineText' | 'locale' | 'w
   };
 }
 
-/** Reads what the user doesn't eat. A text that negates nothing is read without indexing the food table. */
-export function readRestrictions({
-  routineText,
-  locale,
-}: Pick<Profile, 'routineText' | 'locale'>): StatedRestrictions {
-  const text = normalizeRoutine(routineText);
-  const wordCues = scanCues(text);
-  const needsFoods = wordCues.some((cue) => isKind(cue, ...NEGATIVE_KINDS));
-  const cues = removeOtherPeople(text, needsFoods ? addFoodCues(text, wordCues, locale) : wordCues);
-  return collectRestrictions(cues, assignStances(text, cues), locale);
-}
-
-/** Returns `diet` with pregnancy and breastfeeding set if `routineText` states them. Needs no food table. */
-export function addStatedMaternalFlags(diet: Diet, routineText: string): Diet {
-  const text = normalizeRoutine(routineText);
-  const { pregnant, breastfeeding } = readDietFlags(removeOtherPeople(text, scanCues(text)));
-  return { ...diet, ...(pregnant && { pregnant }), ...(breastfeeding && { breastfeeding }) };
+/** Reads what the user doesn't eat. */
+export function readRestrictions(profile: Pick<Profile, 'routineText' | 'locale'>): StatedRestrictions {
+  const text = normalizeRoutine(profile.routineText);
+  const cues = listCues(text, profile.locale);
+  return collectRestrictions(cues, assignStances(text, cues), profile.locale);
 }

@@ -3,6 +3,18 @@ import { isFoodCue, isKind, type Cue, type FoodCue } from './cues';
 /** A longer run of unknown words is another subject. */
 const MAX_UNKNOWN_WORD_COUNT = 3;
 
+const DEFINITE_ARTICLE_PATTERN = /\b(el|al|la|los|las) $/;
+
+/** True for the liver of "el hígado no me gusta ni el pescado", and not for the bread of "ceno pan no me gusta…". */
+export function isTopic(text: string, cues: readonly Cue[], food: FoodCue | undefined): boolean {
+  if (!food) return false;
+  const previousCue = cues[cues.indexOf(food) - 1];
+  return (
+    DEFINITE_ARTICLE_PATTERN.test(text.slice(0, food.start)) &&
+    !isKind(previousCue, 'eating', 'permission', 'with')
+  );
+}
+
 function isListMember(cue: Cue): boolean {
   if (cue.kind === 'time') return !cue.clockTime.isExplicit;
   return isKind(cue, 'food', 'unknownWord', 'and', 'or', 'with', 'comma');

@@ -1,6 +1,7 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { isFoodCue, isKind, type Cue, type CueKind, type FoodCue } from './cues';
-import { findFollowingFoods, findPrecedingFoods } from './scopes';
+import { readRemark } from './remarks';
+import { findFollowingFoods, findPrecedingFoods, isTopic } from './scopes';
 
 /**
  * What the user says of a food, weakest first. `omits` leaves it out of one dish or meal, and `allows` is a
@@ -11,11 +12,14 @@ export type Stance = (typeof STANCES)[number];
 export type Stances = ReadonlyMap<FoodCue, Stance>;
 
 // prettier-ignore
-export const NEGATIVE_KINDS: CueKind[] = ['allergy', 'aversion', 'allergicReaction', 'complaint', 'negator', 'without', 'except'];
+const NEGATIVE_KINDS: CueKind[] = ['allergy', 'aversion', 'allergicReaction', 'complaint', 'negator', 'without', 'except'];
 
 /** English nouns and adjectives that follow their food: "peanut allergy", "lactose intolerant". */
 const POSTPOSED_PATTERN = /^(al+erg(y|ies)|intoleran(t|ce)|sensitiv\w+|aversions?)$/;
-const DEFINITE_ARTICLE_PATTERN = /\b(el|la|los|las) $/;
+/** "Igual el queso" and "cheese too" repeat what was said of the previous food. */
+const LEADING_ECHO_PATTERN =
+  /\b(?:igual|tambien|lo mismo|same|ditto|so (?:do|does|is|are))(?: (?:con|que|goes|with|for|el|l[oa]s?))* $/;
+const TRAILING_ECHO_PATTERN = /^ (?:igual|tambien|peor|too|as well)(?: ?[,.;\n]|$)/;
 
 interface Statement {
   foods: FoodCue[];
@@ -28,19 +32,8 @@ interface Position {
   index: number;
 }
 
-/** True for the liver of "el hígado no me gusta ni el pescado", and not for the bread of "ceno pan no me gusta…". */
-function isTopic({ text, cues }: Position, food: FoodCue | undefined): boolean {
-  if (!food) return false;
-  const previousCue = cues[cues.indexOf(food) - 1];
-  return (
-    DEFINITE_ARTICLE_PATTERN.test(text.slice(0, food.start)) &&
-    !isKind(previousCue, 'eating', 'permission', 'with')
-  );
-}
-
 /** Finds the foods of a cue that may stand on either side of them. */
-function findSubjectFoods(position: Position): FoodCue[] {
-  const { text, cues, index } = position;
+function findSubjectFoods({ text, cues, index }: Position): FoodCue[] {
   const cue = cues[index];
   const precedingFoods = findPrecedingFoods(cues, index);
   const isReaction = isKind(cue, 'complaint', 'allergicReaction');
@@ -55,11 +48,11 @@ function findSubjectFoods(position: Position): FoodCue[] {
     !isKind(cues[index + 1], 'and') &&
     (!isReaction || !isKind(cues[index + 1], 'unknownWord'));
   if (hasObject)
-    return isTopic(position, precedingFoods[0]) ? [...precedingFoods, ...followingFoods] : followingFoods;
+    return isTopic(text, cues, precedingFoods[0]) ? [...precedingFoods, ...followingFoods] : followingFoods;
 
   // "Odio madrugar" and "alérgica a la penicilina" are about something else.
   const hasOtherObject = !isReaction && isKind(cues[index + 1], 'unknownWord', 'meal', 'activity', 'wake');
-  if (hasOtherObject && !isTopic(position, precedingFoods[0])) return [];
+  if (hasOtherObject && !isTopic(text, cues, precedingFoods[0])) return [];
   // "Shrimp (allergic)", "me encanta el queso pero me cae mal", "camarón no, porque soy alérgica"
   const gap = takeRightWhile(cues.slice(0, index), (other) =>
     isKind(other, 'comma', 'contrast', 'negator', 'complaint', 'sentenceEnd'),
@@ -67,8 +60,7 @@ function findSubjectFoods(position: Position): FoodCue[] {
   return findPrecedingFoods(cues, index - gap.length);
 }
 
-function readNegation(position: Position): Statement {
-  const { cues, index } = position;
+function readNegation({ text, cues, index }: Position): Statement {
   const nextCue = cues[index + 1];
   if (
     isFoodCue(cues[index - 1]) &&
@@ -96,7 +88,7 @@ function readNegation(position: Position): Statement {
   // "Pescado no como", "el queso tampoco"
   const hasOtherObject = isKind(cues[objectIndex], 'unknownWord', 'meal', 'activity', 'sleep', 'time');
   return {
-    foods: hasOtherObject && !isTopic(position, precedingFoods[0]) ? [] : precedingFoods,
+    foods: hasOtherObject && !isTopic(text, cues, precedingFoods[0]) ? [] : precedingFoods,
     stance: 'avoids',
   };
 }
@@ -154,19 +146,38 @@ function isAvoidedByDefault({ isDietName = false, category }: FoodCue, earlierCu
   return !isKind(verb, 'eating', 'permission') || verb?.text === 'i have';
 }
 
+function readEcho({ text, cues, index }: Position, food: FoodCue, stances: Stances): Statement | undefined {
+  const previousFood = cues.slice(0, index).filter(isFoodCue).at(-1);
+  const stance = previousFood && stances.get(previousFood);
+  const isEcho =
+    LEADING_ECHO_PATTERN.test(text.slice(previousFood?.end, food.start)) ||
+    (TRAILING_ECHO_PATTERN.test(text.slice(food.end)) && !isKind(cues[index - 1], 'eating', 'meal'));
+  return stance && isEcho ? { foods: findFollowingFoods(cues, index).foods, stance } : undefined;
+}
+
 export function assignStances(text: string, cues: readonly Cue[]): Stances {
   const stances = new Map<FoodCue, Stance>();
-  for (const [index, cue] of cues.entries()) {
-    if (isFoodCue(cue) && isAvoidedByDefault(cue, cues.slice(0, index))) stances.set(cue, 'avoids');
-    if (!isKind(cue, ...NEGATIVE_KINDS)) continue;
-    const { foods, stance } = readStatement({ text, cues, index }, stances);
+
+  function applyStatement({ foods, stance }: Statement): void {
     for (const food of foods)
       if (STANCES.indexOf(stance) >= STANCES.indexOf(stances.get(food) ?? 'allows'))
         stances.set(food, stance);
   }
+
+  for (const [index, cue] of cues.entries()) {
+    if (isFoodCue(cue) && isAvoidedByDefault(cue, cues.slice(0, index)))
+      applyStatement({ foods: [cue], stance: 'avoids' });
+    if (isKind(cue, ...NEGATIVE_KINDS)) applyStatement(readStatement({ text, cues, index }, stances));
+  }
   for (const [index, cue] of cues.entries()) {
     if (cue.kind !== 'permission') continue;
     for (const food of findPermittedFoods({ text, cues, index }, stances)) stances.set(food, 'allows');
+  }
+  // Last, because the "si como" of "si como nuez termino en urgencias" looks like a permission.
+  for (const [index, cue] of cues.entries()) {
+    if (!isFoodCue(cue)) continue;
+    const statement = readRemark(text, cues, cue) ?? readEcho({ text, cues, index }, cue, stances);
+    if (statement) applyStatement(statement);
   }
   return stances;
 }

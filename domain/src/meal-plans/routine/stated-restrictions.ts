@@ -43,7 +43,7 @@ function splitIntoWords(cue: FoodCue, locale: Locale): FoodCue[] {
     .filter(({ mention }) => !mention?.isApproximate);
 }
 
-export function readDietFlags(cues: readonly Cue[]): Diet {
+function readDietFlags(cues: readonly Cue[]): Diet {
   const flags = cues.flatMap((cue) => {
     if (cue.kind === 'diet') return cue.flags;
     return isFoodCue(cue) && /gluten.free|sin gluten/.test(cue.text) ? ['gluten'] : [];
@@ -77,7 +77,7 @@ export function collectRestrictions(
 
   // "Tacos sin cebolla" must not rule out the tacos.
   const omissions = listAvoidances('omits').filter(
-    (omission) => omission.foodIds.size === 0 || !eatenFoods.some((food) => isAvoided(food, omission)),
+    (omission) => omission.foodIds.length === 0 || !eatenFoods.some((food) => isAvoided(food, omission)),
   );
   return {
     diet: readDietFlags(cues),
@@ -85,7 +85,9 @@ export function collectRestrictions(
       [...listAvoidances('allergic'), ...listAvoidances('avoids'), ...omissions],
       ({ label }) => label.en,
     ),
-    hasAllergy: cues.some((cue) => isKind(cue, 'allergy', 'allergicReaction')),
+    hasAllergy:
+      [...stances.values()].includes('allergic') ||
+      cues.some((cue) => isKind(cue, 'allergy', 'allergicReaction')),
     allowedTags: allowedCues.flatMap(({ category }) => category?.tags ?? []),
     allowedFoodIds: allowedCues.flatMap(({ mention }) =>
       mention && EXCEPTION_GROUPS.includes(mention.food.group) ? mention.food.id : [],

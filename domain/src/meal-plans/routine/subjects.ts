@@ -1,15 +1,11 @@
 import { once } from 'es-toolkit/function';
-import { compileWords, isKind, type Cue } from './cues';
+import { compileWords, isKind, matchesAny, type Cue } from './cues';
 import { FIRST_PERSON_WORDS, SHARED_RESTRICTION_WORDS } from './words/cue-words';
 
 const getPatterns = once(() => ({
   firstPerson: compileWords(FIRST_PERSON_WORDS),
   sharedRestriction: compileWords(SHARED_RESTRICTION_WORDS),
 }));
-
-function matchesAny(text: string, patterns: readonly RegExp[]): boolean {
-  return patterns.some((pattern) => text.search(pattern) !== -1);
-}
 
 /** Removes what the text says about other people, such as "my son is allergic to peanuts". */
 export function removeOtherPeople(text: string, cues: readonly Cue[]): Cue[] {

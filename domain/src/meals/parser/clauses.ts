@@ -1,6 +1,7 @@
 import { readAmount, type Amount } from './amounts';
 import type { Meaning } from './lexicon';
 import { hasRole, type Term } from './terms';
+import { VARIETY_KEYS } from './words/variety-words';
 
 /** A run of terms that is either an amount or the words that may name foods. */
 export interface ClausePart {
@@ -56,7 +57,7 @@ export function splitClauses(terms: readonly Term[]): Clause[] {
       const describesPrevious =
         hasRole(previousTerm, 'of') && clause.parts.at(-1)?.terms.at(-1) === previousTerm;
       clause.parts.push({ terms: partTerms, amount: amount.value, describesPrevious });
-    } else if (partTerms.some((partTerm) => hasRole(partTerm, 'content'))) {
+    } else if (partTerms.some((partTerm) => hasRole(partTerm, 'content') || VARIETY_KEYS.has(partTerm.key))) {
       clause.parts.push({ terms: partTerms });
     }
   }

@@ -55,6 +55,13 @@ describe('amounts', () => {
     ['un refresco de 600', '600 ml cola'],
     ['una manzana chica', '1 small apple'],
     ['un poco de arroz', '0.5 cup white-rice'],
+    ['2 tacos, one chicken one beef', '1 piece taco-de-pollo, 1 piece taco-de-bistec'],
+    ['tres tamales dos verdes y uno de dulce', '2 piece tamal-de-pollo, 1 piece tamal-de-dulce'],
+    ['2 slices of pizza 1 cheese 1 pepperoni', '1 slice cheese-pizza, 1 slice pepperoni-pizza'],
+    ['2 tacos and a steak', '2 piece taco-de-bistec, 1 piece steak'],
+    ['4 de pastor', '4 piece taco-al-pastor'],
+    ['protein shake with 2 scoops whey', '2 scoop whey-protein'],
+    ['omelet de 3 claras', '3 piece egg-white'],
     ['half a pizza', '4 slice cheese-pizza'],
     ['3 egg omelette', '1.5 piece omelet'],
     ['café con 3 de azúcar', '1 cup coffee, 3 tsp sugar'],
@@ -91,6 +98,10 @@ describe('foods', () => {
     ['pechuga asada de pollo', 'chicken-breast'],
     ['turkey sandwich on rye bread', 'turkey-sandwich'],
     ['hamburguesa con papas', 'hamburger, french-fries'],
+    ['hevo', 'egg'],
+    ['beef stew with potatoes and carrots', 'beef-stew'],
+    ['picadillo con 2 papas', 'picadillo, potato'],
+    ['picadillo con arroz', 'picadillo, white-rice'],
     ['2 tunas', 'prickly-pear'],
     ['tuna con mayonesa light', 'tuna, light-mayonnaise'],
     ['hoy no desayuné', ''],
@@ -103,6 +114,13 @@ describe('foods', () => {
       [food.name[locale], ...food.aliases[locale]].filter((name) => parseFoodIds(name, locale) !== food.id),
     );
     expect(misreadNames).toEqual([]);
+  });
+
+  test('reports an ingredient that its dish already counts', () => {
+    expect(parseMeal('picadillo con papa', 'es')).toMatchObject({
+      recognized: [{ item: { foodId: 'picadillo' } }],
+      included: [{ foodText: 'papa' }],
+    });
   });
 
   test('composes a dish that the table lacks, with the tags of its filling', () => {

@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit/array';
 import type { Locale } from '../../i18n/locale';
 import { buildCaloriesItem, buildMealItem, isItemWithinLimits, resizeItem } from '../items';
 import type { LoggableFood } from '../loggable-food';
@@ -5,12 +6,15 @@ import { foodNameSchema, type MealItem } from '../records';
 import { findSize, type Amount } from './amounts';
 import { analyzeText } from './analyze-text';
 import { mergeCompounds } from './compounds';
+import { isBaseOfDish, isIncludedInDish } from './dish-ingredients';
 import { getTableIndex } from './food-index';
 import type { MatchContext } from './match-name';
-import { splitPhrases, type Phrase } from './phrases';
+import type { Phrase } from './phrase';
+import { splitPhrases } from './phrases';
 import { convertWholeAmount, resolvePortion } from './portions';
 import { splitSegments } from './segments';
 import type { TypoTolerance } from './spelling';
+import { hasRole } from './terms';
 import { mergeSpans, type TextSpan } from './tokenize';
 
 export const MAX_MEAL_TEXT_LENGTH = 1000;
@@ -39,6 +43,8 @@ export interface ParsedMeal {
   unrecognized: MealEntry[];
   /** Foods that were not eaten: "sin azúcar". */
   excluded: MealEntry[];
+  /** Ingredients that their dish already counts: the potato of "picadillo con papa". */
+  included: MealEntry[];
 }
 
 interface Candidate {
@@ -74,7 +80,7 @@ function listCandidates(text: string, phrase: Phrase, context: MatchContext): Ca
       foodText: text.slice(foodSpan.start, foodSpan.end),
       amount: { ...amount, size: amount.size ?? findSize(words) },
     };
-    return { entry, food, isApproximate, connector: segmentIndex === 0 ? connector : 'separator' };
+    return { entry, food, isApproximate, connector: segmentIndex === 0 ? connector : 'and' };
   });
 }
 
@@ -101,14 +107,55 @@ function recognizeEntry(candidate: Candidate, previous: Candidate | undefined): 
   return isApproximate ? { ...entry, item, doubt: 'food' } : { ...entry, item };
 }
 
+/** Returns the foods that "with" introduces after the candidate at `index`. */
+function listAccompaniments(candidates: readonly Candidate[], index: number): Candidate[] {
+  if (candidates[index + 1]?.connector !== 'with') return [];
+  return takeWhile(
+    candidates.slice(index + 1),
+    ({ connector }) => connector === 'with' || connector === 'and',
+  );
+}
+
+/** Finds the candidates that would count the same food twice. */
+function findDuplicates(candidates: readonly Candidate[]): { dishes: Candidate[]; ingredients: Candidate[] } {
+  const dishes: Candidate[] = [];
+  const ingredients: Candidate[] = [];
+  for (const [index, dish] of candidates.entries()) {
+    const dishId = dish.food?.id ?? '';
+    const accompaniments = listAccompaniments(candidates, index);
+    if (accompaniments.some(({ food }) => food && isBaseOfDish(dishId, food))) dishes.push(dish);
+    // A stated amount is an extra serving.
+    ingredients.push(
+      ...accompaniments.filter(
+        ({ food, entry: { amount, foodText } }) =>
+          food &&
+          (amount.quantity ?? amount.unit ?? amount.kcal) === undefined &&
+          isIncludedInDish(dishId, food, foodText),
+      ),
+    );
+  }
+  return { dishes, ingredients };
+}
+
 /** Reads a meal in Spanish, English or a mix of both. `locale` only decides between equally good matches. */
 export function parseMeal(text: string, locale: Locale, index = getTableIndex()): ParsedMeal {
   const context = { index, locale };
   const phrases = splitPhrases(analyzeText(text, context, MEAL_TYPO_TOLERANCE));
-  const candidates = phrases.flatMap((phrase) => listCandidates(text, phrase, context));
-  const meal: ParsedMeal = { recognized: [], unrecognized: [], excluded: [] };
+  const candidates = phrases.flatMap((phrase, phraseIndex) => {
+    // The "de" of "omelette de 3 claras" means "con".
+    const connector = hasRole(phrases[phraseIndex - 1]?.terms.at(-1), 'of') ? 'with' : phrase.connector;
+    return listCandidates(text, { ...phrase, connector }, context);
+  });
+  const duplicates = findDuplicates(candidates);
+  const meal: ParsedMeal = {
+    recognized: [],
+    unrecognized: [],
+    excluded: [],
+    included: duplicates.ingredients.map(({ entry }) => entry),
+  };
 
   for (const [candidateIndex, candidate] of candidates.entries()) {
+    if (duplicates.dishes.includes(candidate) || duplicates.ingredients.includes(candidate)) continue;
     const { entry, connector } = candidate;
     if ((connector === 'negation' || connector === 'origin') && entry.amount.quantity === undefined) {
       meal.excluded.push(entry);

@@ -1,22 +1,8 @@
 import { isWeightOrVolume, multiplyAmounts, type Amount } from './amounts';
 import { splitClauses, type Clause, type ClausePart } from './clauses';
-import { splitWordList } from './lexicon';
-import { hasRole, type Term } from './terms';
-import { stemWord } from './word-forms';
-
-/** Words that may name foods, with the amount that belongs to them. */
-export interface Phrase {
-  /** Empty for an amount that belongs to no words. */
-  terms: Term[];
-  amount: Amount;
-  amountTerms: Term[];
-  /** True for "pollo 200 g", where the amount belongs to the last food instead of the first. */
-  isAmountTrailing: boolean;
-  connector: Clause['connector'];
-}
-
-/** A bare number from this value up is grams or milliliters: "una coca de 600". */
-export const MIN_BARE_WEIGHT = 50;
+import { resolveEllipses } from './ellipses';
+import { MIN_BARE_WEIGHT, type Phrase } from './phrase';
+import type { Term } from './terms';
 
 /** Returns the amount of `phrase` after adding one that follows it, or undefined if the two are unrelated. */
 function mergeTrailingAmount(
@@ -53,7 +39,8 @@ function appendClause(phrases: Phrase[], { connector, parts }: Clause): void {
   function appendPhrase(terms: Term[], amountPart: ClausePart | undefined): void {
     const { amount = {}, terms: amountTerms = [] } = amountPart ?? {};
     phrases.push({ terms, amount, amountTerms, isAmountTrailing: false, connector: nextConnector });
-    nextConnector = 'separator';
+    // The list of "with 1 banana a cup of milk" goes on.
+    nextConnector = connector === 'with' ? 'and' : 'separator';
     leadingPart = undefined;
   }
 
@@ -80,48 +67,6 @@ function appendClause(phrases: Phrase[], { connector, parts }: Clause): void {
     phrase.amount = amount;
     phrase.amountTerms = [...phrase.amountTerms, ...part.terms];
   }
-}
-
-/** Foods that are ordered by filling or flavor. */
-const ELIDED_NOUN_KEYS = new Set(
-  splitWordList(`
-    taco taquito tamal quesadilla gordita sope tlacoyo huarache tostada torta burrito enchilada empanada flauta
-    sandwich pizza hamburguesa dona galleta paleta agua atole jugo licuado`).map(stemWord),
-);
-
-function isElliptical({ terms, amount: { quantity = 0, unit }, amountTerms, connector }: Phrase): boolean {
-  const isCollective = amountTerms.some(
-    ({ meaning }) => meaning.role === 'number' && meaning.form === 'multiplier',
-  );
-  const isCount = unit === undefined && !isCollective && quantity >= 1 && quantity < MIN_BARE_WEIGHT;
-  // "Café con 2 de azúcar" leaves out the spoons instead.
-  const countsSpoons = connector === 'with' || terms[1]?.text === 'azucar';
-  return isCount && !countsSpoons && terms[0]?.text === 'de' && hasRole(terms[1], 'content', 'modifier');
-}
-
-/** Restores the noun that "2 tacos de pastor y 1 de bistec" leaves out. */
-function resolveEllipses(phrases: readonly Phrase[]): Phrase[] {
-  const itemizedPhrases = new Set<Phrase>();
-  let antecedent: Phrase | undefined;
-
-  for (const phrase of phrases) {
-    const [noun, ...otherWords] = antecedent?.terms.filter((term) => hasRole(term, 'content')) ?? [];
-    if (!antecedent || !noun || !ELIDED_NOUN_KEYS.has(noun.key) || !isElliptical(phrase)) {
-      antecedent = phrase;
-      continue;
-    }
-    const start = phrase.terms[0]?.start ?? 0;
-    phrase.terms = [{ ...noun, start, end: start }, ...phrase.terms];
-
-    // In "3 tamales, 2 de rajas y 1 de mole", the later counts are parts of the first.
-    const isBareNoun = otherWords.length === 0 && !antecedent.terms.some((term) => hasRole(term, 'modifier'));
-    if (isBareNoun) {
-      const quantity = (antecedent.amount.quantity ?? 0) - (phrase.amount.quantity ?? 0);
-      antecedent.amount = { ...antecedent.amount, quantity };
-      if (quantity <= 0) itemizedPhrases.add(antecedent);
-    }
-  }
-  return phrases.filter((phrase) => !itemizedPhrases.has(phrase));
 }
 
 /** Pairs each run of words with its amount, which may precede or follow it. */

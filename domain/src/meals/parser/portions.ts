@@ -12,7 +12,7 @@ import {
   type PortionSize,
 } from '../units';
 import type { Amount } from './amounts';
-import { MIN_BARE_WEIGHT } from './phrases';
+import { MIN_BARE_WEIGHT } from './phrase';
 import { hasRole, type Term } from './terms';
 
 /** A serving in one of these units is not one countable thing, as a slice or a can is. */

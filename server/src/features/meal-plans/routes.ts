@@ -9,8 +9,8 @@ import {
   type PlanInputs,
 } from '@triada/domain/meal-plans/plan-rules';
 import { MEAL_PLAN_ID } from '@triada/domain/meal-plans/records';
+import { findLatestWeightKg } from '@triada/domain/meals/latest-weight';
 import { buildCreate } from '@triada/domain/sync/changes';
-import { orderBy } from 'es-toolkit';
 import type { Transaction } from '../../db/database';
 import type { ServerContext } from '../../feature';
 import type { Router } from '../../http/router';
@@ -25,8 +25,7 @@ const SEED_LIMIT = 2 ** 31;
 async function loadPlanInputs(tx: Transaction, userId: string, now: Date): Promise<PlanInputs> {
   const [profile] = await listRecords(tx, userId, 'profile');
   const [diet = {}] = await listRecords(tx, userId, 'diet');
-  const bodyEntries = orderBy(await listRecords(tx, userId, 'bodyEntry'), ['date', 'measuredAt'], ['desc']);
-  const weightKg = bodyEntries.find((entry) => entry.weightKg !== undefined)?.weightKg;
+  const weightKg = findLatestWeightKg(await listRecords(tx, userId, 'bodyEntry'));
   if (!profile || weightKg === undefined)
     throw createEndpointError(createMealPlanEndpoint, 'profile_incomplete');
   return { ...profile, diet, weightKg, currentYear: now.getUTCFullYear() };

@@ -55,24 +55,27 @@ export function MealEditor({
   const [isConfirming, setIsConfirming] = useState(false);
   const items = [...editor.textItems, ...editor.addedItems].map(({ item }) => item);
 
-  function findError(): string | undefined {
-    if (items.length === 0) return t('emptyMealError');
-    return items.length > MAX_ITEMS_PER_MEAL
-      ? t('tooManyItemsError', { max: MAX_ITEMS_PER_MEAL })
-      : undefined;
+  function findError(itemCount: number): string | undefined {
+    if (itemCount === 0) return t('emptyMealError');
+    return itemCount > MAX_ITEMS_PER_MEAL ? t('tooManyItemsError', { max: MAX_ITEMS_PER_MEAL }) : undefined;
   }
 
   const saveMeal = form.handleSubmit((values) => {
     const deviceTime = getDeviceTime();
     setIsConfirming(false);
-    return onSave({ date: values.date ?? deviceTime.date, time: values.time ?? deviceTime.time, items });
+    return onSave({
+      date: values.date ?? deviceTime.date,
+      time: values.time ?? deviceTime.time,
+      items: editor.readCurrentMeal().items,
+    });
   });
 
   async function requestSave(): Promise<void> {
     setHasTriedSaving(true);
-    if (findError() !== undefined) return;
-    if (editor.input.unrecognized.length > 0) setIsConfirming(true);
-    else await saveMeal();
+    const meal = editor.readCurrentMeal();
+    if (findError(meal.items.length) !== undefined) return;
+    if (meal.isComplete) await saveMeal();
+    else setIsConfirming(true);
   }
 
   const defaultSaveLabel =
@@ -82,16 +85,16 @@ export function MealEditor({
       {children}
       {renderAddedItems?.(editor.addedItems, items)}
       <MealTextBox
-        text={editor.text}
-        error={hasTriedSaving ? findError() : undefined}
+        form={form}
+        error={hasTriedSaving ? findError(items.length) : undefined}
         autoFocus={items.length === 0}
         accessory={inputAccessory}
-        onChangeText={editor.setText}
       />
       <MealItemsCard
         title={t('understood')}
         items={editor.textItems}
         excludedEntries={editor.input.excluded}
+        includedEntries={editor.input.included}
       />
       <TextFeedback editor={editor} />
       {!renderAddedItems && <MealItemsCard title={t('inThisMeal')} items={editor.addedItems} />}

@@ -1,5 +1,7 @@
 import type { MealEntry } from '@triada/domain/meals/parser/parse-meal';
-import { Fragment, type ReactNode } from 'react';
+import { omit } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
 import { Card, Divider } from '../../../ui/card';
@@ -12,9 +14,33 @@ interface MealItemsCardProps {
   title: string;
   items: readonly EditableItem[];
   excludedEntries?: readonly MealEntry[];
+  includedEntries?: readonly MealEntry[];
 }
 
-export function MealItemsCard({ title, items, excludedEntries = [] }: MealItemsCardProps): ReactNode {
+const CALLBACK_NAMES = ['onChange', 'onRemove'] as const;
+
+/** Typing usually changes only the last item, so the other rows skip their render. */
+const EditableItemRow = memo(
+  function EditableItemRow({ editableItem }: { editableItem: EditableItem }): ReactNode {
+    const t = useStrings(mealStrings);
+    const { item, entry, onChange, onRemove } = editableItem;
+    const note = entry?.doubt && t(`doubt.${entry.doubt}`, { text: entry.foodText });
+    return <MealItemRow item={item} note={note} onChange={onChange} onRemove={onRemove} />;
+  },
+  (previous, next) =>
+    isEqual(omit(previous.editableItem, CALLBACK_NAMES), omit(next.editableItem, CALLBACK_NAMES)),
+);
+
+function joinFoodTexts(entries: readonly MealEntry[]): string {
+  return entries.map((entry) => entry.foodText).join(', ');
+}
+
+export function MealItemsCard({
+  title,
+  items,
+  excludedEntries = [],
+  includedEntries = [],
+}: MealItemsCardProps): ReactNode {
   const t = useStrings(mealStrings);
   if (items.length === 0 && excludedEntries.length === 0) return null;
 
@@ -22,20 +48,18 @@ export function MealItemsCard({ title, items, excludedEntries = [] }: MealItemsC
     <Card>
       <Text variant="caption">{title}</Text>
       <View style={styles.rows}>
-        {items.map(({ key, entry, ...editorProps }, index) => (
-          <Fragment key={key}>
+        {items.map((editableItem, index) => (
+          <Fragment key={editableItem.key}>
             {index > 0 && <Divider />}
-            <MealItemRow
-              {...editorProps}
-              note={entry?.doubt && t(`doubt.${entry.doubt}`, { text: entry.foodText })}
-            />
+            <EditableItemRow editableItem={editableItem} />
           </Fragment>
         ))}
       </View>
+      {includedEntries.length > 0 && (
+        <Text variant="caption">{t('included', { foods: joinFoodTexts(includedEntries) })}</Text>
+      )}
       {excludedEntries.length > 0 && (
-        <Text variant="caption">
-          {t('excluded', { foods: excludedEntries.map((entry) => entry.foodText).join(', ') })}
-        </Text>
+        <Text variant="caption">{t('excluded', { foods: joinFoodTexts(excludedEntries) })}</Text>
       )}
     </Card>
   );

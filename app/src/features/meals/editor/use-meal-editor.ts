@@ -1,5 +1,6 @@
 import type { MealEntry, RecognizedEntry } from '@triada/domain/meals/parser/parse-meal';
 import { readMealInput, removeEntryText, type MealInput } from '@triada/domain/meals/parser/read-input';
+import type { TextSpan } from '@triada/domain/meals/parser/tokenize';
 import type { MealItem } from '@triada/domain/meals/records';
 import { useCallback, useMemo } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
@@ -8,21 +9,33 @@ import type { MealItemEditorProps } from '../items/meal-item-sheet';
 import { useFoodCatalog } from '../use-food-catalog';
 import { useFoodIndexWarmup } from '../use-food-index-warmup';
 import type { MealFormValues } from './meal-form';
+import { useDeferredText } from './use-deferred-text';
 
-const EMPTY_INPUT: MealInput = { recognized: [], unrecognized: [], excluded: [], suggestions: [] };
+const EMPTY_INPUT: MealInput = {
+  recognized: [],
+  unrecognized: [],
+  excluded: [],
+  included: [],
+  suggestions: [],
+};
 
+/** The callbacks depend only on the other fields, so a row whose fields are equal can keep its earlier ones. */
 export interface EditableItem extends MealItemEditorProps {
   key: string;
   /** Set while the item is as it was read from the text. */
   entry?: RecognizedEntry;
+  /** Where in the text the item comes from. */
+  source?: TextSpan & { entryKey: string };
 }
 
 export interface MealEditorState {
+  /** The text that `input` was read from. It may lag behind the text box. */
   text: string;
   input: MealInput;
   textItems: EditableItem[];
   addedItems: EditableItem[];
-  setText: (text: string) => void;
+  /** Reads the meal from the form as it is now, including the keystrokes that `text` lacks. */
+  readCurrentMeal: () => { items: MealItem[]; isComplete: boolean };
   /** Keeps its identity, so that memoized components skip the render of each keystroke. */
   addItems: (items: MealItem[]) => void;
   /** Removes the text of `entry`, and adds `item` in its place. */
@@ -37,28 +50,29 @@ function getEntryKey(entries: readonly RecognizedEntry[], entry: RecognizedEntry
   return `${describeEntry(entry)}|${equalEntries.indexOf(entry)}`;
 }
 
-function useMealInput(text: string): MealInput {
+function findOverride(overrides: MealFormValues['overrides'], entryKey: string): MealItem | undefined {
+  return overrides.find((override) => override.entryKey === entryKey)?.item;
+}
+
+function useInputReader(): (text: string) => MealInput {
   const locale = useLocale();
   const { getIndex } = useFoodCatalog();
   useFoodIndexWarmup();
 
-  return useMemo(
-    () => (text === '' ? EMPTY_INPUT : readMealInput(text, locale, getIndex())),
-    [text, locale, getIndex],
+  return useCallback(
+    (text) => (text === '' ? EMPTY_INPUT : readMealInput(text, locale, getIndex())),
+    [locale, getIndex],
   );
 }
 
 /** Derives a meal's items from the form: those read from the text, with the user's edits, then the added ones. */
-export function useMealEditor({ control, getValues }: UseFormReturn<MealFormValues>): MealEditorState {
-  const { value: text, onChange: changeText } = useController({ control, name: 'text' }).field;
+export function useMealEditor(form: UseFormReturn<MealFormValues>): MealEditorState {
+  const { control, getValues } = form;
+  const [text, setText] = useDeferredText(form);
   const { value: overrides, onChange: setOverrides } = useController({ control, name: 'overrides' }).field;
   const { value: addedItems, onChange: setAddedItems } = useController({ control, name: 'addedItems' }).field;
-  const input = useMealInput(text);
-
-  function setText(newText: string): void {
-    changeText(newText);
-    if (newText === '') setOverrides([]);
-  }
+  const readInput = useInputReader();
+  const input = useMemo(() => readInput(text), [readInput, text]);
 
   const addItems = useCallback(
     (items: MealItem[]) => setAddedItems([...getValues('addedItems'), ...items]),
@@ -67,28 +81,41 @@ export function useMealEditor({ control, getValues }: UseFormReturn<MealFormValu
 
   function replaceEntry(entry: MealEntry, item: MealItem): void {
     addItems([item]);
-    setText(removeEntryText(text, entry));
+    setText(removeEntryText(getValues('text'), entry));
+  }
+
+  function readCurrentMeal(): { items: MealItem[]; isComplete: boolean } {
+    const values = getValues();
+    const { recognized, unrecognized } = readInput(values.text);
+    const textItems = recognized.map(
+      (entry) => findOverride(values.overrides, getEntryKey(recognized, entry)) ?? entry.item,
+    );
+    return { items: [...textItems, ...values.addedItems], isComplete: unrecognized.length === 0 };
   }
 
   function buildTextItem(entry: RecognizedEntry, index: number): EditableItem {
     const entryKey = getEntryKey(input.recognized, entry);
-    const override = overrides.find((candidate) => candidate.entryKey === entryKey);
-    const otherOverrides = overrides.filter((candidate) => candidate !== override);
+    const override = findOverride(overrides, entryKey);
+    const listOtherOverrides = (): MealFormValues['overrides'] =>
+      getValues('overrides').filter((other) => other.entryKey !== entryKey);
     return {
       key: `text-${index}`,
-      item: override?.item ?? entry.item,
+      item: override ?? entry.item,
       entry: override ? undefined : entry,
-      onChange: (item) => setOverrides([...otherOverrides, { entryKey, item }]),
+      source: { start: entry.start, end: entry.end, entryKey },
+      onChange: (item) => setOverrides([...listOtherOverrides(), { entryKey, item }]),
       onRemove() {
-        setOverrides(otherOverrides);
-        setText(removeEntryText(text, entry));
+        setOverrides(listOtherOverrides());
+        setText(removeEntryText(getValues('text'), entry));
       },
     };
   }
 
   function buildAddedItem(item: MealItem, index: number): EditableItem {
     const replaceItem = (...newItems: MealItem[]): void =>
-      setAddedItems([...addedItems.slice(0, index), ...newItems, ...addedItems.slice(index + 1)]);
+      setAddedItems(
+        getValues('addedItems').flatMap((other, otherIndex) => (otherIndex === index ? newItems : other)),
+      );
     return { key: `added-${index}`, item, onChange: replaceItem, onRemove: () => replaceItem() };
   }
 
@@ -97,7 +124,7 @@ export function useMealEditor({ control, getValues }: UseFormReturn<MealFormValu
     input,
     textItems: input.recognized.map(buildTextItem),
     addedItems: addedItems.map(buildAddedItem),
-    setText,
+    readCurrentMeal,
     addItems,
     replaceEntry,
   };

@@ -6,7 +6,6 @@ import {
   getMealAtTime,
   listUsualItems,
 } from '@triada/domain/meals/usual-foods';
-import { DIET_ID } from '@triada/domain/profile/records';
 import { addDays, type LocalDateTime } from '@triada/domain/time/calendar';
 import { differenceBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
@@ -14,11 +13,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useLocale, useStrings } from '../../../i18n/strings';
-import { useRecord, useRecords } from '../../../sync/record-queries';
+import { useRecords } from '../../../sync/record-queries';
 import { useToday } from '../../../time/clock';
 import { Chip } from '../../../ui/chip';
 import { Row } from '../../../ui/layout';
 import { SectionHeader } from '../../../ui/section-header';
+import { useFoodRestrictions } from '../../meal-plans/use-food-restrictions';
 import { useProfile } from '../../profile/profile-context';
 import { mealStrings } from '../strings';
 
@@ -42,7 +42,7 @@ export const UsualFoods = memo(function UsualFoods({
   const locale = useLocale();
   const today = useToday();
   const { country } = useProfile();
-  const diet = useRecord('diet', DIET_ID);
+  const restrictions = useFoodRestrictions();
   const meals = useRecords('mealLog', { from: addDays(date, -HISTORY_DAY_COUNT), to: date });
   const history = useMemo(
     () =>
@@ -52,14 +52,14 @@ export const UsualFoods = memo(function UsualFoods({
       },
     [meals, date, time],
   );
-  if (!history || diet === undefined) return null;
+  if (!history || !restrictions) return null;
 
   const mealOfDay = getMealAtTime(time);
   const hasHistory = history.usualItems.length > 0;
   const omitCurrentItems = (items: MealItem[]): MealItem[] =>
     differenceBy(items, currentItems, getItemFoodKey);
   const items = omitCurrentItems(
-    hasHistory ? history.usualItems : listStapleItems(country, mealOfDay, diet ?? {}),
+    hasHistory ? history.usualItems : listStapleItems(country, mealOfDay, restrictions.allowsFood),
   );
   const previousItems = omitCurrentItems(history.previousMeal?.items ?? []);
   if (items.length === 0) return null;

@@ -47,5 +47,5 @@ export const FILLER_WORDS = `
   friday saturday sunday sundays first next breakfast bfast brunch lunch dinner supper snack snacks meal meals
   for_dessert food leftover leftovers quick nice good great yummy tasty delicious hungry yet thing things stuff
   wake woke sleep bed work workout post pre run walk walked office desk school home house restaurant store
-  party takeout mom moms dad wife husband kids friend friends family the_dog my_dog
+  party at_the_movies takeout mom moms dad wife husband kids friend friends family the_dog my_dog
   hello hi ok okay please thanks lol nothing something`;

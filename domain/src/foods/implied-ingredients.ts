@@ -1,4 +1,4 @@
-import type { FoodGroup } from '../../../foods/food';
+import type { FoodGroup } from './food';
 
 const ONION_DISHES = `salsa, pico de gallo, guacamole, soup, broth, stew, chili, curry, meatloaf, meatballs, burger, ceviche,
   mexican rice, fried rice, bolognese, lasagna, stir fry, encebollado, tuna salad, potato salad, gumbo, jambalaya`;

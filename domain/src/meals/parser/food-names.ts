@@ -1,8 +1,8 @@
 import { windowed } from 'es-toolkit/array';
 import type { Food } from '../../foods/food';
-import { getTableIndex } from '../../meals/parser/food-index';
-import { applyIdioms, buildTerm, isSignificantTerm, joinKeys, type Term } from '../../meals/parser/terms';
-import { tokenizeText } from '../../meals/parser/tokenize';
+import { getTableIndex } from './food-index';
+import { applyIdioms, buildTerm, isSignificantTerm, joinKeys, type Term } from './terms';
+import { tokenizeText } from './tokenize';
 
 export function getNameTerms(name: string): Term[] {
   return applyIdioms(tokenizeText(name.trim()).map(buildTerm)).filter(isSignificantTerm);

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { findFood } from '../../foods/foods';
-import { findFoodsNaming } from './food-names';
+import { findFoodsNaming } from '../../meals/parser/food-names';
 import { FOOD_CATEGORIES } from './words/food-categories';
-import { DISHES_BY_INGREDIENT, MIXTURES_BY_GROUP } from './words/implied-ingredients';
+import { DISHES_BY_INGREDIENT, MIXTURES_BY_GROUP } from '../../foods/implied-ingredients';
 
 test('every name in the word lists matches a food', () => {
   const names = [

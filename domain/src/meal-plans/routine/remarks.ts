@@ -1,0 +1,107 @@
+import { takeRightWhile, takeWhile } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
+import { compileWords, isFoodCue, isKind, matchesAny, type Cue, type CueKind, type FoodCue } from './cues';
+import { findFollowingFoods, findPrecedingFoods, isTopic } from './scopes';
+import { ALLERGY_SYMPTOM_WORDS, APPROVAL_WORDS, DISAPPROVAL_WORDS } from './words/remark-words';
+
+/** The food does something to the user. The first-person "me baño" and the "my" of "at my desk" don't count. */
+const EFFECT_PATTERNS = [
+  // "Me tumba"
+  /^ (?:\w+ )?(?:se )?me \w{2,}[ae]n?\b/,
+  // "Messes me up"
+  /^ (?!(?:el|l[oa]s?|mis?|ya?|que|en|del?|al?|se) )(?:\w+ ){1,3}(?<!\b(?:at|by|for|from|in|of|on|to|and|y) )m[ey]\b(?! \w+o\b)/,
+];
+const COPULA_PATTERN = /^ ?(?:=|(?:is|are|es|son) )/;
+/** "La sopa de mi mamá" describes the food, and says nothing about it. */
+const DESCRIPTION_PATTERN = /^ (?:del?|en|al?|para|por|que|y) /;
+/** These link a remark to the foods after it: "my mouth swells from kiwi". */
+const CAUSE_PATTERN =
+  /\b(?:con|por|del?|al?|from|with|by|to|about|after|(?:si|cuando|if|when|whenever|time|vez que)(?: \w+){1,2})(?: (?:el|l[oa]s?|comer|tomar|eating|drinking))* $/;
+
+const getPatterns = once(() => ({
+  allergySymptom: compileWords(ALLERGY_SYMPTOM_WORDS),
+  approval: compileWords(APPROVAL_WORDS),
+  disapproval: compileWords(DISAPPROVAL_WORDS),
+}));
+
+interface Refusal {
+  foods: FoodCue[];
+  stance: 'allergic' | 'avoids' | 'omits';
+}
+
+function findWordStance(remark: string): Refusal['stance'] | undefined {
+  const { allergySymptom, disapproval } = getPatterns();
+  if (matchesAny(remark, allergySymptom)) return 'allergic';
+  return matchesAny(remark, disapproval) ? 'avoids' : undefined;
+}
+
+function readTrailingRemark(text: string, cues: readonly Cue[], food: FoodCue): Refusal | undefined {
+  const index = cues.indexOf(food);
+  const remarkCues = takeWhile(cues.slice(index + 1), (cue) => isKind(cue, 'unknownWord', 'negator', 'and'));
+  const nextCue = cues[index + 1 + remarkCues.length];
+  const remark = text.slice(food.end, nextCue?.start);
+  if (!remarkCues.some((cue) => cue.kind === 'unknownWord')) return undefined;
+
+  const isFoodTopic = isTopic(text, cues, food);
+  const isAboutNextFood =
+    isKind(nextCue, 'food', 'with', 'eating', 'permission', 'sequence') &&
+    CAUSE_PATTERN.test(isFoodCue(nextCue) ? remark : `${remark}${nextCue?.text ?? ''} `);
+  if (isAboutNextFood && !isFoodTopic) return undefined;
+
+  const foods = findPrecedingFoods(cues, index + 1);
+  const stance = findWordStance(remark);
+  if (stance) return { foods, stance };
+
+  const startsClause = index === 0 || isKind(cues[index - 1], 'sentenceEnd', 'comma', 'contrast');
+  const isNegated = remarkCues.slice(0, -1).some((cue) => cue.kind === 'negator');
+  if (isNegated && (isFoodTopic || (startsClause && !isFoodCue(nextCue)))) return { foods, stance: 'avoids' };
+
+  const isSubject =
+    matchesAny(remark, EFFECT_PATTERNS) ||
+    COPULA_PATTERN.test(remark) ||
+    (isFoodTopic && !DESCRIPTION_PATTERN.test(remark));
+  return isSubject && !matchesAny(remark, getPatterns().approval) ? { foods, stance: 'avoids' } : undefined;
+}
+
+function readLeadingRemark(text: string, cues: readonly Cue[], food: FoodCue): Refusal | undefined {
+  const index = cues.indexOf(food);
+  const remarkCues = takeRightWhile(
+    cues.slice(0, index),
+    (cue) =>
+      isKind(cue, 'unknownWord', 'with', 'eating', 'permission', 'allergicReaction', 'complaint') ||
+      ['up', 'after'].includes(cue.text),
+  );
+  const remark = text.slice(cues[index - remarkCues.length - 1]?.end, food.start);
+  if (!CAUSE_PATTERN.test(remark)) return undefined;
+
+  const { foods } = findFollowingFoods(cues, index);
+  if (remarkCues.some((cue) => cue.kind === 'allergicReaction')) return { foods, stance: 'allergic' };
+  const hasComplaint = remarkCues.some((cue) => cue.kind === 'complaint');
+  const stance = findWordStance(remark) ?? (hasComplaint ? 'avoids' : undefined);
+  return stance && { foods, stance };
+}
+
+/** True for "last time I had shrimp I ended up in urgent care": a sentence about one food, in unknown words. */
+function isInUnexplainedSentence(text: string, cues: readonly Cue[], food: FoodCue): boolean {
+  const index = cues.indexOf(food);
+  const isInSentence = (cue: Cue): boolean => cue.kind !== 'sentenceEnd';
+  const earlierCues = takeRightWhile(cues.slice(0, index), isInSentence);
+  const sentence = [...earlierCues, ...takeWhile(cues.slice(index), isInSentence)];
+  const countCues = (...kinds: CueKind[]): number => sentence.filter((cue) => isKind(cue, ...kinds)).length;
+  return (
+    countCues('meal', 'time', 'wake', 'occasional', 'workdays', 'activity', 'sequence', 'permission') === 0 &&
+    countCues('unknownWord') > countCues('food') + countCues('eating') * 2 &&
+    !matchesAny(text.slice(sentence[0]?.start, sentence.at(-1)?.end), getPatterns().approval)
+  );
+}
+
+/**
+ * Reads the words around `food` that no cue explains. People list what they eat and remark on what they don't, so
+ * a remark about the food counts as a refusal unless it approves.
+ */
+export function readRemark(text: string, cues: readonly Cue[], food: FoodCue): Refusal | undefined {
+  const refusal = readLeadingRemark(text, cues, food) ?? readTrailingRemark(text, cues, food);
+  return (
+    refusal ?? (isInUnexplainedSentence(text, cues, food) ? { foods: [food], stance: 'omits' } : undefined)
+  );
+}

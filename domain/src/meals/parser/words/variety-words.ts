@@ -1,0 +1,20 @@
+import { stemWord } from '../word-forms';
+
+function buildKeySet(words: string): ReadonlySet<string> {
+  return new Set(words.trim().split(/\s+/).map(stemWord));
+}
+
+const TACO_FILLINGS =
+  'pastor suadero bistec asada carnitas barbacoa birria tripa lengua cabeza chorizo cochinita';
+
+/** Foods that are ordered by filling or flavor. */
+export const ELIDED_NOUN_KEYS = buildKeySet(`
+  taco taquito tamal quesadilla gordita sope tlacoyo huarache tostada torta burrito enchilada empanada flauta
+  sandwich pizza hamburguesa dona galleta paleta agua atole jugo licuado`);
+
+export const TACO_FILLING_KEYS = buildKeySet(TACO_FILLINGS);
+
+/** Words that name a variety of such a food by themselves. */
+export const VARIETY_KEYS = buildKeySet(`
+  ${TACO_FILLINGS} pollo res puerco queso rajas mole dulce verde rojo roja
+  chicken beef steak pork fish shrimp bean cheese ham turkey tuna pepperoni sausage veggie hawaiian supreme`);

@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast-store';
+import { clearPublishAttempt } from './composer/publish-draft';
 import { removeCachedPosts, useUnblockAuthor } from './queries';
 import { ReasonList } from './reason-list';
 import { communityStrings } from './strings';
@@ -27,11 +28,12 @@ interface PostOptionsProps {
 function DeleteSheet({ post, onClose }: PostOptionsProps): ReactNode {
   const t = useStrings(communityStrings);
   const tCommon = useStrings(commonStrings);
-  const { api } = useSession();
+  const session = useSession();
   const queryClient = useQueryClient();
 
   async function deletePost(): Promise<void> {
-    await api.callEndpoint(deletePostEndpoint, { params: { postId: post.id } });
+    await session.api.callEndpoint(deletePostEndpoint, { params: { postId: post.id } });
+    await clearPublishAttempt(session, post.id);
     removeCachedPosts(queryClient, ({ id }) => id === post.id);
     onClose();
     showToast({ message: tCommon('deleted') });

@@ -1,4 +1,5 @@
 import type { ServerFeature } from '../../feature';
+import { DELETED_POSTS_LEDGER } from './delete-post';
 import { registerMembershipRoutes } from './membership';
 import { registerPostPhotoRoutes } from './photo-routes';
 import { sweepPostPhotos } from './post-photos';
@@ -12,5 +13,6 @@ export const communityFeature: ServerFeature = {
     registerPostPhotoRoutes(router, context);
     registerSafetyRoutes(router, context);
   },
+  ledger: DELETED_POSTS_LEDGER,
   sweep: sweepPostPhotos,
 };

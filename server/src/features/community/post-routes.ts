@@ -1,4 +1,3 @@
-import { createCommonError } from '@triada/domain/api/api-error';
 import {
   createPostEndpoint,
   deletePostEndpoint,
@@ -8,7 +7,7 @@ import {
 import type { ServerContext } from '../../feature';
 import type { Router } from '../../http/router';
 import { createPost } from './create-post';
-import { detachPhotos, tryDeletePhoto } from './post-photos';
+import { deletePost } from './delete-post';
 import { listVisiblePosts, loadVisiblePost, lockPost } from './visible-posts';
 
 export function registerPostRoutes(router: Router, context: ServerContext): void {
@@ -23,21 +22,8 @@ export function registerPostRoutes(router: Router, context: ServerContext): void
     return {};
   });
 
-  router.addUserRoute(deletePostEndpoint, async ({ params: { postId }, runAsUser }) => {
-    const photoLocations = await runAsUser(async (tx, actor) => {
-      await lockPost(tx, postId);
-      const post = await tx
-        .selectFrom('visible_posts')
-        .select('author_id')
-        .where('id', '=', postId)
-        .executeTakeFirst();
-      if (post && post.author_id !== actor.id) throw createCommonError('not_allowed');
-
-      const locations = await detachPhotos(tx, postId);
-      await tx.deleteFrom('posts').where('id', '=', postId).execute();
-      return locations;
-    });
-    for (const location of photoLocations) await tryDeletePhoto(context, location);
+  router.addUserRoute(deletePostEndpoint, async (request) => {
+    await deletePost(context, request, request.params.postId);
     return {};
   });
 

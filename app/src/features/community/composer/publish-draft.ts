@@ -1,4 +1,5 @@
 import type { PostContent } from '@triada/domain/community/post';
+import type { StoredValue } from '../../../db/key-value-store';
 import type { Session } from '../../../sync/session';
 import type { PhotoStore } from '../../photos/photo-store';
 import type { PostClient } from '../post-client';
@@ -19,6 +20,16 @@ interface PublishOptions {
   signal?: AbortSignal;
 }
 
+function getStoredAttempt(session: Session): StoredValue<PublishAttempt> {
+  return session.keyValues.getEntry('postAttempt');
+}
+
+/** Call it after deleting `postId`. The server deletes that id again at each start, so a retry must not reuse it. */
+export async function clearPublishAttempt(session: Session, postId: string): Promise<void> {
+  const storedAttempt = getStoredAttempt(session);
+  if (storedAttempt.get()?.postId === postId) await storedAttempt.clear();
+}
+
 async function readOriginal(photoStore: PhotoStore, photoId: string): Promise<Uint8Array<ArrayBuffer>> {
   // Downloads a progress photo that another device took.
   await photoStore.loadPhotoUri(photoId, 'full');
@@ -33,7 +44,7 @@ export async function publishDraft(draft: PostContent, options: PublishOptions):
   const { text, photoIds, medalCode } = draft;
   const draftJson = JSON.stringify([text, photoIds, medalCode]);
 
-  const storedAttempt = session.keyValues.getEntry<PublishAttempt>('postAttempt');
+  const storedAttempt = getStoredAttempt(session);
   let attempt = storedAttempt.get();
   if (attempt?.draftJson !== draftJson) {
     const copies = photoIds.map((originalId) => ({ originalId, photoId: generateId() }));

@@ -43,6 +43,18 @@ test('a half-finished sign-up survives a restart', async ({ page, stack }) => {
   await expectText(page, 'Before we start');
 });
 
+test('a sign-up whose response was lost succeeds on the next tap', async ({ page, stack }) => {
+  const email = `${randomUUID()}@example.com`;
+  await page.goto('/sign-up');
+  await requestSignUpCode(page, email);
+  await page.route('**/auth/sign-up', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await confirmSignUpCode(page, stack.server.inbox, email);
+  await expectText(page, 'Needs connection');
+
+  await clickButton(page, 'Create my account');
+  await expectText(page, 'Before we start');
+});
+
 test('a forgotten password is reset with an e-mailed code', async ({ page, stack, createUser }) => {
   const { email } = await createUser();
   await page.goto('/sign-in');

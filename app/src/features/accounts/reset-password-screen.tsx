@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 import { useAuth } from './auth-context';
 import { CodeStep } from './code-step';
 import { EmailField } from './credential-fields';
+import { redeemCodeOrSignIn } from './redeem-code';
 import { accountStrings } from './strings';
 import { useSendCode } from './use-send-code';
 
@@ -54,9 +55,9 @@ export function ResetPasswordScreen(): ReactNode {
       email={email}
       onBack={clearEmail}
       onSubmit={async (values) => {
-        await auth.signIn(
-          await sendRequest(apiConnection, resetPasswordEndpoint, { input: { ...values, email } }),
-        );
+        const input = { ...values, email };
+        const redemption = sendRequest(apiConnection, resetPasswordEndpoint, { input });
+        await auth.signIn(await redeemCodeOrSignIn(apiConnection, redemption, input));
         await storedEmail.clear();
       }}
     />

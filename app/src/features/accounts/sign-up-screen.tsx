@@ -5,6 +5,7 @@ import { usePorts } from '../../ports/ports';
 import { useAuth } from './auth-context';
 import { CodeStep } from './code-step';
 import { usePendingSignUp, type PendingSignUp } from './pending-sign-up';
+import { redeemCodeOrSignIn } from './redeem-code';
 import { SignUpDetailsStep } from './sign-up-details-step';
 import { useSendCode } from './use-send-code';
 
@@ -38,9 +39,9 @@ export function SignUpScreen(): ReactNode {
       email={email}
       onBack={() => updateSignUp({ ...signUp, isCodeSent: false })}
       onSubmit={async (values) => {
-        const credentials = await sendRequest(apiConnection, signUpEndpoint, {
-          input: { ...values, name, email },
-        });
+        const input = { ...values, name, email };
+        const redemption = sendRequest(apiConnection, signUpEndpoint, { input });
+        const credentials = await redeemCodeOrSignIn(apiConnection, redemption, input);
         await storedSignUp.clear();
         await auth.signIn(credentials);
       }}

@@ -124,6 +124,15 @@ describe('password reset', () => {
     });
   });
 
+  test('clears the sign-in limit', async () => {
+    const { account } = await server.createUser();
+    const signIn = () =>
+      server.callEndpoint(signInEndpoint, { input: { email: account.email, password: PASSWORD } });
+    await Promise.allSettled(Array.from({ length: 11 }, signIn));
+    await resetPassword(account.email);
+    expect((await signIn()).account.id).toBe(account.id);
+  });
+
   test('tells only the mailbox that an address is unknown', async () => {
     expect(await sendCode(generateEmail(), 'password_reset')).toEqual({});
     expect(server.inbox.messages[0].subject).toBe('This address has no Triada account');

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../feature';
 import type { Router } from '../../http/router';
 import { createEmailCode, redeemEmailCode } from './email-codes';
 import { hashPassword } from './passwords';
-import { AUTH_IP_LIMIT, CODE_BURST_LIMIT, CODE_DAILY_LIMIT } from './rate-limits';
+import { AUTH_IP_LIMIT, CODE_BURST_LIMIT, CODE_DAILY_LIMIT, SIGN_IN_LIMIT } from './rate-limits';
 import { createSession } from './sessions';
 import { CODE_MAIL_STRINGS } from './strings';
 
@@ -62,6 +62,8 @@ export function registerCodeRoutes(router: Router, context: ServerContext): void
       throw createEndpointError(resetPasswordEndpoint, 'invalid_code');
     }
 
+    // The attempts that led to the reset must not keep the user's other devices from signing in.
+    await rateLimiter.resetCount(SIGN_IN_LIMIT, email);
     const passwordHash = await hashPassword(password);
     return runAsSystem('reset-password', async (tx) => {
       const user = await tx

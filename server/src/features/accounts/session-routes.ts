@@ -3,15 +3,19 @@ import { createEndpointError } from '@triada/domain/api/api-error';
 import type { ServerContext } from '../../feature';
 import type { Router } from '../../http/router';
 import { createSession, refreshSession, revokeSession } from './sessions';
-import { verifyCredentials } from './verify-credentials';
+import { lockVerifiedPassword, verifyCredentials } from './verify-credentials';
 
 export function registerSessionRoutes(router: Router, context: ServerContext): void {
   const { runAsSystem } = context;
 
   router.addPublicRoute(signInEndpoint, async ({ input, ipAddress }) => {
-    const userId = await verifyCredentials(context, input, ipAddress);
-    if (userId === null) throw createEndpointError(signInEndpoint, 'invalid_credentials');
-    return runAsSystem('sign-in', (tx) => createSession(tx, context, userId));
+    const user = await verifyCredentials(context, input, ipAddress);
+    return runAsSystem('sign-in', async (tx) => {
+      if (!user || !(await lockVerifiedPassword(tx, user))) {
+        throw createEndpointError(signInEndpoint, 'invalid_credentials');
+      }
+      return createSession(tx, context, user.id);
+    });
   });
 
   router.addPublicRoute(refreshEndpoint, async ({ input }) => {

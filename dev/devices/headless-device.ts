@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ApiConnection } from '@triada/app/api/send-request';
 import { RECORD_RULES } from '@triada/app/features/record-rules';
 import type { SqlDatabases } from '@triada/app/ports/sql-databases';
+import { flushOutbox } from '@triada/app/sync/flush-outbox';
 import { openSession, type Session } from '@triada/app/sync/session';
 import type { Credentials } from '@triada/domain/accounts/endpoints';
 import type { Change } from '@triada/domain/sync/protocol';
@@ -41,9 +42,7 @@ export async function uploadChanges(
   const databases = createMemoryDatabases();
   const device = await openHeadlessDevice(apiUrl, credentials, { databases });
   for (const batch of chunk(changes, CHANGES_PER_SAVE)) await device.store.saveChanges(batch);
-  await device.synchronize();
-  // Sends what the record rules derived from the records that the first sync pulled.
-  await device.synchronize();
+  await flushOutbox(device);
 
   const unsentSaves = await device.database.selectRows<{ status: string }>('select status from outbox_saves');
   await databases.deleteDatabase(device.databaseName);

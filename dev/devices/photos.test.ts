@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
+import { listRefusedPhotoRecords } from '@triada/app/features/photos/photo-index';
 import { PhotoStore } from '@triada/app/features/photos/photo-store';
 import { countOutboxSaves } from '@triada/app/sync/outbox';
+import { buildPhotoRemoval } from '@triada/domain/photos/photo-removal';
 import { buildCreate, buildDelete, buildPatch } from '@triada/domain/sync/changes';
 import { deleteUserPhotos, getPhotoPath } from '@triada/server/features/photos/photo-files';
 import { beforeEach, expect, test } from 'vitest';
@@ -47,6 +49,7 @@ async function openDevice(databases = createMemoryDatabases(), photoFiles = crea
       await session.store.saveChanges([buildCreate('bodyEntry', photoId, entry)]);
       return photoId;
     },
+    synchronizeRecords: session.synchronize,
     async synchronize() {
       await session.synchronize();
       await photos.synchronizePhotos();
@@ -83,7 +86,8 @@ test('a second device shows a thumbnail offline after one sync', async () => {
 test('a saved photo counts as unsent work until it is uploaded', async () => {
   const device = await openDevice();
   await device.savePhotoEntry();
-  expect(await device.countUnsentWork()).toBe(2);
+  await device.synchronizeRecords();
+  expect(await device.countUnsentWork()).toBe(1);
   await device.synchronize();
   expect(await device.countUnsentWork()).toBe(0);
 });
@@ -100,6 +104,32 @@ test('a refused photo does not block later ones', async () => {
   const photoId = await device.savePhotoEntry();
   await device.synchronize();
   expect(isOnServer(photoId)).toBe(true);
+});
+
+test('a refused photo counts as refused work', async () => {
+  const device = await openDevice();
+  await device.savePhotoEntry(Buffer.from('corrupt'));
+  await device.synchronize();
+  expect(await countOutboxSaves(device.database)).toEqual({ unsentCount: 1, refusedCount: 1 });
+});
+
+test("removing a refused photo keeps its entry's weight", async () => {
+  const device = await openDevice();
+  const entryId = await device.savePhotoEntry(Buffer.from('corrupt'));
+  await device.store.saveChanges([buildPatch('bodyEntry', entryId, { weightKg: 80 })]);
+  await device.synchronize();
+  await device.store.saveChanges((await listRefusedPhotoRecords(device.database)).map(buildPhotoRemoval));
+
+  const { weightKg, photoId } = await device.store.getRecord('bodyEntry', entryId);
+  expect({ weightKg, photoId }).toEqual({ weightKg: 80, photoId: undefined });
+});
+
+test('a closed session downloads no photo', async () => {
+  const [deviceA, deviceB] = [await openDevice(), await openDevice()];
+  const photoId = await deviceA.savePhotoEntry();
+  await deviceA.synchronize();
+  await deviceB.close();
+  await expect(deviceB.photos.loadPhotoUri(photoId, 'full')).rejects.toThrow('No API response');
 });
 
 test('a photo deleted offline is gone everywhere after a stale device syncs', async () => {

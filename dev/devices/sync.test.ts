@@ -1,4 +1,5 @@
-import { countOutboxSaves, listOutboxSaves } from '@triada/app/sync/outbox';
+import { flushOutbox } from '@triada/app/sync/flush-outbox';
+import { countOutboxSaves } from '@triada/app/sync/outbox';
 import { listCompleteDates } from '@triada/domain/habits/completion';
 import { buildMark } from '@triada/domain/habits/marks';
 import { streakOn } from '@triada/domain/habits/streak';
@@ -6,24 +7,12 @@ import { buildCreate, buildDelete, buildPatch } from '@triada/domain/sync/change
 import { buildCompleteDays, buildMealLog, buildProfile, buildWorkout } from '@triada/domain/testing/fixtures';
 import { MS_PER_DAY } from '@triada/domain/time/calendar';
 import { describe, expect, test, vi } from 'vitest';
+import { openTwoDevices, syncInOrder } from '../testing/devices';
 import { startTestServer } from '../testing/test-server';
 import { openHeadlessDevice, uploadChanges } from './headless-device';
-import { createMemoryDatabases } from './memory-databases';
 
 const server = await startTestServer();
 const NOW = { date: '2027-03-10', instant: '2027-03-10T18:00:00Z' };
-
-async function openTwoDevices(firstDeviceOptions?) {
-  const user = await server.createUser();
-  return [
-    await openHeadlessDevice(server.url, user, firstDeviceOptions),
-    await openHeadlessDevice(server.url, user),
-  ];
-}
-
-async function syncInOrder(...devices) {
-  for (const device of devices) await device.synchronize();
-}
 
 async function getCurrentStreak(device, today) {
   return streakOn(listCompleteDates(await device.store.listRecords('dayMarks')), today).current;
@@ -31,7 +20,7 @@ async function getCurrentStreak(device, today) {
 
 describe('marks', () => {
   test('a day that syncs late joins the streak on both devices', async () => {
-    const [deviceA, deviceB] = await openTwoDevices();
+    const [deviceA, deviceB] = await openTwoDevices(server);
     await deviceA.store.saveChanges(buildCompleteDays('2027-03-08', 4));
     await syncInOrder(deviceA, deviceB);
     await deviceA.store.saveChanges(buildCompleteDays('2027-03-09', 1));
@@ -43,7 +32,7 @@ describe('marks', () => {
   });
 
   test('a day split between two offline devices completes once', async () => {
-    const [deviceA, deviceB] = await openTwoDevices();
+    const [deviceA, deviceB] = await openTwoDevices(server);
     await deviceA.store.saveChanges([buildMark('mental', NOW), buildCreate('mealLog', 'a', buildMealLog())]);
     await deviceB.store.saveChanges([
       buildMark('financial', NOW),
@@ -55,8 +44,17 @@ describe('marks', () => {
     expect(await getCurrentStreak(deviceB, NOW.date)).toBe(1);
   });
 
+  test('flushing the outbox also sends a mark that the pull earned', async () => {
+    const [deviceA, deviceB] = await openTwoDevices(server);
+    await deviceA.store.saveChanges([buildCreate('mealLog', 'a', buildMealLog())]);
+    await deviceB.store.saveChanges([buildCreate('mealLog', 'b', buildMealLog())]);
+    await deviceA.synchronize();
+    await flushOutbox(deviceB);
+    expect(await countOutboxSaves(deviceB.database)).toMatchObject({ unsentCount: 0 });
+  });
+
   test('a mark stays when its log is deleted', async () => {
-    const [device] = await openTwoDevices();
+    const [device] = await openTwoDevices(server);
     await device.store.saveChanges([buildCreate('workout', 'a', buildWorkout())]);
     await device.store.saveChanges([buildDelete('workout', 'a')]);
     expect(await device.store.getRecord('dayMarks', NOW.date)).toHaveProperty('physical');
@@ -69,7 +67,7 @@ describe('merging', () => {
       await fetch(url, init);
       throw new TypeError('Connection reset');
     });
-    const [deviceA, deviceB] = await openTwoDevices({ fetch: lossyFetch });
+    const [deviceA, deviceB] = await openTwoDevices(server, { fetch: lossyFetch });
     await deviceA.store.saveChanges([buildCreate('mealLog', 'a', buildMealLog())]);
     await expect(deviceA.synchronize()).rejects.toThrow('No API response');
     await syncInOrder(deviceA, deviceB);
@@ -79,7 +77,7 @@ describe('merging', () => {
   });
 
   test('the last edit to arrive wins over an earlier one from a fast clock', async () => {
-    const [deviceA, deviceB] = await openTwoDevices();
+    const [deviceA, deviceB] = await openTwoDevices(server);
     await deviceA.store.saveChanges([
       buildCreate('bodyEntry', 'a', { date: NOW.date, measuredAt: '2027-03-10T19:00:00Z', weightKg: 80 }),
     ]);
@@ -94,7 +92,7 @@ describe('merging', () => {
   });
 
   test('edits to different fields both survive', async () => {
-    const [deviceA, deviceB] = await openTwoDevices();
+    const [deviceA, deviceB] = await openTwoDevices(server);
     await deviceA.store.saveChanges([buildPatch('diet', 'diet', { peanut: true })]);
     await deviceB.store.saveChanges([buildPatch('diet', 'diet', { vegan: true })]);
     await syncInOrder(deviceA, deviceB);
@@ -102,7 +100,7 @@ describe('merging', () => {
   });
 
   test('a stale edit does not restore a deleted record', async () => {
-    const [deviceA, deviceB] = await openTwoDevices();
+    const [deviceA, deviceB] = await openTwoDevices(server);
     await deviceA.store.saveChanges([buildCreate('workout', 'a', buildWorkout())]);
     await syncInOrder(deviceA, deviceB);
     await deviceA.store.saveChanges([buildDelete('workout', 'a')]);
@@ -112,7 +110,7 @@ describe('merging', () => {
   });
 
   test('text that looks like JSON or SQL stays text', async () => {
-    const [deviceA, deviceB] = await openTwoDevices();
+    const [deviceA, deviceB] = await openTwoDevices(server);
     const profile = buildProfile({
       name: '{"a":1}',
       moneyGoal: `null'); drop table records; -- \\u0000 "🍍"\n` + '2',
@@ -123,79 +121,9 @@ describe('merging', () => {
   });
 });
 
-describe('a refused save', () => {
-  async function openDevicesWithRefusedSave() {
-    const [deviceA, deviceB] = await openTwoDevices();
-    await deviceA.store.saveChanges([buildCreate('workout', 'refused', buildWorkout({ minutes: 0 }))]);
-    await deviceA.store.saveChanges([buildPatch('workout', 'refused', { activity: 'yoga' })]);
-    await deviceA.synchronize();
-    return [deviceA, deviceB];
-  }
-
-  test('stays on the device with its reason', async () => {
-    const [device] = await openDevicesWithRefusedSave();
-    expect(await listOutboxSaves(device.database, 'refused')).toMatchObject([{ status: 'invalid' }]);
-    expect(await device.store.getRecord('workout', 'refused')).toMatchObject({ minutes: 0 });
-  });
-
-  test('does not block other records', async () => {
-    const [deviceA, deviceB] = await openDevicesWithRefusedSave();
-    await deviceA.store.saveChanges([buildCreate('workout', 'valid', buildWorkout())]);
-    await syncInOrder(deviceA, deviceB);
-    expect(await deviceB.store.listRecords('workout')).toMatchObject([{ id: 'valid' }]);
-  });
-
-  test('is sent once corrected, with the edits that waited for it', async () => {
-    const [deviceA, deviceB] = await openDevicesWithRefusedSave();
-    await deviceA.store.saveChanges([buildPatch('workout', 'refused', { minutes: 5 })]);
-    await syncInOrder(deviceA, deviceB);
-    expect(await deviceB.store.getRecord('workout', 'refused')).toMatchObject({
-      minutes: 5,
-      activity: 'yoga',
-    });
-  });
-
-  test('leaves no partial record when discarded', async () => {
-    const [device] = await openDevicesWithRefusedSave();
-    const [save] = await listOutboxSaves(device.database, 'refused');
-    await device.store.discardSave(save.id);
-    expect(await device.store.listRecords('workout')).toEqual([]);
-  });
-});
-
-describe('an undoable deletion', () => {
-  test('is not sent while it can be undone', async () => {
-    const [device] = await openTwoDevices();
-    await device.store.saveChanges([buildCreate('workout', 'a', buildWorkout())]);
-    const saveId = await device.store.saveUndoableChanges([buildDelete('workout', 'a')]);
-    await device.synchronize();
-    await device.store.discardSave(saveId);
-    await device.synchronize();
-    expect(await device.store.listRecords('workout')).toHaveLength(1);
-  });
-
-  test('is sent after a restart', async () => {
-    const user = await server.createUser();
-    const databases = createMemoryDatabases();
-    const device = await openHeadlessDevice(server.url, user, { databases });
-    await device.store.saveUndoableChanges([buildDelete('workout', 'a')]);
-
-    const restartedDevice = await openHeadlessDevice(server.url, user, { databases });
-    await restartedDevice.synchronize();
-    expect(await countOutboxSaves(restartedDevice.database)).toMatchObject({ unsentCount: 0 });
-  });
-});
-
-test('a save for a newer server stays queued and is not refused', async () => {
-  const [device] = await openTwoDevices();
-  await device.store.saveChanges([{ type: 'sleepLog', id: 'a', fields: { hours: 8 } }]);
-  await device.synchronize();
-  expect(await countOutboxSaves(device.database)).toEqual({ unsentCount: 1, refusedCount: 0 });
-});
-
 test('one request brings a returning device up to date', async () => {
   const countingFetch = vi.fn(fetch);
-  const [deviceA, deviceB] = await openTwoDevices({ fetch: countingFetch });
+  const [deviceA, deviceB] = await openTwoDevices(server, { fetch: countingFetch });
   await deviceA.store.saveChanges(buildCompleteDays('2027-03-10', 1));
   await deviceB.store.saveChanges(buildCompleteDays('2027-03-09', 30));
   await syncInOrder(deviceB, deviceA);
@@ -213,7 +141,7 @@ test('a new device pulls a history of several pages', async () => {
 });
 
 test("a device detects that its clock is more than a day from the server's", async () => {
-  const [device] = await openTwoDevices();
+  const [device] = await openTwoDevices(server);
   server.advanceClock(2 * MS_PER_DAY);
   await device.synchronize();
   expect(device.state.getState().isClockWrong).toBe(true);

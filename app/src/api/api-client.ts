@@ -11,6 +11,8 @@ export interface ApiClient {
   ) => Promise<EndpointOutput<Contract>>;
   /** For requests with no JSON contract. Retries once with a new token if `send` rejects with `unauthorized`. */
   sendWithToken: <Result>(send: (accessToken: string) => Promise<Result>) => Promise<Result>;
+  /** Aborts when the session closes. Pass it to a request that `sendWithToken` sends. */
+  signal?: AbortSignal;
 }
 
 export interface ApiClientOptions {
@@ -59,8 +61,11 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   }
 
   return {
+    signal,
     sendWithToken,
     callEndpoint: (endpoint, request) =>
-      sendWithToken((token) => sendRequest(apiConnection, endpoint, { signal, ...request }, token)),
+      sendWithToken((token) =>
+        sendRequest(apiConnection, endpoint, { ...request, signal: request.signal ?? signal }, token),
+      ),
   };
 }

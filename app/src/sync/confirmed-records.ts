@@ -1,8 +1,14 @@
-import type { ConfirmedRecord, Cursor, Save, SyncResponse } from '@triada/domain/sync/protocol';
+import {
+  isRefusal,
+  type ConfirmedRecord,
+  type Cursor,
+  type Save,
+  type SyncResponse,
+} from '@triada/domain/sync/protocol';
 import { selectJsonRows, type LocalDatabase } from '../db/local-database';
 import type { SqlConnection } from '../ports/sql-databases';
-import { setSaveStatus } from './outbox';
 import { refreshOverlay, type VisibleRecord } from './overlay';
+import { refuseSave } from './refused-saves';
 
 export interface SyncPosition {
   cursor: Cursor | null;
@@ -53,13 +59,13 @@ export async function storeSyncResponse(
   );
   await writeSyncPosition(connection, { cursor: response.cursor });
 
+  // Every page repeats `sentSaves`, and their records arrive on the last one.
+  if (response.hasMore) return refreshOverlay(connection, response.records);
+
   const confirmedSaveIds = new Set<string>();
   for (const { id, status } of response.results) {
-    if (status === 'invalid' || status === 'not_allowed' || status === 'storage_full') {
-      await setSaveStatus(connection, id, status);
-    }
-    // An accepted save's records arrive on the last page, so it stays in the outbox until then.
-    if (status === 'accepted' && !response.hasMore) confirmedSaveIds.add(id);
+    if (isRefusal(status)) await refuseSave(connection, id, status);
+    if (status === 'accepted') confirmedSaveIds.add(id);
   }
   await connection.executeStatement('delete from outbox_saves where id in (select value from json_each(?))', [
     JSON.stringify([...confirmedSaveIds]),

@@ -1,11 +1,16 @@
-import type { RecordKey, Save } from '@triada/domain/sync/protocol';
+import {
+  REFUSAL_STATUSES,
+  type RecordKey,
+  type RefusalStatus,
+  type Save,
+} from '@triada/domain/sync/protocol';
 import { validateRecord } from '@triada/domain/sync/validation';
 import { selectJsonRows } from '../db/local-database';
 import type { SqlConnection } from '../ports/sql-databases';
 import { refreshOverlay, type VisibleRecord } from './overlay';
 
-/** An `undoable` save is held back until its undo lapses. The last two are the server's reasons to refuse. */
-export type OutboxStatus = 'pending' | 'undoable' | 'invalid' | 'not_allowed' | 'storage_full';
+/** An `undoable` save is held back until its undo lapses. */
+export type OutboxStatus = 'pending' | 'undoable' | RefusalStatus;
 
 export interface OutboxSave extends Save {
   status: OutboxStatus;
@@ -14,12 +19,13 @@ export interface OutboxSave extends Save {
 export interface OutboxCounts {
   /** Saves in the outbox, plus the photos of saved records that the server doesn't have yet. */
   unsentCount: number;
+  /** Those of them that the server refused. */
   refusedCount: number;
 }
 
 type SqlReader = Pick<SqlConnection, 'selectRows'>;
 
-const IS_REFUSED = `status in ('invalid', 'not_allowed', 'storage_full')`;
+const IS_REFUSED = `status in (${REFUSAL_STATUSES.map((status) => `'${status}'`).join()})`;
 
 const UNSENT_PHOTO_COUNT = `select count(*) from photos where status != 'sent'
   and id in (select data ->> 'photoId' from records where data ->> 'photoId' is not null)`;
@@ -45,7 +51,7 @@ export async function countOutboxSaves(reader: SqlReader): Promise<OutboxCounts>
   const [counts] = await reader.selectRows<OutboxCounts>(
     `select
       count(*) + (${UNSENT_PHOTO_COUNT}) as unsentCount,
-      count(*) filter (where ${IS_REFUSED}) as refusedCount
+      count(*) filter (where ${IS_REFUSED}) + (${UNSENT_PHOTO_COUNT} and status = 'refused') as refusedCount
     from outbox_saves`,
     [],
   );
@@ -72,24 +78,23 @@ export function setSaveStatus(
   return connection.executeStatement('update outbox_saves set status = ? where id = ?', [status, saveId]);
 }
 
-/**
- * Treats the changes of `saveId` as corrections of any refused save of the same records: appends them to that
- * save and queues it again. Otherwise the correction would wait behind the save that it corrects.
- */
-export async function correctRefusedSaves(connection: SqlConnection, saveId: string): Promise<void> {
-  const correctedSaves = await connection.selectRows<{ save_id: string }>(
-    `insert into outbox_changes (save_id, type, id, fields)
-    select refused.save_id, correction.type, correction.id, correction.fields
-    from outbox_changes as correction
-    join outbox_changes as refused on refused.type = correction.type and refused.id = correction.id
+export async function findSaveStatus(reader: SqlReader, saveId: string): Promise<OutboxStatus | undefined> {
+  const query = 'select status from outbox_saves where id = ?';
+  const [save] = await reader.selectRows<{ status: OutboxStatus }>(query, [saveId]);
+  return save?.status;
+}
+
+/** Lists the refused saves that share a record with `saveId`. */
+export function listRelatedRefusedSaveIds(reader: SqlReader, saveId: string): Promise<string[]> {
+  return selectJsonRows(
+    reader,
+    `select distinct json_quote(refused.save_id) as json
+    from outbox_changes as changes
+    join outbox_changes as refused on refused.type = changes.type and refused.id = changes.id
     join outbox_saves on outbox_saves.id = refused.save_id and ${IS_REFUSED}
-    where correction.save_id = ?
-    group by correction.sequence, refused.save_id
-    order by correction.sequence
-    returning save_id`,
+    where changes.save_id = ?`,
     [saveId],
   );
-  for (const save of correctedSaves) await setSaveStatus(connection, save.save_id, 'pending');
 }
 
 /** Deletes a save, and the later edits of any record that only this save created. */

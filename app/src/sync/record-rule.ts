@@ -8,6 +8,22 @@ import type { RecordStore } from './record-store';
  */
 export type RecordRule = (store: RecordStore, changedRecords: VisibleRecord[] | null) => Promise<void>;
 
+/**
+ * Logs a failure instead of rejecting. The write has already committed, so a user who saw an error would save
+ * it twice, and a failure at start would keep the account from opening.
+ */
+export async function runRecordRule(
+  rule: RecordRule,
+  store: RecordStore,
+  changedRecords: VisibleRecord[] | null,
+): Promise<void> {
+  try {
+    await rule(store, changedRecords);
+  } catch (error) {
+    console.error(`The record rule ${rule.name} failed`, error);
+  }
+}
+
 /** Returns the data of the changed records of `type` that were not deleted. */
 export function listChangedData<Type extends RecordType>(
   records: VisibleRecord[],

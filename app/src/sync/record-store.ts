@@ -1,9 +1,10 @@
-import { saveSchema, type Change } from '@triada/domain/sync/protocol';
+import { MAX_SAVE_BYTES, saveSchema, type Change, type Save } from '@triada/domain/sync/protocol';
 import type { RecordOf, RecordType } from '@triada/domain/sync/record-registry';
 import { selectJsonRows, type LocalDatabase } from '../db/local-database';
 import type { SqlConnection, SqlValue } from '../ports/sql-databases';
-import { correctRefusedSaves, deleteSave, insertSave, setSaveStatus } from './outbox';
+import { deleteSave, findSaveStatus, insertSave, setSaveStatus } from './outbox';
 import { refreshOverlay, type VisibleRecord } from './overlay';
+import { correctRefusedSaves } from './refused-saves';
 
 /** Filters on the `date` field, which is indexed. Bounds are inclusive. */
 export interface RecordFilter {
@@ -19,6 +20,14 @@ export interface StoreEvent {
 }
 
 type StoreListener = (event: StoreEvent) => void | Promise<void>;
+
+/** The server rejects a whole request for one malformed or oversized save, which would stop every later sync. */
+function assertSendable(save: Save): void {
+  saveSchema.parse(save);
+  const { byteLength } = new TextEncoder().encode(JSON.stringify(save));
+  if (byteLength > MAX_SAVE_BYTES)
+    throw new Error(`The save has byteLength=${byteLength}, over MAX_SAVE_BYTES`);
+}
 
 /** The account's records on this device. Reads and writes never wait for the network. */
 export class RecordStore {
@@ -61,6 +70,7 @@ export class RecordStore {
     return this.enqueueSave(changes, 'undoable');
   }
 
+  /** Queues an undoable save, or a refused one again. */
   releaseSave(saveId: string): Promise<void> {
     return this.commitWrite('local', async (connection) => {
       await setSaveStatus(connection, saveId, 'pending');
@@ -76,9 +86,11 @@ export class RecordStore {
     for (const save of saves) await this.releaseSave(save.id);
   }
 
-  /** Reverts an undoable or refused save. */
+  /** Reverts an undoable or refused save. Does nothing to a pending one, which the server may already have. */
   discardSave(saveId: string): Promise<void> {
-    return this.commitWrite('local', (connection) => deleteSave(connection, saveId));
+    return this.commitWrite('local', async (connection) =>
+      (await findSaveStatus(connection, saveId)) === 'pending' ? [] : deleteSave(connection, saveId),
+    );
   }
 
   /** Calls `listener` after each committed write. The write resolves once every listener has. */
@@ -101,9 +113,7 @@ export class RecordStore {
     const changes = allChanges.filter(({ fields }) => fields === null || Object.keys(fields).length > 0);
     if (changes.length === 0) return id;
 
-    // The server rejects a whole request for one malformed save, which would stop every later sync.
-    saveSchema.parse({ id, changes });
-
+    assertSendable({ id, changes });
     await this.commitWrite('local', async (connection) => {
       await insertSave(connection, { id, changes, status });
       if (status === 'pending') await correctRefusedSaves(connection, id);

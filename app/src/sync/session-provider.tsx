@@ -2,7 +2,7 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { getDeviceTime } from '../time/clock';
+import { getDeviceTime, useDeviceTime } from '../time/clock';
 import { recordOpen } from './app-opens';
 import { createQueryClient, refreshLocalQueries } from './query-client';
 import type { Session } from './session';
@@ -16,15 +16,23 @@ export function SessionProvider({ session, children }: { session: Session; child
   useEffect(() => {
     void recordOpen(session.keyValues, getDeviceTime());
     const scheduler = startSyncScheduler(session.synchronize);
+
+    function reportOpen(): void {
+      void recordOpen(session.keyValues, getDeviceTime());
+      scheduler.requestSync();
+    }
+
     const unsubscribeFromStore = session.store.subscribe((event) => {
       if (event.origin === 'local') scheduler.requestSync();
       void refreshLocalQueries(queryClient, event);
     });
     const appStateSubscription = AppState.addEventListener('change', (status) => {
       focusManager.setFocused(status === 'active');
-      if (status !== 'active') return;
-      void recordOpen(session.keyValues, getDeviceTime());
-      scheduler.requestSync();
+      if (status === 'active') reportOpen();
+    });
+    // An app that stays in the foreground past midnight is open on the new date too.
+    const unsubscribeFromClock = useDeviceTime.subscribe(({ date }, previousTime) => {
+      if (date !== previousTime.date && AppState.currentState === 'active') reportOpen();
     });
     const networkSubscription = addNetworkStateListener(({ isConnected = true }) => {
       onlineManager.setOnline(isConnected);
@@ -34,6 +42,7 @@ export function SessionProvider({ session, children }: { session: Session; child
     return () => {
       scheduler.stop();
       unsubscribeFromStore();
+      unsubscribeFromClock();
       appStateSubscription.remove();
       networkSubscription.remove();
     };

@@ -8,7 +8,7 @@ import { createApiClient, type ApiClient, type ApiClientOptions } from '../api/a
 import { openKeyValueStore, type KeyValueStore } from '../db/key-value-store';
 import { openLocalDatabase, type LocalDatabase } from '../db/local-database';
 import type { SqlDatabases } from '../ports/sql-databases';
-import type { RecordRule } from './record-rule';
+import { runRecordRule, type RecordRule } from './record-rule';
 import { RecordStore } from './record-store';
 import { synchronizeRecords } from './sync-engine';
 
@@ -54,8 +54,8 @@ export async function openSession(options: SessionOptions): Promise<Session> {
   const store = new RecordStore(database, options.generateId);
   await store.releaseAllSaves();
   for (const rule of options.recordRules) {
-    store.subscribe(({ records }) => rule(store, records));
-    await rule(store, null);
+    store.subscribe(({ records }) => runRecordRule(rule, store, records));
+    await runRecordRule(rule, store, null);
   }
 
   const hasPulledEntry = keyValues.getEntry<boolean>('hasPulled');

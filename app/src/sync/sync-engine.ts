@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@triada/domain/api/api-error';
 import {
+  isRefusal,
   MAX_CHANGES_PER_REQUEST,
   MAX_RECORDS_PER_PAGE,
   restoreEndpoint,
@@ -76,6 +77,7 @@ async function exchangeOutbox(
 ): Promise<void> {
   const outboxSaves = await listOutboxSaves(dependencies.database, 'all');
   const blocker = new SaveBlocker();
+  let hasRefusal = false;
 
   for (const batch of splitIntoBatches(outboxSaves, (save) => save.changes.length)) {
     const saves: Save[] = [];
@@ -88,8 +90,12 @@ async function exchangeOutbox(
     saves.forEach((save, index) => {
       if (response.results[index]?.status !== 'accepted') blocker.blockRecords(save);
     });
+    hasRefusal ||= response.results.some(({ status }) => isRefusal(status));
     onResponse(response);
   }
+
+  // A refused save is still pending if a correction that was queued behind it has been merged into it.
+  if (hasRefusal) await exchangeOutbox(dependencies, onResponse);
 }
 
 /** Offers confirmed records to a restored server, resuming at the stored position. Does nothing otherwise. */

@@ -10,6 +10,8 @@ export const MAX_RECORDS_PER_LIST = 100;
 export const MAX_RECORD_JSON_LENGTH = 200_000;
 export const MAX_OPEN_AGE_MS = 3650 * MS_PER_DAY;
 const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
+/** Leaves room for the rest of the request. */
+export const MAX_SAVE_BYTES = MAX_SYNC_BODY_BYTES - 1024;
 
 const identifierSchema = z.string().regex(/^[a-z][A-Za-z0-9]{0,39}$/);
 
@@ -49,14 +51,19 @@ const cursorSchema = z.object({
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 
+/** The server's reasons to refuse a save. The device sends it again only after the user acts. */
+export const REFUSAL_STATUSES = ['invalid', 'not_allowed', 'storage_full'] as const;
+export type RefusalStatus = (typeof REFUSAL_STATUSES)[number];
+
+export function isRefusal(status: string): status is RefusalStatus {
+  return REFUSAL_STATUSES.some((refusalStatus) => refusalStatus === status);
+}
+
 const saveResultSchema = z.object({
   id: z.uuid(),
   status: z.enum([
     'accepted',
-    'invalid',
-    'not_allowed',
-    // The account has reached its storage limit.
-    'storage_full',
+    ...REFUSAL_STATUSES,
     // The save uses a type, field or value that only a newer server defines.
     'later',
     // An earlier save of one of the same records was not accepted.

@@ -1,3 +1,4 @@
+import { flushOutbox } from '../../sync/flush-outbox';
 import { useSession } from '../../sync/session-context';
 import { dismissToast } from '../../ui/toast-store';
 import { usePhotoStore } from '../photos/use-photo-store';
@@ -8,8 +9,7 @@ export function useSendUnsentWork(): () => Promise<void> {
   const photoStore = usePhotoStore();
   return async () => {
     dismissToast();
-    await session.store.releaseAllSaves();
-    await session.synchronize();
+    await flushOutbox(session);
     await photoStore.uploadPhotos();
   };
 }

@@ -17,10 +17,9 @@ export function transferBytes(
   api: ApiClient,
   request: HttpRequest,
 ): Promise<ArrayBuffer> {
+  const transfer = { ...request, signal: request.signal ?? api.signal, timeoutMs: TRANSFER_TIMEOUT_MS };
   return api.sendWithToken((accessToken) =>
-    sendHttpRequest(apiConnection, { ...request, accessToken, timeoutMs: TRANSFER_TIMEOUT_MS }, (response) =>
-      response.arrayBuffer(),
-    ),
+    sendHttpRequest(apiConnection, { ...transfer, accessToken }, (response) => response.arrayBuffer()),
   );
 }
 

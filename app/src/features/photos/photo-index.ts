@@ -1,4 +1,5 @@
 // The `photos` table has a row for each photo that may have a file on this device.
+import type { PhotoRecord } from '@triada/domain/photos/photo-removal';
 import { selectJsonRows, type LocalDatabase } from '../../db/local-database';
 
 /** `refused` means that the server will never accept the file. */
@@ -37,4 +38,14 @@ export function listPhotoIds(
 /** Keeps the status of a photo that already has a row. */
 export function insertPhoto(database: LocalDatabase, photoId: string, status: UploadStatus): Promise<void> {
   return database.executeStatement('insert or ignore into photos values (?, ?)', [photoId, status]);
+}
+
+/** Lists the visible records whose photo the server refused. */
+export function listRefusedPhotoRecords(database: LocalDatabase): Promise<PhotoRecord[]> {
+  return selectJsonRows(
+    database,
+    `select json_object('type', type, 'record', json(data)) as json from records
+    where data ->> 'photoId' is not null and data ->> 'photoId' in (select id from photos where status = 'refused')
+    order by date`,
+  );
 }

@@ -1,4 +1,7 @@
+import { isRefusal, type Change, type Fields } from '@triada/domain/sync/protocol';
+import type { RecordType } from '@triada/domain/sync/record-registry';
 import { dateSchema } from '@triada/domain/time/calendar';
+import { compact } from 'es-toolkit/array';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
@@ -6,7 +9,7 @@ import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useDayLabel } from '../../i18n/use-day-label';
 import type { OutboxSave } from '../../sync/outbox';
-import { useOutboxCounts, useRefusedSaves } from '../../sync/record-queries';
+import { useOutboxCounts, useRecord, useRefusedSaves } from '../../sync/record-queries';
 import { useSession } from '../../sync/session-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -15,35 +18,35 @@ import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { recordTypeStrings } from './record-type-strings';
+import { RefusedPhotoList } from './refused-photo-list';
 import { syncStrings } from './strings';
 
-type TypeLabelKey = Extract<keyof typeof syncStrings.en, `type.${string}`>;
-
-function getTypeLabelKey(recordType = 'other'): TypeLabelKey {
-  const key = `type.${recordType}`;
-  return key in syncStrings.en ? (key as TypeLabelKey) : 'type.other';
+/** Names a change by its record's type, and by the record's name and date where it has them. */
+function ChangeTitle({ change }: { change: Change }): ReactNode {
+  const tTypes = useStrings(recordTypeStrings);
+  const getDayLabel = useDayLabel();
+  // The outbox holds only what this release wrote.
+  const type = change.type as RecordType;
+  const fields: Fields = { ...useRecord(type, change.id) };
+  const name = typeof fields.name === 'string' ? fields.name : undefined;
+  const date = dateSchema.safeParse(fields.date).data;
+  return <Text variant="strong">{compact([tTypes(type), name, date && getDayLabel(date)]).join(' · ')}</Text>;
 }
 
 function RefusedSaveCard({ save }: { save: OutboxSave }): ReactNode {
   const t = useStrings(syncStrings);
   const tCommon = useStrings(commonStrings);
-  const getDayLabel = useDayLabel();
   const { store } = useSession();
-  const [firstChange] = save.changes;
-  const date = dateSchema.safeParse(firstChange?.fields?.date).data;
 
   return (
     <Card>
-      <Text variant="strong">
-        {t(getTypeLabelKey(firstChange?.type))}
-        {date !== undefined && ` · ${getDayLabel(date)}`}
-      </Text>
-      {save.status !== 'pending' && save.status !== 'undoable' && (
-        <FieldError message={t(`reason.${save.status}`)} />
-      )}
+      {save.changes[0] && <ChangeTitle change={save.changes[0]} />}
+      {isRefusal(save.status) && <FieldError message={t(`reason.${save.status}`)} />}
       <Text color="muted">{t('refusedHelp')}</Text>
+      <Button variant="secondary" label={tCommon('retry')} onPress={() => store.releaseSave(save.id)} />
       <Button
-        variant="secondary"
+        variant="text"
         color="danger"
         label={tCommon('discard')}
         onPress={() => store.discardSave(save.id)}
@@ -74,6 +77,7 @@ export function SyncStatusScreen(): ReactNode {
       {refusedSaves?.map((save) => (
         <RefusedSaveCard key={save.id} save={save} />
       ))}
+      <RefusedPhotoList />
     </Screen>
   );
 }

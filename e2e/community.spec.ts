@@ -94,6 +94,15 @@ test('a medal is earned, posted, liked, reported, hidden and restored', async ({
   });
 });
 
+test('a moderator hides an unreported post from the feed', async ({ page, stack, createAuthor }) => {
+  await createPost(stack.server.url, await createAuthor('Dana Cole'));
+  await openCommunity(page, await createModeratorAccount(stack.server));
+  await clickButton(page, 'Options for the post by Dana Cole');
+  await clickButton(page, 'Promises of earnings');
+  await expectText(page, 'Post hidden');
+  await expect(getPosts(page, 'Dana Cole')).toBeHidden();
+});
+
 test('rapid taps on Like end in the state of the last tap', async ({ page, stack, createAuthor }) => {
   const author = await createAuthor('Olga Paz');
   await createPost(stack.server.url, author);

@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast-store';
+import { HidePostSheet } from '../moderation/hide-post-sheet';
 import { clearPublishAttempt } from './composer/publish-draft';
 import { removeCachedPosts, useUnblockAuthor } from './queries';
 import { ReasonList } from './reason-list';
@@ -140,7 +141,10 @@ function SafetySheet({ post, onClose }: PostOptionsProps): ReactNode {
   );
 }
 
-/** Deletion for the user's own post, and reporting and blocking for anyone else's. */
+/** An author can delete the post, a moderator can hide it, and anyone else can report it or block its author. */
 export function PostOptions(props: PostOptionsProps): ReactNode {
-  return useAccount().id === props.post.authorId ? <DeleteSheet {...props} /> : <SafetySheet {...props} />;
+  const { id, role } = useAccount();
+  if (id === props.post.authorId) return <DeleteSheet {...props} />;
+  if (role === 'moderator') return <HidePostSheet postId={props.post.id} onClose={props.onClose} />;
+  return <SafetySheet {...props} />;
 }

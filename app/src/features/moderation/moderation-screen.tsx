@@ -7,13 +7,11 @@ import { useStrings } from '../../i18n/strings';
 import { useAccount } from '../../sync/session-context';
 import { Header } from '../../ui/header';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { Sheet } from '../../ui/sheet';
 import { EmptyState } from '../../ui/states';
-import { Text } from '../../ui/text';
 import { SCREEN_PADDING } from '../../ui/theme';
 import { AuthorListScreen } from '../community/author-list-screen';
 import { PagedListScreen } from '../community/paged-list-screen';
-import { ReasonList } from '../community/reason-list';
+import { HidePostSheet } from './hide-post-sheet';
 import { LogEntryCard } from './log-entry-card';
 import { useBans, useLog, useModerationActions, useQueue } from './queries';
 import { ReportedPostCard } from './reported-post-card';
@@ -27,9 +25,7 @@ interface ViewProps {
 }
 
 function QueueView({ queue, ...props }: ViewProps & { queue: QueueName }): ReactNode {
-  const t = useStrings(moderationStrings);
   const posts = useQueue(queue);
-  const { reviewPost } = useModerationActions();
   const [selectedPostId, setSelectedPostId] = useState<string>();
   const closeSheet = (): void => setSelectedPostId(undefined);
 
@@ -40,14 +36,7 @@ function QueueView({ queue, ...props }: ViewProps & { queue: QueueName }): React
         {...posts}
         renderItem={(post) => <ReportedPostCard post={post} onHide={() => setSelectedPostId(post.id)} />}
       />
-      {selectedPostId !== undefined && (
-        <Sheet title={t('hideTitle')} onClose={closeSheet}>
-          <Text color="muted">{t('hideDetail')}</Text>
-          <ReasonList
-            onSelect={(reason) => reviewPost(selectedPostId, { action: 'hide', reason }).then(closeSheet)}
-          />
-        </Sheet>
-      )}
+      {selectedPostId !== undefined && <HidePostSheet postId={selectedPostId} onClose={closeSheet} />}
     </>
   );
 }

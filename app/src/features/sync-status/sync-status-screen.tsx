@@ -2,6 +2,7 @@ import { isRefusal, type Change, type Fields } from '@triada/domain/sync/protoco
 import type { RecordType } from '@triada/domain/sync/record-registry';
 import { dateSchema } from '@triada/domain/time/calendar';
 import { compact } from 'es-toolkit/array';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { FieldError } from '../../ui/field';
 import { Header } from '../../ui/header';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
@@ -58,7 +60,7 @@ function RefusedSaveCard({ save }: { save: OutboxSave }): ReactNode {
 export function SyncStatusScreen(): ReactNode {
   const t = useStrings(syncStrings);
   const { synchronize } = useSession();
-  const count = useOutboxCounts()?.unsentCount;
+  const { unsentCount: count, refusedCount = 0 } = useOutboxCounts() ?? {};
   const refusedSaves = useRefusedSaves();
 
   return (
@@ -66,7 +68,8 @@ export function SyncStatusScreen(): ReactNode {
       header={<Header title={t('title')} />}
       footer={<Button label={t('syncNow')} onPress={synchronize} />}
     >
-      {count !== undefined && (
+      {refusedCount > 0 && <Notice icon={CloudAlert} message={t('refused', { count: refusedCount })} />}
+      {count !== undefined && refusedCount === 0 && (
         <EmptyState
           icon={count > 0 ? CloudUpload : CloudCheck}
           tone={count > 0 ? 'streak' : 'money'}

@@ -154,11 +154,14 @@ test('601 minutes are refused beside the field, and the typed distance is kept',
   await expectText(page, '240 min · 72.5 mi');
 });
 
-test('a workout deleted from the history can be restored', async ({ page, createUser }) => {
+test('a workout that was edited and then deleted can be restored', async ({ page, createUser }) => {
   await signIn(page, (await createUser({ changes: [buildBenchWorkout(getDate(-3))] })).email);
   await clickButton(page, /^Body\./);
   await clickButton(page, 'Workout history');
   await clickButton(page, /^Weights/);
+  await clickButton(page, 'Edit workout');
+  await getField(page, 'Minutes').fill('50');
+  await clickButton(page, 'Save');
   await clickButton(page, 'Delete Weights');
   await expectText(page, 'No workouts yet');
 

@@ -7,6 +7,7 @@ import { Text } from './text';
 
 interface PeriodPagerProps {
   title: string;
+  subtitle?: string;
   previousLabel: string;
   nextLabel: string;
   hasNext: boolean;
@@ -16,6 +17,7 @@ interface PeriodPagerProps {
 /** Steps through weeks or months. */
 export function PeriodPager({
   title,
+  subtitle,
   previousLabel,
   nextLabel,
   hasNext,
@@ -24,10 +26,15 @@ export function PeriodPager({
   return (
     <Row gap={0}>
       <IconButton icon={ChevronLeft} label={previousLabel} onPress={() => onStep(-1)} />
-      <Column fill aria-live="polite">
+      <Column fill gap={0} aria-live="polite">
         <Text variant="subheading" align="center">
           {title}
         </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" align="center">
+            {subtitle}
+          </Text>
+        )}
       </Column>
       <IconButton icon={ChevronRight} label={nextLabel} disabled={!hasNext} onPress={() => onStep(1)} />
     </Row>

@@ -23,6 +23,12 @@ export function ToastHost(): ReactNode {
   const isNewestHost = useIsNewestHost();
   const { toast, bottomOffset } = useToastStore();
   const styles = useStyles();
+
+  // An earlier message would cover the buttons of a modal that has just opened.
+  useEffect(() => {
+    if (!useToastStore.getState().toast?.action) dismissToast();
+  }, []);
+
   if (!toast || !isNewestHost) return null;
 
   const { message, action } = toast;

@@ -10,6 +10,7 @@ import { DiscardGuard } from '../../forms/discard-guard';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
+import { RecordRoute } from '../../sync/record-route';
 import { useSession } from '../../sync/session-context';
 import { getDeviceTime } from '../../time/clock';
 import { Button } from '../../ui/button';
@@ -19,7 +20,6 @@ import { Screen } from '../../ui/screen';
 import { reportFutureStart } from './form/start-fields';
 import { WorkoutFields } from './form/workout-fields';
 import { workoutStrings } from './strings';
-import { WorkoutRoute } from './workout-route';
 
 function EditWorkoutForm({ workout }: { workout: RecordOf<'workout'> }): ReactNode {
   const t = useStrings(workoutStrings);
@@ -52,5 +52,12 @@ function EditWorkoutForm({ workout }: { workout: RecordOf<'workout'> }): ReactNo
 }
 
 export function EditWorkoutScreen(): ReactNode {
-  return <WorkoutRoute renderScreen={(workout) => <EditWorkoutForm workout={workout} />} />;
+  const t = useStrings(workoutStrings);
+  return (
+    <RecordRoute
+      type="workout"
+      title={t('workout')}
+      renderScreen={(workout) => <EditWorkoutForm workout={workout} />}
+    />
+  );
 }

@@ -3,19 +3,16 @@ import { countWeeklySets, getVolumeBand, type SetCounts } from '@triada/domain/w
 import { MUSCLE_GROUPS } from '@triada/domain/workouts/records';
 import { sortBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useState, type ReactNode } from 'react';
 import { useFormatters } from '../../i18n/formatters';
 import { useStrings } from '../../i18n/strings';
 import { useRecords } from '../../sync/record-queries';
 import { useToday } from '../../time/clock';
-import { IconButton } from '../../ui/button';
 import { Card, ListCard } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
+import { PeriodPager } from '../../ui/period-pager';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { BandSwatch, MuscleDiagram } from './muscle-diagram';
@@ -69,27 +66,14 @@ export function MuscleMapView(): ReactNode {
   return (
     <>
       <Card>
-        <Row gap={0}>
-          <IconButton
-            icon={ChevronLeft}
-            label={t('previousWeek')}
-            onPress={() => setWeeksAgo(weeksAgo + 1)}
-          />
-          <Column fill gap={0} aria-live="polite">
-            <Text variant="subheading" align="center">
-              {t(RECENT_WEEK_KEYS[weeksAgo] ?? 'weeksAgo', { weekCount: weeksAgo })}
-            </Text>
-            <Text variant="caption" align="center">
-              {formatDate(week.from, 'short')} – {formatDate(week.to, 'short')}
-            </Text>
-          </Column>
-          <IconButton
-            icon={ChevronRight}
-            label={t('nextWeek')}
-            disabled={weeksAgo === 0}
-            onPress={() => setWeeksAgo(weeksAgo - 1)}
-          />
-        </Row>
+        <PeriodPager
+          title={t(RECENT_WEEK_KEYS[weeksAgo] ?? 'weeksAgo', { weekCount: weeksAgo })}
+          subtitle={`${formatDate(week.from, 'short')} – ${formatDate(week.to, 'short')}`}
+          previousLabel={t('previousWeek')}
+          nextLabel={t('nextWeek')}
+          hasNext={weeksAgo > 0}
+          onStep={(offset) => setWeeksAgo(weeksAgo - offset)}
+        />
         <MuscleDiagram setCounts={setCounts} />
       </Card>
       {workouts && <SetCountList setCounts={setCounts} />}

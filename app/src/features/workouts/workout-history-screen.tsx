@@ -11,7 +11,7 @@ import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { CardSegment } from '../../ui/card';
 import { Header } from '../../ui/header';
-import { ListScreen } from '../../ui/screen';
+import { ListScreen, Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
@@ -46,25 +46,30 @@ export function WorkoutHistoryScreen(): ReactNode {
   const firstPage = useWorkouts(FIRST_PAGE_FILTER);
   const workouts = useWorkouts(shouldLoadAll ? {} : FIRST_PAGE_FILTER) ?? firstPage;
   const workoutsByMonth = groupBy(workouts ?? [], getMonthStart);
+  const header = <Header title={t('historyTitle')} />;
+  const footer = <Button label={t('logWorkout')} onPress={() => router.navigate('/workouts/new')} />;
+
+  if (workouts?.length === 0) {
+    return (
+      <Screen header={header} footer={footer}>
+        <EmptyState
+          icon={Footprints}
+          tone="body"
+          title={t('emptyHistory')}
+          message={t('emptyHistoryDetail')}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <ListScreen
-      header={<Header title={t('historyTitle')} />}
-      footer={<Button label={t('logWorkout')} onPress={() => router.navigate('/workouts/new')} />}
+      header={header}
+      footer={footer}
       data={workouts}
       keyExtractor={(workout) => workout.id}
       onEndReached={() => setShouldLoadAll(true)}
       onEndReachedThreshold={4}
-      ListEmptyComponent={
-        workouts && (
-          <EmptyState
-            icon={Footprints}
-            tone="body"
-            title={t('emptyHistory')}
-            message={t('emptyHistoryDetail')}
-          />
-        )
-      }
       renderItem={({ item: workout }) => {
         const monthStart = getMonthStart(workout);
         const monthWorkouts = workoutsByMonth[monthStart] ?? [];

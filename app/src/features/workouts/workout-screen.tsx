@@ -9,13 +9,13 @@ import { useFormatters } from '../../i18n/formatters';
 import { useLocale, useStrings } from '../../i18n/strings';
 import { useDayLabel } from '../../i18n/use-day-label';
 import { DeleteRecordButton } from '../../sync/delete-record-button';
+import { RecordRoute } from '../../sync/record-route';
 import { useDeviceTime } from '../../time/clock';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Header } from '../../ui/header';
 import { Icon, IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { navigateBack } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -26,7 +26,6 @@ import { muscleStrings } from './muscle-strings';
 import { RepeatButton } from './repeat-button';
 import { workoutStrings } from './strings';
 import { useSetFormatter } from './use-set-formatter';
-import { WorkoutRoute } from './workout-route';
 import { WorkoutStats } from './workout-stats';
 
 function ExerciseSummary({
@@ -85,7 +84,7 @@ function WorkoutDetails({ workout }: { workout: RecordOf<'workout'> }): ReactNod
         label={t('editWorkout')}
         onPress={() => router.navigate(`/workouts/${workout.id}/edit`)}
       />
-      <DeleteRecordButton type="workout" id={workout.id} name={title} onDeleted={navigateBack} />
+      <DeleteRecordButton type="workout" id={workout.id} name={title} />
     </Row>
   );
 
@@ -109,5 +108,12 @@ function WorkoutDetails({ workout }: { workout: RecordOf<'workout'> }): ReactNod
 }
 
 export function WorkoutScreen(): ReactNode {
-  return <WorkoutRoute renderScreen={(workout) => <WorkoutDetails workout={workout} />} />;
+  const t = useStrings(workoutStrings);
+  return (
+    <RecordRoute
+      type="workout"
+      title={t('workout')}
+      renderScreen={(workout) => <WorkoutDetails workout={workout} />}
+    />
+  );
 }

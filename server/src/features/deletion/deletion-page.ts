@@ -72,9 +72,9 @@ export function registerDeletionPage({ server }: Router, context: ServerContext)
       const form = formSchema.safeParse(request.body).data;
       if (!form) return sendForm(reply, config, 'incompleteForm');
       try {
-        const userId = await verifyCredentials(context, form, request.ip);
-        if (userId === null) return await sendForm(reply, config, 'invalidCredentials');
-        await deleteAccount(context, userId);
+        const user = await verifyCredentials(context, form, request.ip);
+        if (!user) return await sendForm(reply, config, 'invalidCredentials');
+        await deleteAccount(context, user.id);
       } catch (error) {
         if (hasErrorCode(error, 'rate_limited')) return sendForm(reply, config, 'rateLimited');
         throw error;

@@ -10,9 +10,9 @@ export const deletionFeature: ServerFeature = {
   registerRoutes(router, context) {
     router.addUserRoute(deleteAccountEndpoint, async ({ input: { password }, ipAddress, runAsUser }) => {
       const email = await runAsUser((_tx, actor) => Promise.resolve(actor.email));
-      const userId = await verifyCredentials(context, { email, password }, ipAddress);
-      if (userId === null) throw createEndpointError(deleteAccountEndpoint, 'invalid_credentials');
-      await deleteAccount(context, userId);
+      const user = await verifyCredentials(context, { email, password }, ipAddress);
+      if (!user) throw createEndpointError(deleteAccountEndpoint, 'invalid_credentials');
+      await deleteAccount(context, user.id);
       return {};
     });
 

@@ -4,6 +4,9 @@ import { findFoodMentions } from '../../meals/parser/mentions';
 import type { TextSpan } from '../../meals/parser/tokenize';
 import { isFoodCue, isKind, type Cue, type FoodCue } from './cues';
 
+/** The space before the article of "ceno sopa el huevo me cae mal", which is not "sopa de huevo". */
+const NEW_SUBJECT_PATTERN = /(?<!\b(?:a|de|en|con|y)) (?=(?:el|la|los|las) )/g;
+
 function containsSpan(outer: TextSpan, inner: TextSpan): boolean {
   return outer.start <= inner.start && outer.end >= inner.end;
 }
@@ -19,7 +22,7 @@ function canBeInFoodName(cue: Cue, previousCue: Cue | undefined): boolean {
 
 /** Overwrites the other cues with commas, so that the food parser can't take "alergia" for a misspelled "alegría". */
 function maskCues(text: string, cues: readonly Cue[]): string {
-  const characters = text.split('');
+  const characters = text.replace(NEW_SUBJECT_PATTERN, ',').split('');
   for (const [index, cue] of cues.entries()) {
     const isSpanishVerb = cue.kind === 'unknownWord' && cue.text === 'soy';
     if (isSpanishVerb || !canBeInFoodName(cue, cues[index - 1])) characters.fill(',', cue.start, cue.end);

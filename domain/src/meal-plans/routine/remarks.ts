@@ -1,6 +1,6 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
-import { compileWords, isFoodCue, isKind, matchesAny, type Cue, type CueKind, type FoodCue } from './cues';
+import { compileWords, isFoodCue, isKind, matchesAny, type Cue, type FoodCue } from './cues';
 import { findFollowingFoods, findPrecedingFoods, isTopic } from './scopes';
 import { ALLERGY_SYMPTOM_WORDS, APPROVAL_WORDS, DISAPPROVAL_WORDS } from './words/remark-words';
 
@@ -26,7 +26,7 @@ const getPatterns = once(() => ({
 
 interface Refusal {
   foods: FoodCue[];
-  stance: 'allergic' | 'avoids' | 'omits';
+  stance: 'allergic' | 'avoids';
 }
 
 function findWordStance(remark: string): Refusal['stance'] | undefined {
@@ -52,7 +52,10 @@ function readTrailingRemark(text: string, cues: readonly Cue[], food: FoodCue): 
   const stance = findWordStance(remark);
   if (stance) return { foods, stance };
 
-  const startsClause = index === 0 || isKind(cues[index - 1], 'sentenceEnd', 'comma', 'contrast');
+  const startsClause =
+    index === 0 ||
+    text.endsWith('me and ', food.start) ||
+    isKind(cues[index - 1], 'sentenceEnd', 'comma', 'contrast');
   const isNegated = remarkCues.slice(0, -1).some((cue) => cue.kind === 'negator');
   if (isNegated && (isFoodTopic || (startsClause && !isFoodCue(nextCue)))) return { foods, stance: 'avoids' };
 
@@ -81,27 +84,10 @@ function readLeadingRemark(text: string, cues: readonly Cue[], food: FoodCue): R
   return stance && { foods, stance };
 }
 
-/** True for "last time I had shrimp I ended up in urgent care": a sentence about one food, in unknown words. */
-function isInUnexplainedSentence(text: string, cues: readonly Cue[], food: FoodCue): boolean {
-  const index = cues.indexOf(food);
-  const isInSentence = (cue: Cue): boolean => cue.kind !== 'sentenceEnd';
-  const earlierCues = takeRightWhile(cues.slice(0, index), isInSentence);
-  const sentence = [...earlierCues, ...takeWhile(cues.slice(index), isInSentence)];
-  const countCues = (...kinds: CueKind[]): number => sentence.filter((cue) => isKind(cue, ...kinds)).length;
-  return (
-    countCues('meal', 'time', 'wake', 'occasional', 'workdays', 'activity', 'sequence', 'permission') === 0 &&
-    countCues('unknownWord') > countCues('food') + countCues('eating') * 2 &&
-    !matchesAny(text.slice(sentence[0]?.start, sentence.at(-1)?.end), getPatterns().approval)
-  );
-}
-
 /**
  * Reads the words around `food` that no cue explains. People list what they eat and remark on what they don't, so
  * a remark about the food counts as a refusal unless it approves.
  */
 export function readRemark(text: string, cues: readonly Cue[], food: FoodCue): Refusal | undefined {
-  const refusal = readLeadingRemark(text, cues, food) ?? readTrailingRemark(text, cues, food);
-  return (
-    refusal ?? (isInUnexplainedSentence(text, cues, food) ? { foods: [food], stance: 'omits' } : undefined)
-  );
+  return readLeadingRemark(text, cues, food) ?? readTrailingRemark(text, cues, food);
 }

@@ -15,7 +15,7 @@ export const CUE_WORDS = {
     (?:no tengo|sin|no) (?:food )?${ALLERGY}\\W+(?:except|excepto|salvo|besides|other than)`,
   /** Usually precedes its foods. */
   aversion: `odio, odiamos, detesto, aborrezco, evit\\w+, (?:dej|quit|elimin|cort|suspend)(?:e|i|amos|ar|ando),
-    (?:quit|prohib|suspend|retir|restring)(?:o|io|aron|ieron), prohibid[oa]s?, intoleran\\w+, sensible, sensibilidad,
+    (?:quit|prohib|suspend|retir|restring)(?:o|io|aron|ieron), prohibid\\w+, intoleran\\w+, sensible, sensibilidad,
     (?:no|tampoco|ni) (?:me|nos) (?:gusta|agrada|encanta|late|pasa|entra)n?, no se me antojan?,
     me (?:choca|disgusta|desagrada|caga|repugna)n?, (?:no|ni) (?:soporto|tolero|aguanto), libres? de, antes (?:comia|tomaba),
     leave out, exclude, rejects?, rechaz[oa], hates?, dislikes?, despise, detest, loathe, avoid\\w*, quit, gave up, giving up, cut(?:ting)? (?:out|back on), stopped,
@@ -29,7 +29,7 @@ export const CUE_WORDS = {
     me (?:enroncha|intoxica|hincha)n?, me (?:enroncho|intoxico|hincho), (?:se )?me cierran? la garganta,
     gives? me (?:an? )?(?:\\w+ )?(?:hives|rash|reaction), makes? m[ey] (?:\\w+ )?(?:itch\\w*|swell|break out|close),
     (?:se )?me (?:duerme|entume|pica|hincha) la (?:lengua|boca), (?:face|lips?|eyes) (?:blows?|puffs?) up,
-    ronchas, hives, (?:throat|lips?) (?:closes?|swells?), (?:will|would|could|can) kill me, (?:get hives|break out)(?: in hives)?(?: from)?, react to`,
+    (?:and im |and i )?call(?:ing)? 911, ronchas, hives, (?:throat|lips?) (?:closes?|swells?), (?:will|would|could|can) kill me, (?:get hives|break out)(?: in hives)?(?: from)?, react to`,
   /** Usually follows its foods. */
   complaint: `me (?:cae|sienta|hace)n? (?:\\w+ )?(?:mal|pesad[oa]s?|fatal|dano), no me (?:cae|sienta|hace)n?(?: \\w+)? bien,
     me (?:inflama|irrita|estrine|enferma|empacha|asquea)n?, me sueltan? (?:el|del) estomago,
@@ -43,7 +43,8 @@ export const CUE_WORDS = {
     (?:is|are) (?:out|a no|a hard no|off limits|off the table|not (?:for me|my thing|ok|okay|allowed)), (?:isnt|arent) (?:for me|my thing),
     (?:get|got|feel) (?:\\w+ly )?(?:sick|ill|bloated|nauseous)(?: from| after)?, me (?:enfermo|inflamo|pongo mal)(?: con)?, vomito,
     (?:y )?(?:corro|me mandan?) al bano, (?:is|are) (?:bad|a problem) for me, no es lo mio, (?:tastes?|smells?) (?:like \\w+|bad|awful|horrible), saben? (?:feo|horrible|mal|a jabon),
-    no thanks, no gracias, (?:hard )?pass, nope, nah, (?:big )?no[ -]no, jamas de los jamases, no way, nel, paso(?= ?(?:[.;\\n\\x2c]|$)), free(?! range| time)`,
+    no thanks, no gracias, (?:hard )?pass, never again, nunca mas,
+    nope, nah, (?:big )?no[ -]no, jamas de los jamases, no way, nel, paso(?= ?(?:[.;\\n\\x2c]|$)), free(?! range| time)`,
   negator: `no, ni, nunca, jamas, tampoco, nada, nada de, cero, not, never, nor, neither, none, nothing with, zero,
     dont, doesnt, didnt, cant, cannot, wont, shouldnt, couldnt, wouldnt, havent, rarely,
     no (?:me da |tengo )?(?:tiempo|time|alcanzo) (?:de|para|for|a)(?= (?:desayun|cenar|breakfast|lunch))`,

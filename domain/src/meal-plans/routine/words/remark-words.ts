@@ -2,6 +2,7 @@
 
 export const ALLERGY_SYMPTOM_WORDS = `hospital\\w*, urgencias, ambulancia, garganta, (?:me )?(?:ahog|asfixi|intoxi[cq]|hinch|enronch)\\w+,
   respirar, (?:duerme|entume) la (?:lengua|boca), me pongo (?:tod[oa] )?roj[oa], comezon, sarpullido, granitos, me pica, me (?:muero|matan?), morir\\w*, veneno, mortal(?:es)?, antihistaminicos?,
+  inyeccion, adrenalina, casi no la cuento, paramedics,
   the er, urgent care, emergency, ambulance, throat, tongue, swell\\w*, swollen, puffs?, itch\\w*, tingl\\w+, rash(?:es)?, eczema, wheez\\w+,
   breathe?, reactions?, shock, died?, death, deadly, poison\\w*, antihistamines?`;
 
@@ -17,5 +18,5 @@ export const APPROVAL_WORDS = `sagrad[oa]s?, vicio, debilidad, perdicion, favori
   antoj\\w+, hambre, sueno, energia, llenan?, ayudan?, mantienen?, despiertan?, reviven?, salvan?, tocan?, quedan?, duran?, rinden?, alcanzan?,
   vuelven? loc[oa], de maravilla, l[oa]s? (?:hago|hace|cocino|acompano|pongo|endulzo|combino), le (?:pongo|echo), mandan? mi, preparan?, traen?,
   life, must, go[ -]to, favs?, faves?, favourites?, best, weakness, staples?, vice, jam, thing, treat, pleasure, usual, main, daily, every\\w*,
-  essential, negotiable, great, good, amazing, awesome, yummy, easy, cheap, quick, homemade, leftovers?, energy, addiction, obsession,
+  live (?:on|off), what i, essential, negotiable, great, good, amazing, awesome, yummy, easy, cheap, quick, homemade, leftovers?, energy, addiction, obsession,
   (?:keeps?|gets?|fills?|holds?|helps?|lasts?|tides?|fuels?) me, my (?:desk|car|way|mom|wife|husband|kids?)`;

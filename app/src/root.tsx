@@ -2,31 +2,40 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PortsContext, type Ports } from './ports/ports';
 import { routeContext } from './route-context';
 import { startClock } from './time/clock';
-import { createStyles, MAX_CONTENT_WIDTH } from './ui/theme';
+import { createStyles, DarkModeContext, MAX_CONTENT_WIDTH } from './ui/theme';
 import { FONTS } from './ui/typography';
 import { StartupGate } from './features/shell/startup-gate';
 
-export function Root({ ports }: { ports: Ports }): ReactNode {
+function AppWindow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <KeyboardProvider>
+        <StatusBar style="auto" />
+        <View style={styles.content}>{children}</View>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export function Root({ ports }: { ports: Ports }): ReactNode {
+  const isDarkMode = useColorScheme() === 'dark';
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   useEffect(() => startClock(), []);
 
   return (
     <PortsContext value={ports}>
-      <GestureHandlerRootView style={styles.window}>
-        <KeyboardProvider>
-          <StatusBar style="auto" />
-          <View style={styles.content}>
-            <StartupGate>{(areFontsLoaded || fontError) && <ExpoRoot context={routeContext} />}</StartupGate>
-          </View>
-        </KeyboardProvider>
-      </GestureHandlerRootView>
+      <DarkModeContext value={isDarkMode}>
+        <AppWindow>
+          <StartupGate>{(areFontsLoaded || fontError) && <ExpoRoot context={routeContext} />}</StartupGate>
+        </AppWindow>
+      </DarkModeContext>
     </PortsContext>
   );
 }

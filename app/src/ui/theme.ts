@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#F7F5F0',
@@ -54,8 +55,11 @@ export const MIN_TARGET_SIZE = 44;
 export const SCREEN_PADDING = 16;
 export const MAX_CONTENT_WIDTH = 480;
 
+/** The root subscribes to the system's setting once. A subscription in every component slows each screen. */
+export const DarkModeContext = createContext(false);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return use(DarkModeContext) ? DARK_COLORS : LIGHT_COLORS;
 }
 
 /** Builds a style sheet for each colour scheme, and returns a hook that selects the current one. */
@@ -65,6 +69,6 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
   const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
   return function useStyles() {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return use(DarkModeContext) ? darkStyles : lightStyles;
   };
 }

@@ -12,6 +12,12 @@ import { ProfileContext, useOptionalProfile } from '../profile/profile-context';
 import { FirstPullScreen } from './first-pull-screen';
 import { SessionEffects } from './session-effects';
 
+/** Guards the routes under `(member)`. They need a profile, which a moderator may not have. */
+function MemberGuard({ routeName, children }: { routeName: string; children: ReactNode }): ReactNode {
+  const isAllowed = useOptionalProfile() !== null || !routeName.startsWith('(member)');
+  return isAllowed ? children : <Redirect href="/me" />;
+}
+
 function ProfileGate(): ReactNode {
   const profile = useRecord('profile', PROFILE_ID);
   const { role } = useAccount();
@@ -20,7 +26,10 @@ function ProfileGate(): ReactNode {
   if (profile === null && role !== 'moderator') return <OnboardingScreen />;
   return (
     <ProfileContext value={profile}>
-      <Stack screenOptions={STACK_OPTIONS}>
+      <Stack
+        screenOptions={STACK_OPTIONS}
+        screenLayout={({ route, children }) => <MemberGuard routeName={route.name}>{children}</MemberGuard>}
+      >
         <Stack.Screen name="(tabs)" />
       </Stack>
       <SessionEffects />
@@ -43,9 +52,4 @@ export function SignedInLayout(): ReactNode {
       </PendingInviteGate>
     </SessionProvider>
   );
-}
-
-/** The layout of the routes that need a profile, which a moderator may not have. */
-export function MemberLayout(): ReactNode {
-  return useOptionalProfile() ? <Stack screenOptions={STACK_OPTIONS} /> : <Redirect href="/me" />;
 }

@@ -1,1 +1,0 @@
-export { MemberLayout as default } from '../../../features/shell/signed-in-layout';

@@ -43,7 +43,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
         heading: 'Who helps us',
         paragraphs: [
           'Our hosting and e-mail providers process data on our behalf, and may be in another country. Apple or Google handles your payment, and gets a random identifier of your account. We give data to an authority only when the law requires it.',
-          "The service that makes automatic suggestions gets only what each one needs. For a meal plan: your routine as you wrote it, your wake time, country, allergies, diet, pregnancy or breastfeeding, and your daily targets. For a plate: its photo. For business tips: your products, sales figures and clients' activity, with no customer's name or phone number. It never gets your account's name or e-mail.",
+          "The service that makes automatic suggestions gets your language and only what each one needs. For a meal plan: your routine as you wrote it, your wake time, country, allergies, diet, pregnancy or breastfeeding, and your daily targets. For a plate: its photo. For business tips: how many products you have and, for each customer, what they owe, your profit, when they last bought and will run out, their streak and the days since they opened the app, with no name or phone number. It also gets any question that you type, after we remove phone numbers and the customer names that we recognize. A misspelled name, or one that isn't on your list, goes as you typed it. We never add your account's name or e-mail.",
         ],
       },
       {
@@ -62,7 +62,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
       {
         heading: 'How long we keep it',
         paragraphs: [
-          'Until you delete it. Deleting your account erases your records, photos and posts from our server right away, and they leave our backups within 30 days. We keep only random identifiers of the account and of its ended coach links, so that no backup can bring them back.',
+          'Until you delete it. Deleting your account erases your records, photos and posts from our server right away, and they leave our backups within 30 days. We keep only random identifiers of the account, its ended coach links and its deleted posts, so that no backup can bring them back.',
           'Files that you exported, and what the app wrote to Apple Health or Health Connect, stay with you.',
         ],
       },
@@ -117,7 +117,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
         heading: 'Quién nos ayuda',
         paragraphs: [
           'Nuestros proveedores de servidores y de correo tratan datos por encargo nuestro y pueden estar en otro país. Apple o Google cobra tu pago y recibe un identificador aleatorio de tu cuenta. Solo entregamos datos a una autoridad cuando la ley lo exige.',
-          'El servicio de sugerencias automáticas recibe solo lo necesario para cada una. Para un plan de comidas: tu rutina tal como la escribiste, tu hora de despertar, país, alergias, dieta, embarazo o lactancia y tus metas diarias. Para un plato: su foto. Para los consejos de negocio: tus productos, tus cifras de venta y la actividad de tus clientes, sin sus nombres ni teléfonos. Nunca recibe el nombre ni el correo de tu cuenta.',
+          'El servicio de sugerencias automáticas recibe tu idioma y solo lo necesario para cada una. Para un plan de comidas: tu rutina tal como la escribiste, tu hora de despertar, país, alergias, dieta, embarazo o lactancia y tus metas diarias. Para un plato: su foto. Para los consejos de negocio: cuántos productos tienes y, de cada cliente, cuánto debe, tu ganancia, cuándo compró por última vez y cuándo se le acaba, su racha y los días que lleva sin abrir la app, sin nombre ni teléfono. También recibe las preguntas que escribas, después de que les quitamos los teléfonos y los nombres de clientes que reconocemos. Un nombre mal escrito, o que no está en tu lista, se envía tal cual. Nunca agregamos el nombre ni el correo de tu cuenta.',
         ],
       },
       {
@@ -136,7 +136,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
       {
         heading: 'Cuánto tiempo lo guardamos',
         paragraphs: [
-          'Hasta que tú lo elimines. Al eliminar tu cuenta, tus registros, fotos y publicaciones se borran de nuestro servidor en ese momento y salen de nuestros respaldos en un máximo de 30 días. Solo conservamos identificadores aleatorios de la cuenta y de sus vínculos terminados, para que ningún respaldo los traiga de vuelta.',
+          'Hasta que tú lo elimines. Al eliminar tu cuenta, tus registros, fotos y publicaciones se borran de nuestro servidor en ese momento y salen de nuestros respaldos en un máximo de 30 días. Solo conservamos identificadores aleatorios de la cuenta, de sus vínculos terminados y de sus publicaciones eliminadas, para que ningún respaldo los traiga de vuelta.',
           'Los archivos que exportaste y lo que la app escribió en Salud de Apple o Health Connect se quedan contigo.',
         ],
       },

@@ -22,12 +22,12 @@ export async function openLocalDatabase(databases: SqlDatabases, fileName: strin
   const connection = await databases.openDatabase(fileName);
   const semaphore = new Semaphore(MAX_CONCURRENT_READS);
 
-  function runAlone<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function runWithExclusiveLock<Result>(operation: () => Promise<Result>): Promise<Result> {
     return semaphore.runExclusive(operation, MAX_CONCURRENT_READS);
   }
 
   function runTransaction<Result>(callback: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
-    return runAlone(async () => {
+    return runWithExclusiveLock(async () => {
       await connection.executeScript('begin');
       try {
         const result = await callback(connection);
@@ -53,8 +53,8 @@ export async function openLocalDatabase(databases: SqlDatabases, fileName: strin
     selectRows: (query, parameters = []) =>
       semaphore.runExclusive(() => connection.selectRows(query, parameters)),
     executeStatement: (statement, parameters = []) =>
-      runAlone(() => connection.executeStatement(statement, parameters)),
-    close: () => runAlone(() => connection.close()),
+      runWithExclusiveLock(() => connection.executeStatement(statement, parameters)),
+    close: () => runWithExclusiveLock(() => connection.close()),
   };
 }
 

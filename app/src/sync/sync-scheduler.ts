@@ -36,8 +36,8 @@ export function startSyncScheduler(synchronize: () => Promise<void>): SyncSchedu
   async function runSync(): Promise<void> {
     const timerAtStart = timer;
     const nextDelayMs = await attemptSync();
-    const wasRequestedMeanwhile = timer !== timerAtStart;
-    if (!wasRequestedMeanwhile) scheduleRun(nextDelayMs);
+    const wasRequestedDuringSync = timer !== timerAtStart;
+    if (!wasRequestedDuringSync) scheduleRun(nextDelayMs);
   }
 
   scheduleRun(0);

@@ -34,8 +34,8 @@ test.each([
 });
 
 test('comparable actions of different kinds come before a repeated kind', () => {
-  const quietClient = { client: { daysSinceLastOpen: 6, streak: 0 }, profitPerSale: buildDebt(0).debt };
-  const actions = selectForCustomers([buildRepurchase(0), buildRepurchase(3), buildDebt(20), quietClient]);
+  const idleClient = { client: { daysSinceLastOpen: 6, streak: 0 }, profitPerSale: buildDebt(0).debt };
+  const actions = selectForCustomers([buildRepurchase(0), buildRepurchase(3), buildDebt(20), idleClient]);
   expect(actions.map(({ kind }) => kind)).toEqual(['repurchase', 'collectDebt', 'checkIn']);
 });
 

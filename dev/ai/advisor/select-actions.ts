@@ -8,12 +8,12 @@ import {
 import { isActionOpen } from '@triada/domain/advisor/open-actions';
 import { clamp, groupBy, mapValues, maxBy, medianBy } from 'es-toolkit';
 
-const QUIET_AFTER_DAYS = 3;
+const IDLE_THRESHOLD_DAYS = 3;
 const FOLLOW_UP_DAYS = { min: 3, max: 10 };
 const NOTABLE_STREAK_DAYS = 7;
 const DEBT_DUE_DAYS = 30;
 
-/** A lapsed repurchase or a silent client is half as urgent after this many days. */
+/** A lapsed repurchase or an idle client is half as urgent after this many days. */
 const URGENCY_HALF_LIFE_DAYS = 21;
 
 /** Each selected action scales the scores of the others of its kind, so that the three vary. */
@@ -22,7 +22,7 @@ const REPEATED_KIND_FACTOR = 0.5;
 interface Candidate extends CustomerAction {
   /** From 0 to 1. */
   urgency: number;
-  stake: CustomerStats['profitPerSale'];
+  amount: CustomerStats['profitPerSale'];
 }
 
 function getDecay(dayCount: number): number {
@@ -32,13 +32,13 @@ function getDecay(dayCount: number): number {
 function listCandidates(customer: CustomerStats): Candidate[] {
   const { id: customerId, debt, repurchase, client, profitPerSale, daysSinceLastSale = Infinity } = customer;
   const candidates: Candidate[] = [];
-  function addCandidate(kind: Candidate['kind'], urgency: number, stake = profitPerSale): void {
-    candidates.push({ kind, customerId, urgency, stake });
+  function addCandidate(kind: Candidate['kind'], urgency: number, amount = profitPerSale): void {
+    candidates.push({ kind, customerId, urgency, amount });
   }
 
   if (repurchase) addCandidate('repurchase', getDecay(repurchase.daysLeft), repurchase);
   if (debt) addCandidate('collectDebt', clamp(debt.ageDays / DEBT_DUE_DAYS, 0.3, 1), debt);
-  if (client && client.daysSinceLastOpen >= QUIET_AFTER_DAYS)
+  if (client && client.daysSinceLastOpen >= IDLE_THRESHOLD_DAYS)
     addCandidate('checkIn', 0.8 * getDecay(client.daysSinceLastOpen));
   if (daysSinceLastSale >= FOLLOW_UP_DAYS.min && daysSinceLastSale <= FOLLOW_UP_DAYS.max)
     addCandidate('followUp', 0.08);
@@ -46,22 +46,22 @@ function listCandidates(customer: CustomerStats): Candidate[] {
   return candidates;
 }
 
-/** Scores each candidate as its urgency times its stake, relative to the median stake in the same currency. */
+/** Scores each candidate as its urgency times its amount, relative to the median amount in the same currency. */
 function scoreCandidates(candidates: Candidate[]): (CustomerAction & { score: number })[] {
-  const stakesByCurrency = groupBy(
-    candidates.flatMap(({ stake }) => stake ?? []),
-    (stake) => stake.currency,
+  const amountsByCurrency = groupBy(
+    candidates.flatMap(({ amount }) => amount ?? []),
+    (amount) => amount.currency,
   );
-  const medianCents = mapValues(stakesByCurrency, (stakes) =>
+  const medianCents = mapValues(amountsByCurrency, (amounts) =>
     Math.max(
-      medianBy(stakes, (stake) => stake.amountCents),
+      medianBy(amounts, (amount) => amount.amountCents),
       1,
     ),
   );
 
-  return candidates.map(({ stake, urgency, ...action }) => {
-    const relativeStake = stake ? Math.max(stake.amountCents, 0) / medianCents[stake.currency] : 0;
-    return { ...action, score: urgency * (1 + Math.log1p(relativeStake)) };
+  return candidates.map(({ amount, urgency, ...action }) => {
+    const relativeAmount = amount ? Math.max(amount.amountCents, 0) / medianCents[amount.currency] : 0;
+    return { ...action, score: urgency * (1 + Math.log1p(relativeAmount)) };
   });
 }
 

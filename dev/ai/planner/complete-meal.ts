@@ -18,7 +18,7 @@ const MIN_VEGETABLE_GRAMS = 70;
 /** A meal with no main food and less protein than this gets a side for it. */
 const MIN_PROTEIN_G = 12;
 /** Past this many usual servings of each food, a meal gets another food instead of larger portions. */
-const MAX_COMFORTABLE_SERVINGS = 1.45;
+const MAX_PREFERRED_SERVINGS = 1.45;
 
 type MealStyle = Record<'protein' | 'starch' | 'produce' | 'extra', SideKind>;
 
@@ -44,11 +44,11 @@ function chooseStyle(foods: readonly Food[], { name }: MealSlot, { country }: Fo
 
 /** Surrounds foods that are no meal by themselves, such as a coffee or a salad, with one of the menus. */
 function addMenu(ownFoods: readonly Food[], slot: MealSlot, selector: FoodSelector): Food[] {
-  const isEnough =
+  const isCompleteMeal =
     slot.name === 'snack'
       ? ownFoods.some(({ group }) => group !== 'drink' && group !== 'condiment')
       : includesRole(ownFoods, 'main', 'base') || (slot.name !== 'lunch' && includesRole(ownFoods, 'sweet'));
-  if (isEnough) return [...ownFoods];
+  if (isCompleteMeal) return [...ownFoods];
   const menu = selector
     .pickMenu(slot.name)
     .filter((food) => !ownFoods.some(({ group }) => group === food.group));
@@ -92,7 +92,7 @@ export function completeMeal(ownFoods: readonly Food[], slot: MealSlot, selector
 
   const isSuitableExtra = (food: Food): boolean =>
     isNewGroup(food) && food.meals.includes(slot.name) && complementsFoods(food, foods);
-  while (sumBy(foods, ({ serving }) => serving.kcal) * MAX_COMFORTABLE_SERVINGS < slot.kcal) {
+  while (sumBy(foods, ({ serving }) => serving.kcal) * MAX_PREFERRED_SERVINGS < slot.kcal) {
     if (!addSide(style.extra, isSuitableExtra) && !addSide(style.extra, isNewGroup) && !addSide(style.extra))
       break;
   }

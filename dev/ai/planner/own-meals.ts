@@ -54,7 +54,7 @@ function findLeadFood(foods: readonly Food[]): Food | undefined {
 }
 
 /** Guesses the meal of foods that the text gives none, from the order of the text and when they are usually eaten. */
-function guessMealName(
+function inferMealName(
   foods: readonly Food[],
   previousName: MealName | undefined,
   filledNames: readonly MealName[],
@@ -120,7 +120,7 @@ export function listOwnMeals(
     else
       ownMeals.push({
         ...part,
-        name: statedName ?? guessMealName(part.foods, previous?.name, filledNames, mealNames),
+        name: statedName ?? inferMealName(part.foods, previous?.name, filledNames, mealNames),
       });
   }
   return ownMeals;

@@ -30,7 +30,7 @@ export const replaceInviteEndpoint = defineEndpoint({
   errors: {},
 });
 
-// A code travels in a request's body, which proxies don't log.
+// A code is sent in a request's body, which proxies don't log.
 const codeInputSchema = z.object({ code: inviteCodeSchema });
 
 /** Checks a code before sign-up. */

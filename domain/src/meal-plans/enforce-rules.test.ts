@@ -18,7 +18,7 @@ function getFirstItem(item, overrides = {}) {
 }
 
 /** Skips the run if the proposal is refused, which is also a safe result. */
-function enforceOrSkip(proposal, overrides) {
+function enforceRulesOrSkipCase(proposal, overrides) {
   try {
     return enforceProposal(proposal, overrides);
   } catch (error) {
@@ -94,7 +94,7 @@ test("no proposal puts the user's allergen in the plan", () => {
       arbitraryItems,
       fc.subarray([...ALLERGIES, ...INTOLERANCES], { minLength: 1 }),
       (items, flags) => {
-        const plan = enforceOrSkip(buildProposal(items), {
+        const plan = enforceRulesOrSkipCase(buildProposal(items), {
           diet: Object.fromEntries(flags.map((flag) => [flag, true])),
         });
         const tags = plan.monday.flatMap((meal) => meal.items).flatMap((item) => findFood(item.foodId).tags);
@@ -113,7 +113,9 @@ test('no proposal takes a day under the floor or past the deficit caps', () => {
         maintenanceKcal - 500,
         maintenanceKcal * 0.8,
       );
-      expect(sumDayKcal(enforceOrSkip(buildProposal(items), body).monday)).toBeGreaterThanOrEqual(minKcal);
+      expect(sumDayKcal(enforceRulesOrSkipCase(buildProposal(items), body).monday)).toBeGreaterThanOrEqual(
+        minKcal,
+      );
     }),
   );
 });

@@ -9,7 +9,7 @@ import { sumDayKcal, type PlannedMeal } from './records';
 
 const MAX_EQUIVALENT_COUNT = 8;
 const KCAL_DIFFERENCE = { always: 40, fraction: 0.25 };
-/** Makes a staple win over a rarer food whose figures are only slightly closer. */
+/** Ranks a staple above a rarer food whose figures are only slightly closer. */
 const DISTANCE_PER_RANK = 0.25;
 
 /** Replaces `item`, which is compared by identity. */
@@ -49,8 +49,8 @@ export function listEquivalents(item: MealItem, { day, meal, rules, country }: S
 
   function keepsDayInRange(candidate: MealItem): boolean {
     const changeKcal = Math.round(candidate.kcal) - Math.round(item.kcal);
-    const roomKcal = changeKcal < 0 ? dayKcal - rules.minKcal : rules.maxKcal - dayKcal;
-    return Math.abs(changeKcal) <= Math.min(maxDifferenceKcal, Math.max(roomKcal, 0));
+    const marginKcal = changeKcal < 0 ? dayKcal - rules.minKcal : rules.maxKcal - dayKcal;
+    return Math.abs(changeKcal) <= Math.min(maxDifferenceKcal, Math.max(marginKcal, 0));
   }
 
   const candidates = getFoods()

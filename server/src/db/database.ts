@@ -10,7 +10,7 @@ export type Transaction = KyselyTransaction<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
-/** In milliseconds. They keep a stuck request or a dead process from holding a connection or a lock. */
+/** In milliseconds. They keep a blocked request or a crashed process from holding a connection or a lock. */
 export const DATABASE_TIMEOUTS = {
   statement_timeout: 30_000,
   lock_timeout: 10_000,

@@ -2,12 +2,12 @@ import { adviseSalesEndpoint, type AdvisorAnswer } from '@triada/domain/advisor/
 import { maskCustomerNames } from '@triada/domain/advisor/mask-names';
 import type { Customer } from '@triada/domain/business/customers';
 import { useState } from 'react';
+import { useCancellableCall, type CancellableCall } from '../../api/use-cancellable-call';
 import { useFormatters } from '../../i18n/formatters';
 import { getLocale, useStrings } from '../../i18n/strings';
 import { useSession } from '../../sync/session-context';
 import { getDeviceTime } from '../../time/clock';
 import { callAiEndpoint } from '../ai/call-ai-endpoint';
-import { useAiCall, type AiCall } from '../ai/use-ai-call';
 import { loadMonthSummaries } from '../business/summary-store';
 import { useAmountFormat } from '../business/use-amount-format';
 import { answerStrings } from './answer-strings';
@@ -42,14 +42,14 @@ export interface Exchange {
 
 interface Chat {
   exchanges: Exchange[];
-  call: AiCall;
+  call: CancellableCall;
   /** Replaces an unanswered question, if there is one. With a `topic`, it needs no connection. */
   askQuestion: (question: string, topic?: AdvisorAnswer['topic']) => Promise<void>;
 }
 
 export function useChat({ stats, customers, alerts }: BusinessFigures): Chat {
   const session = useSession();
-  const call = useAiCall();
+  const call = useCancellableCall();
   const wording = {
     t: useStrings(answerStrings),
     formatDate: useFormatters().formatDate,

@@ -8,10 +8,10 @@ import { isActionOpen } from '@triada/domain/advisor/open-actions';
 import type { Customer } from '@triada/domain/business/customers';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCancellableCall, type CancellableCall } from '../../api/use-cancellable-call';
 import { getLocale } from '../../i18n/strings';
 import { useSession } from '../../sync/session-context';
 import { callAiEndpoint } from '../ai/call-ai-endpoint';
-import { useAiCall, type AiCall } from '../ai/use-ai-call';
 import type { BusinessFigures } from './use-business-figures';
 
 /** An action whose customer is identified by her card, so that it stays valid after the request. */
@@ -19,7 +19,7 @@ export type DailyAction = GeneralAction | { kind: CustomerAction['kind']; cardId
 
 interface DailyActions {
   actions: DailyAction[];
-  call: AiCall;
+  call: CancellableCall;
   refreshActions: () => Promise<void>;
 }
 
@@ -32,7 +32,7 @@ function resolveAction(action: AdvisorAction, customers: Customer[]): DailyActio
 /** Returns at once those of the last actions that are still open, and asks for new ones whenever the figures change. */
 export function useDailyActions({ stats, customers }: BusinessFigures): DailyActions {
   const session = useSession();
-  const call = useAiCall();
+  const call = useCancellableCall();
   const isFocused = useIsFocused();
   const storedActions = session.keyValues.getEntry<DailyAction[]>('advisorActions');
   const [actions, setActions] = useState(() => storedActions.get() ?? []);

@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { describeError } from '../../api/describe-error';
 import { NetworkError } from '../../api/send-request';
+import type { CancellableCall } from '../../api/use-cancellable-call';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
@@ -10,10 +11,9 @@ import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { LoadingState } from '../../ui/states';
 import type { Action } from '../../ui/use-action';
-import type { AiCall } from './use-ai-call';
 
 interface AiCallStatusProps {
-  call: Omit<AiCall, 'runCall'>;
+  call: Omit<CancellableCall, 'runCall'>;
   pendingMessage: string;
   onRetry: Action;
   /** Messages for the endpoint's own error codes. */

@@ -69,7 +69,7 @@ export function useLike(post: FeedPost): LikeState & { toggleLike: () => void } 
   const { api } = useSession();
   const queryClient = useQueryClient();
   const { mutate, isPending, variables } = useMutation({
-    // Mutations that share a scope run in order, so the last tap wins.
+    // Mutations that share a scope run in order, so the last one sets the final state.
     scope: { id: 'likes' },
     mutationFn: ({ postId, isLiked }: { postId: string; isLiked: boolean }) =>
       api.callEndpoint(setLikeEndpoint, { params: { postId }, input: { isLiked } }),

@@ -1,12 +1,12 @@
 import { EXPORT_MIME_TYPE, EXPORT_ROUTE, getExportFileName } from '@triada/domain/export/endpoints';
 import { useState } from 'react';
 import { buildPath } from '../../api/send-request';
+import { useCancellableCall } from '../../api/use-cancellable-call';
 import { useLocale } from '../../i18n/strings';
 import { usePorts } from '../../ports/ports';
 import { useAccount, useSession } from '../../sync/session-context';
 import { getDeviceTime } from '../../time/clock';
 import { useSendUnsentWork } from '../accounts/use-send-unsent-work';
-import { useAiCall } from '../ai/use-ai-call';
 
 interface Export {
   isPending: boolean;
@@ -23,7 +23,7 @@ export function useExport(): Export {
   const { apiConnection, share } = usePorts();
   const { api } = useSession();
   const sendUnsentWork = useSendUnsentWork();
-  const { isPending, error, runCall, cancelCall } = useAiCall();
+  const { isPending, error, runCall, cancelCall } = useCancellableCall();
   const [downloadedBytes, setDownloadedBytes] = useState(0);
   const [isFinished, setIsFinished] = useState(false);
   const path = buildPath(

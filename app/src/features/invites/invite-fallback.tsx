@@ -23,7 +23,7 @@ export const INVITE_CHECK_OPTIONS = {
 interface InviteFallbackProps {
   query: UseQueryResult;
   onValidCode: (code: string) => void;
-  /** Called when the user gives up on a code that the server refused. */
+  /** Called when the user discards a code that the server refused. */
   onDiscard: () => void;
   /** Called when the user leaves before the server has answered. */
   onPostpone: () => void;

@@ -2,11 +2,11 @@ import type { PlanFault } from '@triada/domain/meal-plans/plan-rules';
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useCancellableCall } from '../../api/use-cancellable-call';
 import { useStrings } from '../../i18n/strings';
 import { useSession } from '../../sync/session-context';
 import { Notice } from '../../ui/notice';
 import { AiCallStatus } from '../ai/ai-call-status';
-import { useAiCall } from '../ai/use-ai-call';
 import { createPlan } from './create-plan';
 import { mealPlanStrings } from './strings';
 
@@ -14,7 +14,7 @@ import { mealPlanStrings } from './strings';
 export function PlanFaultNotice({ fault }: { fault: PlanFault }): ReactNode {
   const t = useStrings(mealPlanStrings);
   const session = useSession();
-  const call = useAiCall();
+  const call = useCancellableCall();
   const replacePlan = (): void => void call.runCall((signal) => createPlan(session, signal));
 
   return (

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useCancellableCall } from '../../api/use-cancellable-call';
 import { DiscardGuard } from '../../forms/discard-guard';
 import { TextField } from '../../forms/text-field';
 import { useValidatedForm } from '../../forms/use-validated-form';
@@ -16,7 +17,6 @@ import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast-store';
 import { AiCallStatus } from '../ai/ai-call-status';
-import { useAiCall } from '../ai/use-ai-call';
 import { useProfile } from '../profile/profile-context';
 import { profileStrings } from '../profile/strings';
 import { LockedFeature } from '../subscriptions/locked-feature';
@@ -47,7 +47,7 @@ function RoutineForm({ submitLabel }: { submitLabel: string }): ReactNode {
   const { routineText } = useProfile();
   const form = useValidatedForm(routineFormSchema, { routineText });
   const typedText = useDeferredValue(useWatch({ control: form.control, name: 'routineText' }));
-  const call = useAiCall();
+  const call = useCancellableCall();
 
   const submitRoutine = form.handleSubmit(async (values) => {
     Keyboard.dismiss();

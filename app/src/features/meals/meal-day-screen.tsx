@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { useToday } from '../../time/clock';
+import { usePastDateParameter } from '../../time/use-past-date-parameter';
 import { Button, IconButton } from '../../ui/button';
 import { DateTimeInput } from '../../ui/date-time-input';
 import { Header } from '../../ui/header';
@@ -13,7 +14,6 @@ import { Screen } from '../../ui/screen';
 import { EnergyCard } from './energy-card';
 import { MealsSection } from './meals-section';
 import { mealStrings } from './strings';
-import { usePastDateParameter } from './use-past-date-parameter';
 
 export function MealDayScreen(): ReactNode {
   const t = useStrings(mealStrings);

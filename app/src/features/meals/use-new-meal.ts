@@ -5,9 +5,9 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useDraftForm } from '../../forms/use-validated-form';
 import { useSession } from '../../sync/session-context';
 import { getDeviceTime, useToday } from '../../time/clock';
+import { usePastDateParameter } from '../../time/use-past-date-parameter';
 import { navigateBack } from '../../ui/navigation';
 import { EMPTY_MEAL_FORM, mealFormSchema, type MealFormValues } from './editor/meal-form';
-import { usePastDateParameter } from './use-past-date-parameter';
 
 interface NewMeal {
   form: UseFormReturn<MealFormValues>;

@@ -3,13 +3,13 @@ import { analyzePlateEndpoint } from '@triada/domain/plates/endpoints';
 import type { PlateItem } from '@triada/domain/plates/plate-items';
 import { fromByteArray } from 'base64-js';
 import { useState } from 'react';
+import { useCancellableCall, type CancellableCall } from '../../api/use-cancellable-call';
 import { useLocale } from '../../i18n/strings';
 import { useSession } from '../../sync/session-context';
 import { callAiEndpoint } from '../ai/call-ai-endpoint';
-import { useAiCall, type AiCall } from '../ai/use-ai-call';
 import { usePhotoStore } from '../photos/use-photo-store';
 
-export interface PlateAnalysis extends Omit<AiCall, 'runCall'> {
+export interface PlateAnalysis extends Omit<CancellableCall, 'runCall'> {
   /** Whether the last call succeeded with no items. */
   isEmpty: boolean;
   analyzePhoto: (photoId: string) => Promise<void>;
@@ -20,7 +20,7 @@ export function usePlateAnalysis(onRecognized: (plateItems: PlateItem[]) => void
   const session = useSession();
   const photoStore = usePhotoStore();
   const locale = useLocale();
-  const { runCall, ...call } = useAiCall();
+  const { runCall, ...call } = useCancellableCall();
   const [isEmpty, setIsEmpty] = useState(false);
 
   async function analyzePhoto(photoId: string): Promise<void> {

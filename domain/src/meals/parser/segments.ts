@@ -36,16 +36,16 @@ function skipWord(
   };
 }
 
-/** Dynamic programming over `words`: entry `n` is the cheapest segmentation of the first `n` words. */
-function findCheapestSegmentation(words: readonly Term[], context: MatchContext): Segmentation {
+/** Dynamic programming over `words`: entry `n` is the minimum-cost segmentation of the first `n` words. */
+function findMinCostSegmentation(words: readonly Term[], context: MatchContext): Segmentation {
   const countNouns = (terms: readonly Term[]): number =>
     terms.filter((term) => hasRole(term, 'content')).length;
   const nounCount = countNouns(words);
-  let cheapest: Segmentation = { segments: [], cost: 0 };
-  const prefixes = [cheapest];
+  let optimum: Segmentation = { segments: [], cost: 0 };
+  const prefixes = [optimum];
 
   for (const [index, word] of words.entries()) {
-    cheapest = skipWord(cheapest, word, words[index - 1]);
+    optimum = skipWord(optimum, word, words[index - 1]);
     for (
       let startIndex = Math.max(index + 1 - MAX_SEGMENT_WORD_COUNT, 0);
       startIndex <= index;
@@ -62,17 +62,17 @@ function findCheapestSegmentation(words: readonly Term[], context: MatchContext)
 
       const cost = prefix.cost + COSTS.food + match.cost;
       const segment = { words: segmentWords, food: match.food, isApproximate: !match.isComplete };
-      if (cost < cheapest.cost) cheapest = { segments: [...prefix.segments, segment], cost };
+      if (cost < optimum.cost) optimum = { segments: [...prefix.segments, segment], cost };
     }
-    prefixes.push(cheapest);
+    prefixes.push(optimum);
   }
-  return cheapest;
+  return optimum;
 }
 
 /** Splits a phrase into the fewest foods that explain its words: "eggs turkey bacon toast" has three. */
 export function splitSegments(terms: readonly Term[], context: MatchContext): Segment[] {
   const words = terms.filter(isSignificantTerm);
-  const candidates = [findCheapestSegmentation(words, context)];
+  const candidates = [findMinCostSegmentation(words, context)];
 
   // "Taquitos" is a dish of its own, but "taquitos al pastor" are tacos.
   const baseWords = words.map((word) => {
@@ -80,7 +80,7 @@ export function splitSegments(terms: readonly Term[], context: MatchContext): Se
     return text === undefined ? word : { ...buildTerm({ ...word, text }), meaning: word.meaning };
   });
   if (baseWords.some((word, index) => word !== words[index])) {
-    const { segments, cost } = findCheapestSegmentation(baseWords, context);
+    const { segments, cost } = findMinCostSegmentation(baseWords, context);
     candidates.push({ segments, cost: cost + COSTS.reducedDiminutive });
   }
   return minBy(candidates, (candidate) => candidate.cost)?.segments ?? [];

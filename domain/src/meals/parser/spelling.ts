@@ -39,7 +39,7 @@ function findCorrection(word: string, index: FoodIndex, maxTypoCount: number): C
   const wordKey = getPhoneticKey(word);
   let best: Correction | undefined;
 
-  function considerWord(candidate: string, phoneticKey: string, typoLimit: number, key = ''): void {
+  function evaluateCandidate(candidate: string, phoneticKey: string, typoLimit: number, key = ''): void {
     if (phoneticKey.charCodeAt(0) !== wordKey.charCodeAt(0) && candidate.charCodeAt(0) !== word.charCodeAt(0))
       return;
     if (Math.abs(phoneticKey.length - wordKey.length) > typoLimit + 1) return;
@@ -56,10 +56,10 @@ function findCorrection(word: string, index: FoodIndex, maxTypoCount: number): C
   }
 
   index.vocabulary.forEach(({ key, phoneticKey }, candidate) =>
-    considerWord(candidate, phoneticKey, maxTypoCount, key),
+    evaluateCandidate(candidate, phoneticKey, maxTypoCount, key),
   );
   for (const spelling of getLexiconSpellings())
-    considerWord(spelling.word, spelling.phoneticKey, spelling.allowsTypos ? maxTypoCount : 0);
+    evaluateCandidate(spelling.word, spelling.phoneticKey, spelling.allowsTypos ? maxTypoCount : 0);
   return best;
 }
 

@@ -88,7 +88,6 @@ export function registerPostPhotoRoutes(router: Router, context: ServerContext):
     async handler(request, reply) {
       const location = await locateVisiblePhoto(context, router.getUserSession(request), request.params);
       const jpeg = await readPhoto(context.config, location, request.query.size);
-      // A copy in an HTTP cache would outlive hiding the post.
       return reply.type('image/jpeg').send(jpeg);
     },
   });

@@ -90,7 +90,6 @@ export function registerPhotoRoutes(router: Router, context: ServerContext): voi
     async handler(request, reply) {
       const location = await locateOwnPhoto(router.getUserSession(request), request.params);
       const jpeg = await readPhoto(config, location, request.query.size);
-      // A copy in a phone's HTTP cache would outlive signing out.
       return reply.type('image/jpeg').send(jpeg);
     },
   });

@@ -188,17 +188,17 @@ describe('starting an ambassador plan', () => {
 });
 
 describe('assignUpline', () => {
-  const assignTo = (user, upline) =>
+  const tryAssignUpline = (user, upline) =>
     runAsSystem((tx) => assignUpline(tx, user.account.id, upline.account.id));
 
   test('refuses a self-link', async () => {
     const user = await server.createUser();
-    expect(await assignTo(user, user)).toBe(false);
+    expect(await tryAssignUpline(user, user)).toBe(false);
   });
 
   test('refuses the one of three concurrent assignments that would close a cycle', async () => {
     const users = await Promise.all([1, 2, 3].map(() => server.createUser()));
-    const results = await Promise.all(users.map((user, index) => assignTo(user, users.at(index - 1))));
+    const results = await Promise.all(users.map((user, index) => tryAssignUpline(user, users.at(index - 1))));
     expect(results.toSorted()).toEqual([false, true, true]);
   });
 });

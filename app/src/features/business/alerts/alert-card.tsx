@@ -14,6 +14,7 @@ import { Chip } from '../../../ui/chip';
 import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import type { Action } from '../../../ui/use-action';
+import { MessageButton } from '../customers/message-button';
 import { customerStrings } from '../customers/strings';
 import { openCustomer, openNewSale } from '../navigation';
 import { useCanEditBusiness } from '../queries';
@@ -47,12 +48,7 @@ function AlertActions({ alert, onMessage }: AlertCardProps): ReactNode {
               label={tBusiness('sellAgain')}
               onPress={() => openNewSale({ customerId, productId: alert.supply.lastLine.productId })}
             />
-            <IconButton
-              variant="outlined"
-              icon={MessageCircle}
-              label={tCustomers('messageCustomer', { name })}
-              onPress={onMessage}
-            />
+            <MessageButton name={name} onPress={onMessage} />
           </>
         ) : (
           <Chip icon={MessageCircle} label={tCustomers('message')} onPress={onMessage} />

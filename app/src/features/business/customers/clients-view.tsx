@@ -131,9 +131,9 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
 
   const { customers } = directory;
   const filter = CLIENT_FILTERS.find((name) => name === params.filter) ?? 'all';
-  const searchesEveryone = filter === 'all' && query.trim() !== '';
+  const isUnfilteredSearch = filter === 'all' && query.trim() !== '';
   const matches = searchCustomers(
-    searchesEveryone ? customers : filterCustomers(customers, filter, alertsByCustomerId),
+    isUnfilteredSearch ? customers : filterCustomers(customers, filter, alertsByCustomerId),
     query,
   );
   const hasClients = customers.some(({ client }) => client);

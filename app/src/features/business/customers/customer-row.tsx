@@ -1,10 +1,8 @@
 import type { Alert } from '@triada/domain/business/alerts';
 import { listOwedBalances, type Customer } from '@triada/domain/business/customers';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { Avatar } from '../../../ui/avatar';
-import { IconButton } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { MIN_TARGET_SIZE } from '../../../ui/theme';
@@ -14,6 +12,7 @@ import { RunOutBadge } from '../alerts/run-out-badge';
 import { openCustomer } from '../navigation';
 import { useAmountFormat } from '../use-amount-format';
 import { StreakCount, useLastOpenLabel } from './client-status';
+import { MessageButton } from './message-button';
 import { customerStrings } from './strings';
 
 interface CustomerRowProps {
@@ -55,14 +54,7 @@ export function CustomerRow({ customer, alert, onMessage }: CustomerRowProps): R
           </Column>
         </Row>
       </Touchable>
-      {onMessage && (
-        <IconButton
-          variant="outlined"
-          icon={MessageCircle}
-          label={t('messageCustomer', { name })}
-          onPress={onMessage}
-        />
-      )}
+      {onMessage && <MessageButton name={name} onPress={onMessage} />}
     </Row>
   );
 }

@@ -27,10 +27,10 @@ import { openNewPayment, openNewSale } from '../navigation';
 import { useCanEditBusiness } from '../queries';
 import { useAmountFormat } from '../use-amount-format';
 import { StreakCount, useLastOpenLabel } from './client-status';
+import { MessageButton } from './message-button';
 import { customerStrings } from './strings';
 
 export function ContactCard({ customer, onMessage }: { customer: Customer; onMessage: Action }): ReactNode {
-  const t = useStrings(customerStrings);
   const canEdit = useCanEditBusiness();
   const lastOpenLabel = useLastOpenLabel(customer);
   const { name, card, client } = customer;
@@ -51,14 +51,7 @@ export function ContactCard({ customer, onMessage }: { customer: Customer; onMes
             {client && <StreakCount streak={client.streak} />}
           </Row>
         </Column>
-        {canEdit && (
-          <IconButton
-            variant="outlined"
-            icon={MessageCircle}
-            label={t('messageCustomer', { name })}
-            onPress={onMessage}
-          />
-        )}
+        {canEdit && <MessageButton name={name} onPress={onMessage} />}
       </Row>
     </Card>
   );

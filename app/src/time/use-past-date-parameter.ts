@@ -1,6 +1,6 @@
 import { dateSchema } from '@triada/domain/time/calendar';
 import { useLocalSearchParams } from 'expo-router';
-import { useToday } from '../../time/clock';
+import { useToday } from './clock';
 
 /** Returns the route's `date` parameter if it is a valid date before today. */
 export function usePastDateParameter(): string | undefined {

@@ -33,6 +33,7 @@ const PUNCTUATION_PATTERNS: [RegExp, PlainKind][] = [
     'comma',
   ],
   [/[!?;\n]+|\.+(?!\d)|(?<!\d)\./g, 'sentenceEnd'],
+  [/🤮|🤢|👎|❌|🚫|⛔/g, 'complaint'],
   [/[+&]/g, 'and'],
   [/(?<!\b[wc])\//g, 'or'],
 ];
@@ -89,6 +90,11 @@ export function isKind(cue: Cue | undefined, ...kinds: CueKind[]): boolean {
 
 export function isFoodCue(cue: Cue | undefined): cue is FoodCue {
   return cue?.kind === 'food';
+}
+
+/** True for an unknown word, and for a homograph of a cue: "tried it once" (Spanish for 11), "ended up". */
+export function isFillerCue(cue: Cue): boolean {
+  return cue.kind === 'unknownWord' || ['once', 'one', 'una', 'up'].includes(cue.text);
 }
 
 function getSpan(match: RegExpExecArray): TextSpan & { text: string } {

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import type { Locale } from '../../i18n/locale';
 import { findFoodMentions } from '../../meals/parser/mentions';
 import type { TextSpan } from '../../meals/parser/tokenize';
+import { findCueIndex } from './cue-ranges';
 import { isFoodCue, isKind, type Cue, type FoodCue } from './cues';
 
 /** The space before the article of "ceno sopa el huevo me cae mal", which is not "sopa de huevo". */
@@ -9,6 +10,11 @@ const NEW_SUBJECT_PATTERN = /(?<!\b(?:a|de|en|con|y)) (?=(?:el|la|los|las) )/g;
 
 function containsSpan(outer: TextSpan, inner: TextSpan): boolean {
   return outer.start <= inner.start && outer.end >= inner.end;
+}
+
+function findOverlappingCues(cues: readonly Cue[], { start, end }: TextSpan): Cue[] {
+  const firstIndex = Math.max(0, findCueIndex(cues, start) - 1);
+  return cues.slice(firstIndex, findCueIndex(cues, end)).filter((cue) => cue.end > start);
 }
 
 /** True for the words of "café con leche", "pan sin gluten", "breakfast taco" and "tres leches". */
@@ -35,7 +41,7 @@ export function addFoodCues(text: string, cues: readonly Cue[], locale: Locale):
   const foodCues = new Map<number, FoodCue>();
   for (const mention of findFoodMentions(maskCues(text, cues), locale)) {
     const { start, end } = mention;
-    const coveredCues = cues.filter((cue) => cue.start < end && cue.end > start);
+    const coveredCues = findOverlappingCues(cues, mention);
     // Only a whole name may absorb a word such as "free" or "sin".
     const hidesCue = coveredCues.some((cue) => isKind(cue, 'complaint', 'without', 'meal'));
     if (coveredCues.length === 0 || (mention.isApproximate && hidesCue)) continue;
@@ -48,6 +54,11 @@ export function addFoodCues(text: string, cues: readonly Cue[], locale: Locale):
   }
 
   const additions = [...foodCues.values()];
-  const remainingCues = cues.filter((cue) => !additions.some((foodCue) => containsSpan(foodCue, cue)));
+  const replacedCues = new Set(
+    additions.flatMap((foodCue) =>
+      findOverlappingCues(cues, foodCue).filter((cue) => containsSpan(foodCue, cue)),
+    ),
+  );
+  const remainingCues = cues.filter((cue) => !replacedCues.has(cue));
   return sortBy([...remainingCues, ...additions], ['start']);
 }

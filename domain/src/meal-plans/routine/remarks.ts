@@ -1,6 +1,7 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
-import { compileWords, isFoodCue, isKind, matchesAny, type Cue, type FoodCue } from './cues';
+import { findCueIndex, getCuesBefore, getCuesFrom } from './cue-ranges';
+import { compileWords, isFillerCue, isFoodCue, isKind, matchesAny, type Cue, type FoodCue } from './cues';
 import { findFollowingFoods, findPrecedingFoods, isTopic } from './scopes';
 import { ALLERGY_SYMPTOM_WORDS, APPROVAL_WORDS, DISAPPROVAL_WORDS } from './words/remark-words';
 
@@ -17,6 +18,7 @@ const DESCRIPTION_PATTERN = /^ (?:del?|en|al?|para|por|que|y) /;
 /** These link a remark to the foods after it: "my mouth swells from kiwi". */
 const CAUSE_PATTERN =
   /\b(?:con|por|del?|al?|from|with|by|to|about|after|(?:si|cuando|if|when|whenever|time|vez que)(?: \w+){1,2})(?: (?:el|l[oa]s?|comer|tomar|eating|drinking))* $/;
+const ADVERSATIVE_WORDS = ['pero', 'aunque', 'but', 'though', 'although'];
 
 const getPatterns = once(() => ({
   allergySymptom: compileWords(ALLERGY_SYMPTOM_WORDS),
@@ -36,8 +38,11 @@ function findWordStance(remark: string): Refusal['stance'] | undefined {
 }
 
 function readTrailingRemark(text: string, cues: readonly Cue[], food: FoodCue): Refusal | undefined {
-  const index = cues.indexOf(food);
-  const remarkCues = takeWhile(cues.slice(index + 1), (cue) => isKind(cue, 'unknownWord', 'negator', 'and'));
+  const index = findCueIndex(cues, food.start);
+  const remarkCues = takeWhile(
+    getCuesFrom(cues, index + 1),
+    (cue) => isFillerCue(cue) || isKind(cue, 'negator', 'and'),
+  );
   const nextCue = cues[index + 1 + remarkCues.length];
   const remark = text.slice(food.end, nextCue?.start);
   if (!remarkCues.some((cue) => cue.kind === 'unknownWord')) return undefined;
@@ -66,10 +71,26 @@ function readTrailingRemark(text: string, cues: readonly Cue[], food: FoodCue): 
   return isSubject && !matchesAny(remark, getPatterns().approval) ? { foods, stance: 'avoids' } : undefined;
 }
 
+/** Reads the clause after "but" in "I love shrimp but it puts me in the hospital". */
+function readContrastingRemark(text: string, cues: readonly Cue[], food: FoodCue): Refusal | undefined {
+  const index = findCueIndex(cues, food.start);
+  const contrastIndex = index + (isKind(cues[index + 1], 'comma') ? 2 : 1);
+  if (!ADVERSATIVE_WORDS.includes(cues[contrastIndex]?.text ?? '')) return undefined;
+
+  const remarkCues = takeWhile(
+    getCuesFrom(cues, contrastIndex + 1),
+    (cue) => isFillerCue(cue) || cue.kind === 'sequence',
+  );
+  const nextCue = cues[contrastIndex + 1 + remarkCues.length];
+  if (isKind(nextCue, 'food', 'with', 'eating', 'permission')) return undefined;
+  const stance = findWordStance(text.slice(food.end, nextCue?.start));
+  return stance && { foods: findPrecedingFoods(cues, index + 1), stance };
+}
+
 function readLeadingRemark(text: string, cues: readonly Cue[], food: FoodCue): Refusal | undefined {
-  const index = cues.indexOf(food);
+  const index = findCueIndex(cues, food.start);
   const remarkCues = takeRightWhile(
-    cues.slice(0, index),
+    getCuesBefore(cues, index),
     (cue) =>
       isKind(cue, 'unknownWord', 'with', 'eating', 'permission', 'allergicReaction', 'complaint') ||
       ['up', 'after'].includes(cue.text),
@@ -89,5 +110,9 @@ function readLeadingRemark(text: string, cues: readonly Cue[], food: FoodCue): R
  * a remark about the food counts as a refusal unless it approves.
  */
 export function readRemark(text: string, cues: readonly Cue[], food: FoodCue): Refusal | undefined {
-  return readLeadingRemark(text, cues, food) ?? readTrailingRemark(text, cues, food);
+  return (
+    readLeadingRemark(text, cues, food) ??
+    readTrailingRemark(text, cues, food) ??
+    readContrastingRemark(text, cues, food)
+  );
 }

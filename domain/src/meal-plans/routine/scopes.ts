@@ -1,3 +1,4 @@
+import { findCueIndex, getCuesBefore, getCuesFrom } from './cue-ranges';
 import { isFoodCue, isKind, type Cue, type FoodCue } from './cues';
 
 /** A longer run of unknown words is another subject. */
@@ -8,9 +9,9 @@ const DEFINITE_ARTICLE_PATTERN = /\b(el|al|la|los|las) $/;
 /** True for the liver of "el hígado no me gusta ni el pescado", and not for the bread of "ceno pan no me gusta…". */
 export function isTopic(text: string, cues: readonly Cue[], food: FoodCue | undefined): boolean {
   if (!food) return false;
-  const previousCue = cues[cues.indexOf(food) - 1];
+  const previousCue = cues[findCueIndex(cues, food.start) - 1];
   return (
-    DEFINITE_ARTICLE_PATTERN.test(text.slice(0, food.start)) &&
+    DEFINITE_ARTICLE_PATTERN.test(text.slice(previousCue?.start, food.start)) &&
     !isKind(previousCue, 'eating', 'permission', 'with')
   );
 }
@@ -25,7 +26,7 @@ function readList(cues: readonly Cue[], startIndex: number): { parts: Cue[][]; e
   const parts: Cue[][] = [[]];
   let unknownWordCount = 0;
   let endIndex = startIndex;
-  for (const cue of cues.slice(startIndex)) {
+  for (const cue of getCuesFrom(cues, startIndex)) {
     unknownWordCount = cue.kind === 'unknownWord' ? unknownWordCount + 1 : 0;
     if (!isListMember(cue) || unknownWordCount > MAX_UNKNOWN_WORD_COUNT) break;
     if (cue.kind === 'comma') parts.push([]);
@@ -88,9 +89,10 @@ export function findFollowingFoods(cues: readonly Cue[], startIndex: number): Sc
  * Returns the foods of the list that ends before `endIndex`. If a verb introduces the list, its first food is
  * that verb's object: "ceno pan y el huevo me cae mal" gives only the egg.
  */
-export function findPrecedingFoods(cues: readonly Cue[], endIndex: number): FoodCue[] {
-  let lastIndex = endIndex - 1;
-  while (isKind(cues[lastIndex], 'unknownWord') && endIndex - lastIndex <= MAX_UNKNOWN_WORD_COUNT)
+export function findPrecedingFoods(allCues: readonly Cue[], endIndex: number): FoodCue[] {
+  const cues = getCuesBefore(allCues, endIndex);
+  let lastIndex = cues.length - 1;
+  while (isKind(cues[lastIndex], 'unknownWord') && cues.length - lastIndex <= MAX_UNKNOWN_WORD_COUNT)
     lastIndex -= 1;
   if (!isFoodCue(cues[lastIndex])) return [];
 
@@ -102,15 +104,15 @@ export function findPrecedingFoods(cues: readonly Cue[], endIndex: number): Food
     firstIndex === 0 || isKind(cues[firstIndex - 1], 'sentenceEnd', 'contrast', 'comma');
 
   extendList('and', 'or');
-  if (firstIndex === lastIndex) return cues.slice(lastIndex, endIndex).filter(isFoodCue);
+  if (firstIndex === lastIndex) return cues.slice(lastIndex).filter(isFoodCue);
   if (!startsClause()) {
     const isObject =
       isKind(cues[firstIndex - 1], 'meal', 'with', 'negator', 'allergy', 'aversion') ||
-      (isKind(cues[firstIndex - 1], 'eating') && !isKind(cues[endIndex], 'allergy'));
-    return cues.slice(firstIndex + (isObject ? 1 : 0), endIndex).filter(isFoodCue);
+      (isKind(cues[firstIndex - 1], 'eating') && !isKind(allCues[endIndex], 'allergy'));
+    return cues.slice(firstIndex + (isObject ? 1 : 0)).filter(isFoodCue);
   }
 
   const conjoinedIndex = firstIndex;
   extendList('comma');
-  return cues.slice(startsClause() ? firstIndex : conjoinedIndex, endIndex).filter(isFoodCue);
+  return cues.slice(startsClause() ? firstIndex : conjoinedIndex).filter(isFoodCue);
 }

@@ -1,4 +1,6 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit/array';
+import { findAntecedentFoods, isBackReference } from './back-references';
+import { findCueIndex, getCuesBefore, getCuesFrom } from './cue-ranges';
 import { isFoodCue, isKind, type Cue, type CueKind, type FoodCue } from './cues';
 import { readRemark } from './remarks';
 import { findFollowingFoods, findPrecedingFoods, isTopic } from './scopes';
@@ -54,10 +56,7 @@ function findSubjectFoods({ text, cues, index }: Position): FoodCue[] {
   const hasOtherObject = !isReaction && isKind(cues[index + 1], 'unknownWord', 'meal', 'activity', 'wake');
   if (hasOtherObject && !isTopic(text, cues, precedingFoods[0])) return [];
   // "Shrimp (allergic)", "me encanta el queso pero me cae mal", "camarón no, porque soy alérgica"
-  const gap = takeRightWhile(cues.slice(0, index), (other) =>
-    isKind(other, 'comma', 'contrast', 'negator', 'complaint', 'sentenceEnd'),
-  );
-  return findPrecedingFoods(cues, index - gap.length);
+  return findAntecedentFoods(cues, index);
 }
 
 function readNegation({ text, cues, index }: Position): Statement {
@@ -69,7 +68,7 @@ function readNegation({ text, cues, index }: Position): Statement {
   ) {
     // "Café sin azúcar y pan"
     const foods = takeWhile(
-      cues.slice(index + 1),
+      getCuesFrom(cues, index + 1),
       (cue, offset) => cue.kind === (offset % 2 === 0 ? 'food' : 'or'),
     );
     return { foods: foods.filter(isFoodCue), stance: 'omits' };
@@ -81,9 +80,13 @@ function readNegation({ text, cues, index }: Position): Statement {
   const objectIndex = index + (hasVerb ? 2 : 1);
   const { foods, isLimitedToMeal } = findFollowingFoods(cues, objectIndex);
   const precedingFoods = isFoodCue(cues[index - 1]) ? findPrecedingFoods(cues, index) : [];
-  const firstPart = takeWhile(cues.slice(objectIndex), (cue) => !isKind(cue, 'comma', 'and'));
+  const firstPart = takeWhile(getCuesFrom(cues, objectIndex), (cue) => !isKind(cue, 'comma', 'and'));
   if (foods[0] && (hasVerb || firstPart.includes(foods[0])) && !isKind(cues[objectIndex], 'and'))
     return { foods, stance: isLimitedToMeal ? 'omits' : 'avoids' };
+
+  // "Me gustaba el huevo pero ya no"
+  if (isBackReference(text, cues, index))
+    return { foods: findAntecedentFoods(cues, index), stance: 'avoids' };
 
   // "Pescado no como", "el queso tampoco"
   const hasOtherObject = isKind(cues[objectIndex], 'unknownWord', 'meal', 'activity', 'sleep', 'time');
@@ -99,7 +102,7 @@ function readException({ cues, index }: Position, stances: Stances): Statement {
   // "El pescado no me gusta, y el hígado menos"
   if (foods.length === 0) return { foods: findPrecedingFoods(cues, index), stance: 'avoids' };
 
-  const sentence = takeWhile(cues.slice(0, index).reverse(), (cue) => cue.kind !== 'sentenceEnd');
+  const sentence = takeWhile(getCuesBefore(cues, index).reverse(), (cue) => cue.kind !== 'sentenceEnd');
   const antecedent = sentence.find((cue) => isKind(cue, 'food', 'diet', 'eating'));
   const isRestriction = isFoodCue(antecedent) ? stances.has(antecedent) : antecedent?.kind === 'diet';
   return { foods, stance: isRestriction ? 'allows' : 'avoids' };
@@ -118,7 +121,9 @@ function readStatement(position: Position, stances: Stances): Statement {
 /** Finds the foods of "el pescado sí lo como", "peanuts are OK" or "sí como pollo". */
 function findPermittedFoods({ cues, index }: Position, stances: Stances): FoodCue[] {
   // In "si como fresas me enroncho", "si" means "if".
-  const clause = takeWhile(cues.slice(index + 1), (cue) => isKind(cue, 'food', 'and', 'or', 'unknownWord'));
+  const clause = takeWhile(getCuesFrom(cues, index + 1), (cue) =>
+    isKind(cue, 'food', 'and', 'or', 'unknownWord'),
+  );
   if (isKind(cues[index + 1 + clause.length], 'complaint', 'allergicReaction')) return [];
 
   const canPrecede = !/^(is|are|ok|fine)|^si$|^si l/.test(cues[index]?.text ?? '');
@@ -126,11 +131,11 @@ function findPermittedFoods({ cues, index }: Position, stances: Stances): FoodCu
     return clause.filter(isFoodCue).filter((food) => !stances.has(food));
 
   const foods = findPrecedingFoods(cues, index);
-  const linkCue = foods[0] && cues[cues.indexOf(foods[0]) - 1];
+  const linkCue = foods[0] && cues[findCueIndex(cues, foods[0].start) - 1];
   if (!linkCue || isKind(linkCue, 'comma', 'sentenceEnd', 'contrast')) return foods;
   // Inside a negated list, only its last food can be meant, and an allergy is too serious to guess.
   return foods.slice(-1).filter((food) => {
-    const previousCue = cues[cues.indexOf(food) - 1];
+    const previousCue = cues[findCueIndex(cues, food.start) - 1];
     return (
       !isKind(previousCue, ...NEGATIVE_KINDS) &&
       !(stances.get(food) === 'allergic' && isKind(previousCue, 'and', 'or'))
@@ -147,7 +152,7 @@ function isAvoidedByDefault({ isDietName = false, category }: FoodCue, earlierCu
 }
 
 function readEcho({ text, cues, index }: Position, food: FoodCue, stances: Stances): Statement | undefined {
-  const previousFood = cues.slice(0, index).filter(isFoodCue).at(-1);
+  const previousFood = getCuesBefore(cues, index).filter(isFoodCue).at(-1);
   const stance = previousFood && stances.get(previousFood);
   const isEcho =
     LEADING_ECHO_PATTERN.test(text.slice(previousFood?.end, food.start)) ||
@@ -165,7 +170,7 @@ export function assignStances(text: string, cues: readonly Cue[]): Stances {
   }
 
   for (const [index, cue] of cues.entries()) {
-    if (isFoodCue(cue) && isAvoidedByDefault(cue, cues.slice(0, index)))
+    if (isFoodCue(cue) && isAvoidedByDefault(cue, getCuesBefore(cues, index)))
       applyStatement({ foods: [cue], stance: 'avoids' });
     if (isKind(cue, ...NEGATIVE_KINDS)) applyStatement(readStatement({ text, cues, index }, stances));
   }

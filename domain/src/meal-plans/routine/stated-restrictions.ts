@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniq, uniqBy } from 'es-toolkit/array';
 import type { FoodGroup, FoodTag } from '../../foods/food';
 import type { Locale } from '../../i18n/locale';
 import type { Diet } from '../../profile/records';
@@ -61,14 +61,14 @@ export function collectRestrictions(
     .filter(({ mention }) => !UBIQUITOUS_FOOD_IDS.includes(mention?.food.id ?? ''));
   const allowedCues = foodCues.filter((cue) => stances.get(cue) === 'allows');
   const eatenCues = [...allowedCues, ...foodCues.filter((cue) => !stances.has(cue))];
-  const eatenFoods = eatenCues.flatMap(({ mention }) =>
-    mention && !mention.isApproximate ? mention.food : [],
+  const eatenFoods = uniq(
+    eatenCues.flatMap(({ mention }) => (mention && !mention.isApproximate ? mention.food : [])),
   );
 
   function listAvoidances(stance: 'allergic' | 'avoids' | 'omits'): Avoidance[] {
     const isAllergy = stance === 'allergic';
-    return foodCues
-      .filter((cue) => stances.get(cue) === stance)
+    const stanceCues = foodCues.filter((cue) => stances.get(cue) === stance);
+    return uniqBy(stanceCues, ({ text }) => text)
       .flatMap((cue) =>
         isAllergy || cue.mention?.isApproximate ? [cue, ...splitIntoWords(cue, locale)] : cue,
       )

@@ -2,6 +2,7 @@ import { dropWhile, takeRightWhile, takeWhile, uniq } from 'es-toolkit/array';
 import type { Food, FoodGroup } from '../../foods/food';
 import { formatDayMinutes } from '../day-minutes';
 import type { MealName } from '../plan-shape';
+import { getCuesBefore, getCuesFrom } from './cue-ranges';
 import { isFoodCue, isKind, type Cue } from './cues';
 import { resolveMealTime, type Marker } from './meal-markers';
 import type { Stances } from './stances';
@@ -46,13 +47,14 @@ function findMarkedFoods(
   )
     return [];
 
-  const nextCue = cues
-    .slice(index + 1)
-    .find((cue) => !isKind(cue, 'eating', 'unknownWord', 'time', 'contrast'));
+  const nextCue = getCuesFrom(cues, index + 1).find(
+    (cue) => !isKind(cue, 'eating', 'unknownWord', 'time', 'contrast'),
+  );
   if (isFoodCue(nextCue) && (marker.position === 'before' || last.marker)) return [];
 
   const clauseStart =
-    index - takeRightWhile(cues.slice(0, index), (cue) => !isKind(cue, 'comma', 'sequence', 'meal')).length;
+    index -
+    takeRightWhile(getCuesBefore(cues, index), (cue) => !isKind(cue, 'comma', 'sequence', 'meal')).length;
   // Earlier clauses belong to it in "chicken, rice and beans for dinner", but not in "oatmeal, a salad for lunch".
   const suitsMeal = (food: Food): boolean =>
     marker.meal === 'breakfast' || food.meals.includes(marker.meal === 'snack' ? 'snack' : 'lunch');
@@ -105,13 +107,14 @@ function findOccasion(cues: readonly Cue[], index: number): UsualMeal['occasion'
     cues[
       index -
         1 -
-        takeRightWhile(cues.slice(0, index), (cue) => isInPhrase(cue) || isKind(cue, 'and', 'or')).length
+        takeRightWhile(getCuesBefore(cues, index), (cue) => isInPhrase(cue) || isKind(cue, 'and', 'or'))
+          .length
     ];
   if (before?.kind === 'occasional') return before;
 
-  const afterIndex = index + takeWhile(cues.slice(index), isInPhrase).length;
+  const afterIndex = index + takeWhile(getCuesFrom(cues, index), isInPhrase).length;
   const after = cues[afterIndex];
-  const introducesFood = takeWhile(cues.slice(afterIndex + 1), isInPhrase).some(isFoodCue);
+  const introducesFood = takeWhile(getCuesFrom(cues, afterIndex + 1), isInPhrase).some(isFoodCue);
   return after?.kind === 'occasional' && !introducesFood ? after : undefined;
 }
 
@@ -124,16 +127,19 @@ export interface MealHabits {
 /** Names the markers that have only a time, and returns the time of each meal. */
 function resolveMarkers(markers: readonly Marker[], wakeMinutes: number): MealHabits['mealTimes'] {
   const mealTimes: MealHabits['mealTimes'] = {};
-  for (const marker of markers) {
+  const namedMeals = new Set(markers.map(({ meal }) => meal));
+  let isPastLunch = false;
+  for (const [index, marker] of markers.entries()) {
+    if (markers[index - 1]?.meal === 'lunch') isPastLunch = true;
     if (!marker.clockTime) continue;
-    const isPastLunch = markers.slice(0, markers.indexOf(marker)).some(({ meal }) => meal === 'lunch');
     const resolved = resolveMealTime(
       marker.clockTime,
       wakeMinutes,
       marker.meal ?? (isPastLunch && marker === markers.at(-1) ? 'dinner' : undefined),
     );
     if (!resolved) continue;
-    marker.meal ??= markers.some(({ meal }) => meal === resolved.meal) ? 'snack' : resolved.meal;
+    marker.meal ??= namedMeals.has(resolved.meal) ? 'snack' : resolved.meal;
+    namedMeals.add(marker.meal);
     if (marker.meal === resolved.meal) mealTimes[resolved.meal] ??= formatDayMinutes(resolved.minutes);
   }
   return mealTimes;
@@ -146,9 +152,10 @@ export function readMealHabits(
   wakeMinutes: number,
 ): MealHabits {
   const eatenFoods = assignMarkers(cues, stances, markers);
+  const usedMarkers = new Set(eatenFoods.map(({ marker }) => marker));
   const mealMarkers = cues
     .flatMap((_cue, index) => markers.get(index) ?? [])
-    .filter((marker) => marker.meal !== undefined || eatenFoods.some((entry) => entry.marker === marker));
+    .filter((marker) => marker.meal !== undefined || usedMarkers.has(marker));
   const mealTimes = resolveMarkers(mealMarkers, wakeMinutes);
 
   const usualMeals: UsualMeal[] = [];

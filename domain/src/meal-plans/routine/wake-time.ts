@@ -1,6 +1,7 @@
 import { takeWhile } from 'es-toolkit/array';
 import { MINUTES_PER_HOUR } from '../day-minutes';
 import { HALF_DAY_MINUTES, type ClockTime } from './clock-times';
+import { getCuesFrom } from './cue-ranges';
 import { isKind, type Cue, type CueKind } from './cues';
 
 const MAX_GAP_CUE_COUNT = 6;
@@ -10,7 +11,7 @@ const EARLIEST_WAKE_HOUR = { day: 3, nightShift: 10 };
 
 function findTimeAfter(cues: readonly Cue[], index: number): ClockTime | undefined {
   const gap = takeWhile(
-    cues.slice(index + 1),
+    getCuesFrom(cues, index + 1),
     (cue) =>
       isKind(cue, 'unknownWord', 'eating', 'contrast', 'neutral', 'workdays', 'comma', 'with', 'alarm') ||
       (cue.kind === 'meal' && /manana|morning/.test(cue.text)),

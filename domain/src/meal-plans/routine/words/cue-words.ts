@@ -1,6 +1,7 @@
 // Each value is a comma-separated list of regular expressions, for folded text without apostrophes.
 
-const ALLERGY = 'al+er[gj]\\w*';
+/** Includes misspellings, except "alegría", which is a food. */
+const ALLERGY = '(?:h?[ae]l+[eu]r[gj]|al+re?[gj]i|al+e[gj][iy]|al+egric)\\w*';
 const RELATIVE = `(?:hij|herman|espos|novi|suegr|niet|nin|abuel|amig|companer)[oa]s?|marido|pareja|mama|papa|madre|padre|bebe|familia|sons?|daughters?|kids?|child|toddler|baby|husband|hubby|wife|partner|(?:boy|girl)?friend|mom|dad|mother|father|sister|brother|roommate|coworkers?|family`;
 const THIRD_PERSON_VERB = `is|are|has|have|hates?|doesnt|dont|cant|cannot|wont|eats?|loves?|likes?|es|son|estan?|tienen?|salio|(?:no )?(?:les?|comen?|toman?|pueden?)|odian?`;
 const DIET_STATE =
@@ -11,16 +12,19 @@ const WHOLESOME_FOOD = '(?:verduras?|frutas?|vegetales|veggies|vegetables|fruits
 export const CUE_WORDS = {
   /** Usually precedes its foods. */
   allergy: `${ALLERGY}, ${ALLERGY} (?:to|a|al), ${ALLERGY} ?:, anafila\\w+, anaphyla\\w+, epi ?pen(?: for)?,
+    (?:sali|salio|di|resulte) (?:positiv|reactiv)[oa], (?:tested|came back) positive, positive for,
     (?:no tengo|sin|no) (?:food )?${ALLERGY}\\W+(?:solo|solamente|nomas|nada mas|mas que|just|only) (?:al?|to),
     (?:no tengo|sin|no) (?:food )?${ALLERGY}\\W+(?:except|excepto|salvo|besides|other than)`,
   /** Usually precedes its foods. */
   aversion: `odio, odiamos, detesto, aborrezco, evit\\w+, (?:dej|quit|elimin|cort|suspend)(?:e|i|amos|ar|ando),
     (?:quit|prohib|suspend|retir|restring)(?:o|io|aron|ieron), prohibid\\w+, intoleran\\w+, sensible, sensibilidad,
     (?:no|tampoco|ni) (?:me|nos) (?:gusta|agrada|encanta|late|pasa|entra)n?, no se me antojan?,
-    me (?:choca|disgusta|desagrada|caga|repugna)n?, (?:no|ni) (?:soporto|tolero|aguanto), libres? de, antes (?:comia|tomaba),
-    leave out, exclude, rejects?, rechaz[oa], hates?, dislikes?, despise, detest, loathe, avoid\\w*, quit, gave up, giving up, cut(?:ting)? (?:out|back on), stopped,
+    me (?:choca|disgusta|desagrada|caga|repugna)n?, (?:no|ni) (?:soporto|tolero|aguanto), libres? de, 
+    antes (?:comia|tomaba|desayunaba|almorzaba|cenaba), solia (?:comer|tomar|desayunar|cenar), me (?:gustaba|encantaba)n?,
+    (?:took|taken|pulled|has|keeps|wants) me off,
+    leave out, exclude, rejects?, rechaz[oa], hate[sd]?, dislike[sd]?, despise, detest, loathe, avoid\\w*, quit, gave up, giving up, cut(?:ting)? (?:out|back on), stopped,
     eliminated, stay(?:ing)? (?:away from|off), steer clear of, (?:im|am|went|been|swore|lay) off, ditched, dropped(?! off), (?:sick|tired) of, refuse,
-    (?:cant|cannot) (?:stand|stomach|tolerate|handle|digest), sensitiv\\w+, aversions?, used to (?:eat|drink|have),
+    (?:cant|cannot) (?:stand|stomach|tolerate|handle|digest), sensitiv\\w+, aversions?, used to (?:eat|drink|have|love|like|enjoy),
     skip\\w*, me (?:salto|brinco), grossed out by, hart[oae], me (?:aburri?|fastidi|enfad|cans)[oea]?n?, (?:le baj\\w+|bajarle) al?,
     (?<!como |ceno |desayuno |comer )fuera(?! de\\b), adios, ni loc[oa] como, (?:gotta|to|must) watch, rather die than eat, pay me to eat,
     (?:reduc|reduj|limit)\\w+, (?:tengo|have) (?:problemas?|problems?|trouble|issues) (?:con|with), (?:eat|drink|eating) less, cut(?:ting)? down on`,

@@ -23,7 +23,7 @@ export interface FoodCategory {
 
 // prettier-ignore
 export const FOOD_CATEGORIES: FoodCategory[] = [
-  { words: 'lacteos?, dairy, caseina?', dietWords: '(?<=\\b(?:im|am|and|gf)[ /])df', label: { es: 'Lácteos', en: 'Dairy' }, tags: ['milk'], isUsuallyAvoided: true },
+  { words: 'lacteos?, dairy, caseina?', dietWords: '(?<=\\b(?:im|am|and|gf)[ /])df, aplv, cmp[ai]', label: { es: 'Lácteos', en: 'Dairy' }, tags: ['milk'], isUsuallyAvoided: true },
   { words: 'lacto[sz][ae]', label: { es: 'Lactosa', en: 'Lactose' }, tags: ['lactose'], isUsuallyAvoided: true },
   { words: 'leches?(?: de vaca)?, (?:cows? )?milk, proteina de (?:la )?leche(?: de vaca)?, milk protein', label: { es: 'Leche', en: 'Milk' },
     names: 'leche, milk, latte, milkshake, cappuccino', presumedTags: ['lactose'], allergyTags: ['milk'] },

@@ -1,22 +1,19 @@
 import { defineConfig } from 'vitest/config';
 
-const setupFiles = ['domain/src/testing/setup.ts'];
+const globalSetup = 'dev/testing/global-setup.ts';
 
 export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    restoreMocks: true,
+    unstubEnvs: true,
+    setupFiles: ['domain/src/testing/setup.ts'],
+    // Without isolation, a worker imports the server and the food table once. The app's tests mock modules.
     projects: [
-      { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'], setupFiles } },
-      {
-        extends: true,
-        test: {
-          name: 'integration',
-          include: ['{server,app,dev}/**/*.test.ts'],
-          setupFiles,
-          globalSetup: 'dev/testing/global-setup.ts',
-        },
-      },
+      { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'], isolate: false } },
+      { extends: true, test: { name: 'server', include: ['{server,dev}/**/*.test.ts'], isolate: false, globalSetup } },
+      { extends: true, test: { name: 'app', include: ['app/**/*.test.ts'], globalSetup } },
     ],
   },
 });

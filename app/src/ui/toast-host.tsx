@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 import { Text } from './text';
-import { CONTROL_RADIUS, createStyles, SCREEN_PADDING } from './theme';
+import { createStyles, MIN_TARGET_SIZE, SCREEN_PADDING } from './theme';
 import { dismissToast, useToastStore } from './toast-store';
 import { Touchable } from './touchable';
 
@@ -57,8 +57,9 @@ export function ToastHost(): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  container: { position: 'absolute', left: SCREEN_PADDING, right: SCREEN_PADDING },
-  toast: { flexDirection: 'row', borderRadius: CONTROL_RADIUS, backgroundColor: colors.ink },
-  message: { flex: 1, padding: 16 },
+  // As wide as its text, so that it doesn't look like the main button below it.
+  container: { position: 'absolute', left: SCREEN_PADDING, right: SCREEN_PADDING, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: { flexDirection: 'row', maxWidth: '100%', borderRadius: MIN_TARGET_SIZE / 2, backgroundColor: colors.ink },
+  message: { flexShrink: 1, paddingHorizontal: 20, paddingVertical: 12 },
   action: { justifyContent: 'center', paddingHorizontal: 16 },
 }));

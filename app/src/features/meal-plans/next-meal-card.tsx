@@ -2,6 +2,7 @@ import { findNextMeal } from '@triada/domain/meal-plans/next-meal';
 import { getWeekday } from '@triada/domain/meal-plans/plan-shape';
 import type { PlannedMeal } from '@triada/domain/meal-plans/records';
 import { sumKcal } from '@triada/domain/meals/records';
+import { delay } from 'es-toolkit/promise';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Salad from 'lucide-react-native/icons/salad';
@@ -23,6 +24,9 @@ import { MealTitle } from './planned-meal-card';
 import { mealPlanStrings } from './strings';
 import { useMealPlan } from './use-meal-plan';
 import { usePlannedLogs } from './use-planned-logs';
+
+/** Logging a meal puts the next one under the same button, so it stays busy for longer than a double tap. */
+const DOUBLE_TAP_MS = 500;
 
 function NextMeal({ day, date }: { day: readonly PlannedMeal[]; date: string }): ReactNode {
   const t = useStrings(mealPlanStrings);
@@ -46,7 +50,7 @@ function NextMeal({ day, date }: { day: readonly PlannedMeal[]; date: string }):
           <MealTitle meal={meal} />
           <Text variant="caption">{formatKcal(sumKcal(meal.items))}</Text>
         </Column>
-        <Button variant="secondary" label={t('ateThis')} onPress={() => logs.logMeal(meal)} />
+        <Button variant="secondary" label={t('ateThis')} onPress={() => Promise.all([logs.logMeal(meal), delay(DOUBLE_TAP_MS)])} />
       </Row>
       <Divider />
       {meal.items.map((item, index) => (

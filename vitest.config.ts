@@ -12,7 +12,10 @@ export default defineConfig({
     // Without isolation, a worker imports the server and the food table once. The app's tests mock modules.
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'], isolate: false } },
-      { extends: true, test: { name: 'server', include: ['{server,dev}/**/*.test.ts'], isolate: false, globalSetup } },
+      {
+        extends: true,
+        test: { name: 'server', include: ['{server,dev}/**/*.test.ts'], isolate: false, globalSetup },
+      },
       { extends: true, test: { name: 'app', include: ['app/**/*.test.ts'], globalSetup } },
     ],
   },

@@ -17,6 +17,7 @@ import {
 import { openBusiness, test } from './support/business';
 import { listNotifications } from './support/notifications';
 import { getLastShare } from './support/share';
+import { restartApp } from './support/restart';
 
 /** A Mexican seller with one product and one customer. */
 function buildBusiness(productOverrides) {
@@ -120,7 +121,7 @@ test('a sync announces an alert without a name, and the alert can be snoozed', a
   await clickButton(page, 'Alerts: 1');
   page.once('dialog', (dialog) => dialog.accept());
   await clickButton(page, /Turn on notifications/);
-  await page.reload();
+  await restartApp(page);
   await expect.poll(() => listNotifications(page, 'shown')).toMatchObject([{ body: '1 repurchase is due.' }]);
 
   await clickButton(page, 'Snooze the alert for Ana López');

@@ -11,6 +11,7 @@ import { blockApi, clickButton, expectText, getButton, getField, openTab, select
 import { test as base } from './support/fixtures';
 import { expectImageSize, pickImage } from './support/photos';
 import { logWalk } from './support/workouts';
+import { restartApp } from './support/restart';
 
 const TEXT_LABEL = 'What would you like to share?';
 
@@ -113,7 +114,7 @@ test('rapid taps on Like end in the state of the last tap', async ({ page, stack
 
   await likeButton.click({ clickCount: 7 });
   await expect.poll(() => responseCount).toBe(7);
-  await page.reload();
+  await restartApp(page);
   await expect(likeButton).toBeChecked();
   await expect(likeButton).toHaveText('1');
 });
@@ -128,7 +129,7 @@ test('a draft survives a lost response and a restart, and is posted once', async
   await clickButton(page, 'Post');
   await expectText(page, 'draft is saved');
 
-  await page.reload();
+  await restartApp(page);
   await clickButton(page, 'Post');
   await expect(getPosts(page, 'Nora Gil')).toHaveText([/Sunrise walk/]);
   await expectImageSize(getPosts(page, 'Nora Gil'), 'Photo', '400×300');
@@ -170,7 +171,7 @@ test('after a restart offline, the feed shows cached posts and photos', async ({
   await expectImageSize(getPosts(page, 'Sara Ruiz'), 'Photo', '400×300');
 
   await blockApi(page);
-  await page.reload();
+  await restartApp(page);
   await expectText(page, 'Not up to date');
   await expectImageSize(getPosts(page, 'Sara Ruiz'), 'Photo', '400×300');
 });

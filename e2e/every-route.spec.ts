@@ -36,7 +36,7 @@ for (const role of [null, 'ambassador', 'client', 'moderator']) {
     stack,
     demoAccounts,
   }) => {
-    test.slow();
+    test.setTimeout(15 * 60_000);
     if (role) {
       await signIn(page, demoAccounts[role].account.email);
       await openSettings(page);

@@ -9,6 +9,7 @@ import { completeOnboarding, confirmSignUpCode, requestSignUpCode } from './supp
 import { blockApi, clickButton, expectText, getButton, getDate, getField, openTab } from './support/app';
 import { test as base } from './support/fixtures';
 import { getLastShare } from './support/share';
+import { restartApp } from './support/restart';
 
 const test = base.extend({
   /** An onboarded ambassador with 50 seats. */
@@ -92,7 +93,7 @@ test('sign-up tells a network failure from a bad code, and can go on without one
   await expect(getButton(page, 'Continue without a code')).toBeHidden();
 
   await unblockApi();
-  await page.reload();
+  await restartApp(page);
   await clickButton(page, 'Send me the code');
   await expectText(page, "That code doesn't exist or has expired.");
   await clickButton(page, 'Continue without a code');
@@ -170,7 +171,7 @@ test('an ambassador replaces her code, and shares the new one offline', async ({
   expect(newCode).not.toBe(coach.inviteCode);
 
   await blockApi(page);
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByRole('img', { name: 'QR code of your invitation' })).toBeVisible();
   await clickButton(page, 'Share invitation');
   await expect.poll(async () => (await getLastShare(page))?.text).toContain(`/invite/${newCode}`);

@@ -13,6 +13,7 @@ import {
 import { test } from './support/fixtures';
 import { expectStreak, finishFinancial, finishMental } from './support/habits';
 import { logEggs } from './support/meals';
+import { restartApp } from './support/restart';
 
 test('check 9: a meal logged offline appears on a second device', async ({
   page,
@@ -38,11 +39,11 @@ test('check 9: a meal logged offline appears on a second device', async ({
 test('the app starts and saves with the API unreachable', async ({ page, createUser }) => {
   await signIn(page, (await createUser({ changes: buildCompleteDays(getDate(-1), 2) })).email);
   await blockApi(page);
-  await page.reload();
+  await restartApp(page);
   await expectStreak(page, 2);
 
   await logEggs(page);
-  await page.reload();
+  await restartApp(page);
   await expectText(page, 'One more meal');
 });
 

@@ -10,6 +10,7 @@ import { join } from 'node:path';
 import { blockApi, clickButton, expectText, getButton, getField } from './support/app';
 import { test as base } from './support/fixtures';
 import { denyCamera, expectImageSize, pickImage } from './support/photos';
+import { restartApp } from './support/restart';
 
 /** Two eggs of 143 kcal and three tortillas of 196 kcal. */
 const BREAKFAST = [
@@ -138,7 +139,7 @@ test('an unsaved plate survives a restart', async ({ page }) => {
   await clickButton(page, 'Back');
   await page.getByRole('heading', { name: 'Body' }).waitFor();
 
-  await page.reload();
+  await restartApp(page);
   await clickButton(page, 'Plate photo');
   await expectTotal(page, '368 kcal');
   await expectImageSize(page, 'Photo of your plate', '400×300');

@@ -13,6 +13,7 @@ import {
   waitForSync,
 } from './support/app';
 import { test } from './support/fixtures';
+import { restartApp } from './support/restart';
 
 async function startOnboarding(page, server) {
   const user = await createAccount(server);
@@ -51,7 +52,7 @@ test('onboarding resumes after a restart', async ({ page, stack }) => {
   await selectOption(page, 'Mexico');
   await continueToStep(page, 2);
 
-  await page.reload();
+  await restartApp(page);
   await expectText(page, 'Step 2 of 5');
   await clickButton(page, 'Back');
   await expect(page.getByRole('radio', { name: 'Mexico' })).toBeChecked();

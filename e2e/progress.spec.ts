@@ -19,6 +19,7 @@ import {
 } from './support/app';
 import { test } from './support/fixtures';
 import { denyCamera, expectImageSize, pickImage } from './support/photos';
+import { restartApp } from './support/restart';
 
 function buildEntry(dayOffset, fields) {
   const date = getDate(dayOffset);
@@ -45,7 +46,7 @@ test.describe('entries', () => {
     await expect(getButton(page, 'Today 72.5 kg')).toBeVisible();
 
     await page.clock.setSystemTime('2027-03-20T12:00:00Z');
-    await page.reload();
+    await restartApp(page);
     await expect(getButton(page, 'Mar 9 72.5 kg')).toBeVisible();
     await expect(page.getByRole('img', { name: 'Weight chart, from 72.5 kg (Mar 9)' })).toBeVisible();
   });
@@ -147,7 +148,7 @@ test.describe('adding a photo', () => {
     await expectImageSize(page, 'Photo', '300×400');
     await clickButton(page, 'Save');
     await expectImageSize(page, 'Front photo', '300×400');
-    await page.reload();
+    await restartApp(page);
     await expectImageSize(page, 'Front photo', '300×400');
 
     await restoreApi();

@@ -3,6 +3,7 @@ import { signIn } from '@triada/dev/preview/browser';
 import { sendStoreEvent, startPlan } from '@triada/dev/store/plans';
 import { clickButton, expectText, getButton, getDate, openTab, selectOption } from './support/app';
 import { test } from './support/fixtures';
+import { restartApp } from './support/restart';
 
 function formatDate(dayOffset) {
   return new Date(getDate(dayOffset)).toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
@@ -168,7 +169,7 @@ test('a client sees prices only once her coverage has ended', async ({ page, sta
   await expect(page.getByText(/\$\d|days free|See plans/)).toHaveCount(0);
 
   await sendStoreEvent(stack.server, coach, 'expire');
-  await page.reload();
+  await restartApp(page);
   await expectText(page, '$129.00');
 });
 

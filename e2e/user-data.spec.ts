@@ -7,6 +7,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { blockApi, clickButton, expectText, openSettings } from './support/app';
 import { test } from './support/fixtures';
 import { logWalk } from './support/workouts';
+import { restartApp } from './support/restart';
 
 const DELETED_NOTICE = 'its data is no longer on this phone';
 
@@ -66,7 +67,7 @@ test('deleting in the app needs the password, and clears this device and another
 
   await submitDeletion(page, DEV_PASSWORD);
   await expectText(page, DELETED_NOTICE);
-  await otherDevice.reload();
+  await restartApp(otherDevice);
   await expectText(otherDevice, DELETED_NOTICE);
 
   await createAccount(stack.server, { email });

@@ -3,13 +3,18 @@ import { escapeRegExp } from 'es-toolkit';
 
 const SOURCE_DIRECTORY = new URL('../../app/src/', import.meta.url);
 
+const PLACEHOLDER_PATTERN = /\{\{.*?\}\}/g;
+
+/** Bounded, so that a post in English doesn't match a template such as "{{step}} of {{total}}". */
+const VALUE_PATTERN = '.{1,40}';
+
 function convertToPattern(template) {
-  return new RegExp(
-    `^${template
-      .split(/\{\{.*?\}\}/)
-      .map(escapeRegExp)
-      .join('.+')}$`,
-  );
+  return new RegExp(`^${template.split(PLACEHOLDER_PATTERN).map(escapeRegExp).join(VALUE_PATTERN)}$`);
+}
+
+/** False for "{{date}} · {{time}}" and "No {{food}}", which would match text in either language. */
+function isLanguageSpecific(template) {
+  return /\p{L}{2}/u.test(template.replace(PLACEHOLDER_PATTERN, '').replace(/^No /, ''));
 }
 
 /** Returns a predicate that is true for text that matches one of the app's English strings and no Spanish one. */
@@ -22,10 +27,7 @@ export async function loadEnglishDetector() {
 
   function listPatterns(locale) {
     const templates = bundles.flatMap((bundle) => Object.values(bundle[locale]));
-    // A template with no words of its own, such as "{{date}} · {{time}}", would match text in any language.
-    return templates
-      .filter((template) => /\p{L}{2}/u.test(template.replace(/\{\{.*?\}\}/g, '')))
-      .map(convertToPattern);
+    return templates.filter(isLanguageSpecific).map(convertToPattern);
   }
 
   const [englishPatterns, spanishPatterns] = [listPatterns('en'), listPatterns('es')];

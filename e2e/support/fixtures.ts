@@ -5,6 +5,7 @@ import { startPreviewStack } from '@triada/dev/preview/preview-stack';
 import { createAccount } from '@triada/dev/server/create-account';
 import { buildCreate } from '@triada/domain/sync/changes';
 import { buildProfile } from '@triada/domain/testing/fixtures';
+import { trackDatabaseActivity } from './restart';
 
 function collectConsoleProblems(context, problems) {
   context.on('weberror', (webError) => problems.push(webError.error().stack));
@@ -33,6 +34,11 @@ export const test = base.extend({
   ],
 
   baseURL: ({ stack }, provide) => provide(stack.appUrl),
+
+  context: async ({ context }, provide) => {
+    await trackDatabaseActivity(context);
+    await provide(context);
+  },
 
   /** Fails any test during which a page logged a warning or an error. */
   consoleProblems: [
@@ -63,6 +69,7 @@ export const test = base.extend({
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       collectConsoleProblems(context, consoleProblems);
+      await trackDatabaseActivity(context);
       return context.newPage();
     });
     for (const context of contexts) await context.close();

@@ -58,8 +58,19 @@ export function ToastHost(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   // As wide as its text, so that it doesn't look like the main button below it.
-  container: { position: 'absolute', left: SCREEN_PADDING, right: SCREEN_PADDING, alignItems: 'center', pointerEvents: 'box-none' },
-  toast: { flexDirection: 'row', maxWidth: '100%', borderRadius: MIN_TARGET_SIZE / 2, backgroundColor: colors.ink },
+  container: {
+    position: 'absolute',
+    left: SCREEN_PADDING,
+    right: SCREEN_PADDING,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    maxWidth: '100%',
+    borderRadius: MIN_TARGET_SIZE / 2,
+    backgroundColor: colors.ink,
+  },
   message: { flexShrink: 1, paddingHorizontal: 20, paddingVertical: 12 },
   action: { justifyContent: 'center', paddingHorizontal: 16 },
 }));

@@ -50,7 +50,11 @@ function NextMeal({ day, date }: { day: readonly PlannedMeal[]; date: string }):
           <MealTitle meal={meal} />
           <Text variant="caption">{formatKcal(sumKcal(meal.items))}</Text>
         </Column>
-        <Button variant="secondary" label={t('ateThis')} onPress={() => Promise.all([logs.logMeal(meal), delay(DOUBLE_TAP_MS)])} />
+        <Button
+          variant="secondary"
+          label={t('ateThis')}
+          onPress={() => Promise.all([logs.logMeal(meal), delay(DOUBLE_TAP_MS)])}
+        />
       </Row>
       <Divider />
       {meal.items.map((item, index) => (

@@ -28,7 +28,6 @@ export function BodyFields({ weightField }: { weightField?: ReactNode }): ReactN
         label={t('birthYear')}
         errorText={t('birthYearError', { max: getMaxBirthYear(new Date()) })}
         inputMode="numeric"
-        autoComplete="birthdate-year"
         maxLength={4}
       />
       <HeightField />

@@ -1,0 +1,25 @@
+/** Runs in the page. Counts the requests that SQLite's worker has not answered yet. */
+function countPendingWorkerRequests() {
+  window.pendingWorkerRequestCount = 0;
+  window.Worker = class extends Worker {
+    constructor(...args) {
+      super(...args);
+      this.addEventListener('message', () => (window.pendingWorkerRequestCount -= 1));
+    }
+
+    postMessage(...args) {
+      window.pendingWorkerRequestCount += 1;
+      super.postMessage(...args);
+    }
+  };
+}
+
+export function trackDatabaseActivity(context) {
+  return context.addInitScript(countPendingWorkerRequests);
+}
+
+/** Reloads once the database is idle. A test would otherwise end the app within milliseconds of a tap. */
+export async function restartApp(page) {
+  await page.waitForFunction(() => window.pendingWorkerRequestCount === 0);
+  await page.reload();
+}

@@ -30,7 +30,9 @@ function canBeInFoodName(cue: Cue, previousCue: Cue | undefined): boolean {
 function maskCues(text: string, cues: readonly Cue[]): string {
   const characters = text.replace(NEW_SUBJECT_PATTERN, ',').split('');
   for (const [index, cue] of cues.entries()) {
-    const isSpanishVerb = cue.kind === 'unknownWord' && cue.text === 'soy';
+    const isSpanishVerb =
+      cue.kind === 'unknownWord' &&
+      (cue.text === 'soy' || (text.endsWith(' me ', cue.start) && cue.text.endsWith('ron')));
     if (isSpanishVerb || !canBeInFoodName(cue, cues[index - 1])) characters.fill(',', cue.start, cue.end);
   }
   return characters.join('');

@@ -50,6 +50,8 @@ test.each([
   'tested positive for shrimp',
   'soy alegica al camarón',
   'allregic to shrimp',
+  'los camarones me mandaron a urgencias',
+  'con el camarón me salen granos',
   'I love shrimp but it puts me in the hospital',
   'had shrimp once and ended up in the ER',
 ])('an allergy extends to all shellfish in "%s"', (text) => {
@@ -74,4 +76,8 @@ test("another person's food is no exception to the user's refusal", () => {
 test('a refused list of the maximum length includes its last food', () => {
   const list = 'egg,'.repeat((MAX_ROUTINE_LENGTH - 'no tuna'.length) / 'egg,'.length);
   expect(isRefused(`no ${list}tuna`, 'tuna')).toBe(true);
+});
+
+test('a list of dealbreakers is refused', () => {
+  expect(isRefused('deal breakers: eggs, tuna', 'tuna')).toBe(true);
 });

@@ -22,7 +22,7 @@ export const CUE_WORDS = {
     me (?:choca|disgusta|desagrada|caga|repugna)n?, (?:no|ni) (?:soporto|tolero|aguanto), libres? de, 
     antes (?:comia|tomaba|desayunaba|almorzaba|cenaba), solia (?:comer|tomar|desayunar|cenar), me (?:gustaba|encantaba)n?,
     (?:took|taken|pulled|has|keeps|wants) me off,
-    leave out, exclude, rejects?, rechaz[oa], hate[sd]?, dislike[sd]?, despise, detest, loathe, avoid\\w*, quit, gave up, giving up, cut(?:ting)? (?:out|back on), stopped,
+    leave out, deal ?breakers?, exclude, rejects?, rechaz[oa], hate[sd]?, dislike[sd]?, despise, detest, loathe, avoid\\w*, quit, gave up, giving up, cut(?:ting)? (?:out|back on), stopped,
     eliminated, stay(?:ing)? (?:away from|off), steer clear of, (?:im|am|went|been|swore|lay) off, ditched, dropped(?! off), (?:sick|tired) of, refuse,
     (?:cant|cannot) (?:stand|stomach|tolerate|handle|digest), sensitiv\\w+, aversions?, used to (?:eat|drink|have|love|like|enjoy),
     skip\\w*, me (?:salto|brinco), grossed out by, hart[oae], me (?:aburri?|fastidi|enfad|cans)[oea]?n?, (?:le baj\\w+|bajarle) al?,
@@ -33,7 +33,7 @@ export const CUE_WORDS = {
     me (?:enroncha|intoxica|hincha)n?, me (?:enroncho|intoxico|hincho), (?:se )?me cierran? la garganta,
     gives? me (?:an? )?(?:\\w+ )?(?:hives|rash|reaction), makes? m[ey] (?:\\w+ )?(?:itch\\w*|swell|break out|close),
     (?:se )?me (?:duerme|entume|pica|hincha) la (?:lengua|boca), (?:face|lips?|eyes) (?:blows?|puffs?) up,
-    (?:and im |and i )?call(?:ing)? 911, ronchas, hives, (?:throat|lips?) (?:closes?|swells?), (?:will|would|could|can) kill me, (?:get hives|break out)(?: in hives)?(?: from)?, react to`,
+    (?:and im |and i )?call(?:ing)? 911, me (?:lleno de|salen) granos, ronchas, hives, (?:throat|lips?) (?:closes?|swells?), (?:will|would|could|can) kill me, (?:get hives|break out)(?: in hives)?(?: from)?, react to`,
   /** Usually follows its foods. */
   complaint: `me (?:cae|sienta|hace)n? (?:\\w+ )?(?:mal|pesad[oa]s?|fatal|dano), no me (?:cae|sienta|hace)n?(?: \\w+)? bien,
     me (?:inflama|irrita|estrine|enferma|empacha|asquea)n?, me sueltan? (?:el|del) estomago,

@@ -4,7 +4,6 @@ import { createMemoryDatabases } from '@triada/dev/devices/memory-databases';
 import { createMemoryPhotoFiles } from '@triada/dev/devices/memory-photo-files';
 import { createSimulatedHealth } from '@triada/dev/devices/simulated-health';
 import { EXAMPLE_OPERATOR } from '@triada/dev/example-operator';
-import { nativeDateTimePicker } from '../adapters/native-date-time-picker';
 import { testPurchases } from './test-purchases';
 
 /** The React Native test environment has no working `fetch`. */
@@ -27,7 +26,7 @@ export function createTestPorts(apiUrl) {
   return {
     apiConnection: { apiUrl, fetch: fetchOverHttp },
     databases: createMemoryDatabases(),
-    dateTimePicker: nativeDateTimePicker,
+    dateTimePicker: { presentation: 'inline', Picker: () => null },
     health: createSimulatedHealth().platform,
     share: { deleteSharedFiles: () => undefined },
     notifications: {

@@ -12,6 +12,9 @@ import { setToastOffset } from './toast-store';
 const FIELD_CLEARANCE = 56;
 const ONE_BUTTON_FOOTER_HEIGHT = 76;
 
+/** About three rows beyond each edge. Rows that are out of view cost as much to open as visible ones. */
+const LIST_OVERSCAN = 200;
+
 interface ScreenProps {
   header?: ReactNode;
   /** The main action. It stays at the bottom, above the keyboard and the safe area. */
@@ -82,6 +85,7 @@ export function ListScreen<Item>({
     <ScreenFrame header={header} footer={footer}>
       <FlashList
         renderScrollComponent={ListScrollView}
+        drawDistance={LIST_OVERSCAN}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // The default would keep a newly added first row scrolled out of view.

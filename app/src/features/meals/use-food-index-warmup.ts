@@ -1,5 +1,5 @@
 import { advanceTableIndex } from '@triada/domain/meals/parser/food-index';
-import { getLexiconSpellings } from '@triada/domain/meals/parser/spelling';
+import { warmUpParser } from '@triada/domain/meals/parser/read-input';
 import { useEffect } from 'react';
 
 /** Lets the screen's transition end first. */
@@ -7,7 +7,7 @@ const START_DELAY_MS = 400;
 const FOODS_PER_TASK = 40;
 
 /** Builds the search index in short tasks, so that neither a tap nor the first keystroke waits for it. */
-export function useFoodIndexWarmup(isEnabled = true, onComplete: () => void = getLexiconSpellings): void {
+export function useFoodIndexWarmup(isEnabled = true, onComplete: () => void = warmUpParser): void {
   useEffect(() => {
     if (!isEnabled) return;
     let timer = setTimeout(runTask, START_DELAY_MS);

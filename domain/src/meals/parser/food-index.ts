@@ -30,12 +30,20 @@ export interface IndexedFood {
   keys: Set<string>;
 }
 
+interface VocabularyWord {
+  text: string;
+  key: string;
+  phoneticKey: string;
+}
+
 export interface FoodIndex {
   foodsByKey: Map<string, IndexedFood[]>;
   /** `joinKeys` of every name. */
   nameKeys: Set<string>;
   /** Every word of every name. */
-  vocabulary: Map<string, { key: string; phoneticKey: string }>;
+  vocabulary: Set<string>;
+  /** The same words, listed under their first letter and under the first letter of their phonetic key. */
+  wordsByInitial: Map<string, VocabularyWord[]>;
 }
 
 function findHeadTerm(terms: readonly Term[], locale: Locale): Term | undefined {
@@ -80,15 +88,24 @@ function indexFood(food: LoggableFood): IndexedFood {
   return { food, names, keys };
 }
 
-function addFood({ foodsByKey, nameKeys, vocabulary }: FoodIndex, food: LoggableFood): void {
+function addWord({ vocabulary, wordsByInitial }: FoodIndex, { text, key }: Term): void {
+  if (vocabulary.has(text)) return;
+  vocabulary.add(text);
+
+  const word = { text, key, phoneticKey: getPhoneticKey(text) };
+  for (const initial of new Set([text.charAt(0), word.phoneticKey.charAt(0)])) {
+    wordsByInitial.set(initial, [...(wordsByInitial.get(initial) ?? []), word]);
+  }
+}
+
+function addFood(index: FoodIndex, food: LoggableFood): void {
+  const { foodsByKey, nameKeys } = index;
   const indexedFood = indexFood(food);
   // Replaces each array instead of changing it, because an extended index shares them with the table's.
   for (const key of indexedFood.keys) foodsByKey.set(key, [...(foodsByKey.get(key) ?? []), indexedFood]);
   for (const { terms } of indexedFood.names) {
     nameKeys.add(joinKeys(terms));
-    for (const { text, key } of terms) {
-      if (!vocabulary.has(text)) vocabulary.set(text, { key, phoneticKey: getPhoneticKey(text) });
-    }
+    for (const term of terms) addWord(index, term);
   }
 }
 
@@ -96,7 +113,8 @@ function createIndex(baseIndex?: FoodIndex): FoodIndex {
   return {
     foodsByKey: new Map(baseIndex?.foodsByKey),
     nameKeys: new Set(baseIndex?.nameKeys),
-    vocabulary: new Map(baseIndex?.vocabulary),
+    vocabulary: new Set(baseIndex?.vocabulary),
+    wordsByInitial: new Map(baseIndex?.wordsByInitial),
   };
 }
 

@@ -2,6 +2,7 @@ import { minBy } from 'es-toolkit/array';
 import type { Locale } from '../../i18n/locale';
 import type { LoggableFood } from '../loggable-food';
 import type { FoodIndex, IndexedFood, IndexedName } from './food-index';
+import { createIndexCache } from './index-cache';
 import { hasRole, type Term } from './terms';
 
 export interface MatchContext {
@@ -59,7 +60,7 @@ function getWordsCost(words: readonly Term[], name: IndexedName, { keys }: Index
  * Finds the food that has every noun of `words` in its names, in any order and either language. Unless
  * `isHeadOptional`, the words must include the name's head, so that "a la mexicana" is not "huevo a la mexicana".
  */
-export function matchName(
+function findBestMatch(
   words: readonly Term[],
   { index, locale }: MatchContext,
   isHeadOptional: boolean,
@@ -92,4 +93,17 @@ export function matchName(
     }
   }
   return bestMatch;
+}
+
+const getCachedMatch = createIndexCache<NameMatch | undefined>();
+
+/** `findBestMatch` with a cache. */
+export function matchName(
+  words: readonly Term[],
+  context: MatchContext,
+  isHeadOptional: boolean,
+): NameMatch | undefined {
+  let cacheKey = `${context.locale} ${String(isHeadOptional)}`;
+  for (const word of words) cacheKey += `${hasRole(word, 'content') ? ' +' : ' -'}${word.key}/${word.text}`;
+  return getCachedMatch(context.index, cacheKey, () => findBestMatch(words, context, isHeadOptional));
 }

@@ -59,6 +59,11 @@ export function readMealInput(text: string, locale: Locale, index?: FoodIndex): 
   return { ...meal, activeEntry, suggestions };
 }
 
+/** Builds the parser's lazy tables and compiles its code, which the first keystrokes would otherwise wait for. */
+export function warmUpParser(): void {
+  readMealInput('2 sopesitos con quezo y 1 taza de len', 'es');
+}
+
 /** Removes an entry from `text`, together with the connector that joined it to the rest. */
 export function removeEntryText(text: string, { start, end }: TextSpan): string {
   const before = text.slice(0, start).replace(TRAILING_CONNECTORS, '');

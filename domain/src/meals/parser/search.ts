@@ -31,9 +31,9 @@ interface QueryWord {
 function buildQueryWord(term: Term, index: FoodIndex): QueryWord {
   const matchingKeys = new Set<string>();
   if (index.foodsByKey.has(term.key)) matchingKeys.add(term.key);
-  index.vocabulary.forEach(({ key }, word) => {
-    if (word.startsWith(term.text)) matchingKeys.add(key);
-  });
+  for (const { text, key } of index.wordsByInitial.get(term.text.charAt(0)) ?? []) {
+    if (text.startsWith(term.text)) matchingKeys.add(key);
+  }
   if (matchingKeys.size === 0) {
     for (const { key } of correctSpelling([term], index, MEAL_TYPO_TOLERANCE)) matchingKeys.add(key);
   }

@@ -2,6 +2,7 @@ import { once } from 'es-toolkit/function';
 import { countTypos } from './count-typos';
 import { isFilledDishKey } from './filled-dishes';
 import type { FoodIndex } from './food-index';
+import { createIndexCache } from './index-cache';
 import { getLexicon } from './lexicon';
 import { buildTerm, hasRole, joinKeys, type Term } from './terms';
 import { getPhoneticKey, listDiminutiveBases, stemWord } from './word-forms';
@@ -17,11 +18,10 @@ interface Correction {
 
 const MIN_WORD_LENGTH = 3;
 const MAX_WORD_LENGTH = 24;
-const MAX_CACHED_CORRECTION_COUNT = 500;
 
-const correctionCaches = new WeakMap<FoodIndex, Map<string, Correction | undefined>>();
+const getCachedCorrection = createIndexCache<Correction | undefined>();
 
-export const getLexiconSpellings = once(() =>
+const getLexiconSpellings = once(() =>
   Array.from(getLexicon().meaningsByWord, ([word, { role }]) => ({
     word,
     phoneticKey: getPhoneticKey(word),
@@ -55,23 +55,20 @@ function findCorrection(word: string, index: FoodIndex, maxTypoCount: number): C
     if (!best || cost < best.cost) best = { word: candidate, cost, soundsAlike: phoneticTypoCount === 0 };
   }
 
-  index.vocabulary.forEach(({ key, phoneticKey }, candidate) =>
-    evaluateCandidate(candidate, phoneticKey, maxTypoCount, key),
-  );
+  for (const initial of new Set([word.charAt(0), wordKey.charAt(0)])) {
+    for (const { text, key, phoneticKey } of index.wordsByInitial.get(initial) ?? []) {
+      evaluateCandidate(text, phoneticKey, maxTypoCount, key);
+    }
+  }
   for (const spelling of getLexiconSpellings())
     evaluateCandidate(spelling.word, spelling.phoneticKey, spelling.allowsTypos ? maxTypoCount : 0);
   return best;
 }
 
-/** Each keystroke parses the whole text again, so it meets the same misspelled words. */
 function getCorrection(word: string, index: FoodIndex, maxTypoCount: number): Correction | undefined {
-  const cache = correctionCaches.get(index) ?? new Map<string, Correction | undefined>();
-  correctionCaches.set(index, cache);
-  if (cache.size >= MAX_CACHED_CORRECTION_COUNT) cache.clear();
-
-  const cacheKey = `${word} ${maxTypoCount}`;
-  if (!cache.has(cacheKey)) cache.set(cacheKey, findCorrection(word, index, maxTypoCount));
-  return cache.get(cacheKey);
+  return getCachedCorrection(index, `${word} ${maxTypoCount}`, () =>
+    findCorrection(word, index, maxTypoCount),
+  );
 }
 
 export function findDiminutiveBase(word: string, index: FoodIndex): string | undefined {

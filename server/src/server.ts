@@ -6,7 +6,7 @@ import { openDatabase, DATABASE_TIMEOUTS } from './db/database';
 import { replayLedger } from './db/ledger';
 import { runAsSystem } from './db/transactions';
 import type { ServerContext } from './feature';
-import { loadAccount } from './features/accounts/load-account';
+import { buildAccountQuery, convertAccountRow, loadAccount } from './features/accounts/load-account';
 import { recordOpen } from './features/invites/user-status';
 import { SERVER_FEATURES } from './features/registry';
 import { createAccessTokens } from './http/access-tokens';
@@ -88,7 +88,13 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
   const recordListeners = SERVER_FEATURES.flatMap(
     (feature) => feature.createRecordListeners?.(context) ?? [],
   );
-  registerSyncRoutes(router, { loadAccount, recordListeners, recordOpen });
+  registerSyncRoutes(router, {
+    buildAccountQuery,
+    convertAccountRow,
+    loadAccount,
+    recordListeners,
+    recordOpen,
+  });
   for (const feature of SERVER_FEATURES) feature.registerRoutes?.(router, context);
 
   server.addHook('onReady', async () => {

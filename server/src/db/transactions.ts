@@ -34,9 +34,11 @@ export function runAsUser<Result>(
     const { rows } = await sql<{ actor: Actor }>`
       select
         json_build_object('id', users.id, 'email', email, 'name', name, 'role', role) as actor,
-        set_config('triada.user_id', users.id::text, true),
-        set_config('role', 'triada_user', true),
-        ${setupExpressions}
+        row(
+          set_config('triada.user_id', users.id::text, true),
+          set_config('role', 'triada_user', true),
+          ${setupExpressions}
+        )
       from sessions join users on users.id = sessions.user_id
       where sessions.id = ${sessionId} and users.id = ${userId}
     `.execute(tx);

@@ -1,6 +1,7 @@
 import type { EndpointInput } from '@triada/domain/api/endpoint';
 import { formatRecordKey, type syncEndpoint, type SyncResponse } from '@triada/domain/sync/protocol';
 import { uniqBy } from 'es-toolkit';
+import type { RawBuilder } from 'kysely';
 import { applySaves } from './apply-saves';
 import type { RecordListener } from './record-listener';
 import type { LockedSyncContext } from './sync-lock';
@@ -10,13 +11,15 @@ export async function pushAndPull(
   context: LockedSyncContext,
   { cursor, saves }: EndpointInput<typeof syncEndpoint>,
   listeners: RecordListener[],
-): Promise<Omit<SyncResponse, 'account' | 'serverTime'>> {
+  extraQuery?: RawBuilder<unknown>,
+): Promise<Omit<SyncResponse, 'account' | 'serverTime'> & { extraResult: unknown }> {
   const changes = saves.flatMap((save) => save.changes);
   const state = await readSyncState(context, {
     cursor,
     saveIds: saves.map((save) => save.id),
     recordKeys: uniqBy(changes, formatRecordKey),
     shouldPull: true,
+    extraQuery,
   });
   const { results, newSaveIds, changedRecords, storedBytes } = applySaves(saves, state, context.now);
 
@@ -40,5 +43,6 @@ export async function pushAndPull(
     records: state.hasMore ? unchangedRecords : [...unchangedRecords, ...changedRecords],
     cursor: head && { version: state.hasMore ? lastPageVersion : head.version, head },
     hasMore: state.hasMore,
+    extraResult: state.extraResult,
   };
 }

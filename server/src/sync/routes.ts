@@ -7,7 +7,7 @@ import {
   syncEndpoint,
   type AppOpen,
 } from '@triada/domain/sync/protocol';
-import type { NotNull } from 'kysely';
+import type { NotNull, RawBuilder } from 'kysely';
 import type { Transaction } from '../db/database';
 import type { Router } from '../http/router';
 import { pushAndPull } from './push-and-pull';
@@ -15,21 +15,33 @@ import type { RecordListener, SyncContext } from './record-listener';
 import { restoreRecords } from './restore';
 import { runWithSyncLock } from './sync-lock';
 
-interface SyncRouteOptions {
+interface SyncRouteOptions<AccountRow> {
+  buildAccountQuery: (userId: string) => RawBuilder<{ account: AccountRow }>;
+  convertAccountRow: (row: AccountRow, now: Date) => Account;
   loadAccount: (tx: Transaction, userId: string, now: Date) => Promise<Account>;
   recordListeners: RecordListener[];
   recordOpen: (context: SyncContext, open: AppOpen) => Promise<void>;
 }
 
-export function registerSyncRoutes(router: Router, options: SyncRouteOptions): void {
-  const { loadAccount, recordListeners, recordOpen } = options;
+export function registerSyncRoutes<AccountRow>(router: Router, options: SyncRouteOptions<AccountRow>): void {
+  const { buildAccountQuery, convertAccountRow, loadAccount, recordListeners, recordOpen } = options;
 
   router.addUserRoute(syncEndpoint, (request) =>
     runWithSyncLock(request, async (context) => {
       const { input, userId, now } = request;
-      const page = await pushAndPull(context, input, recordListeners);
+      const { extraResult, ...page } = await pushAndPull(
+        context,
+        input,
+        recordListeners,
+        buildAccountQuery(userId),
+      );
       if (input.lastOpen) await recordOpen(context, input.lastOpen);
-      return { ...page, account: await loadAccount(context.tx, userId, now), serverTime: now.toISOString() };
+
+      // The account was read before the write, and it holds a copy of the profile's name.
+      const account = page.records.some((record) => record.type === 'profile')
+        ? await loadAccount(context.tx, userId, now)
+        : convertAccountRow(extraResult as AccountRow, now);
+      return { ...page, account, serverTime: now.toISOString() };
     }),
   );
 

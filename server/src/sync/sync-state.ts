@@ -7,7 +7,7 @@ import {
   type Cursor,
   type RecordKey,
 } from '@triada/domain/sync/protocol';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { DEFERRED } from '../db/kysely-pool';
 import type { LockedSyncContext } from './sync-lock';
 
@@ -22,6 +22,8 @@ interface SyncStateQuery {
   saveIds: string[];
   recordKeys: RecordKey[];
   shouldPull: boolean;
+  /** A scalar query to evaluate in the same statement, before any write. */
+  extraQuery?: RawBuilder<unknown>;
 }
 
 export interface SyncState {
@@ -36,51 +38,51 @@ export interface SyncState {
   /** The first page of records that are newer than the cursor, in version order. */
   page: VersionedRecord[];
   hasMore: boolean;
+  extraResult: unknown;
 }
 
 /**
  * Reads everything that a sync needs in one round trip.
  * Throws `cursor_unknown` if the cursor's log entry is missing, as it is after a restore from a backup.
  */
-export async function readSyncState(
-  { tx, actor }: LockedSyncContext,
-  query: SyncStateQuery,
-): Promise<SyncState> {
-  const { cursor, saveIds, recordKeys, shouldPull } = query;
-  const { rows } = await sql<SyncState & { cursorToken: string | null }>`
+export async function readSyncState({ tx }: LockedSyncContext, query: SyncStateQuery): Promise<SyncState> {
+  const { cursor, saveIds, recordKeys, shouldPull, extraQuery = sql`null` } = query;
+  const { rows } = await sql<{ state: SyncState & { cursorToken: string | null } }>`
     with newest_entry as (
-      select version, token, stored_bytes from sync_log where user_id = ${actor.id} order by version desc limit 1
+      select version, token, stored_bytes from sync_log where user_id = (select current_user_id()) order by version desc limit 1
     ), newer as (
       select type, id, data, field_times as "fieldTimes", version,
         row_number() over by_version <= ${sql.lit(MAX_RECORDS_PER_PAGE)}
           and coalesce(sum(length(data::text)) over by_version, 0) <= ${sql.lit(MAX_PAGE_BYTES)} as is_in_page
       from records
-      where ${shouldPull} and user_id = ${actor.id} and version > ${cursor?.version ?? 0}::bigint
+      where ${shouldPull} and user_id = (select current_user_id()) and version > ${cursor?.version ?? 0}::bigint
       window by_version as (order by version rows unbounded preceding)
       order by version
       limit ${sql.lit(MAX_RECORDS_PER_PAGE + 1)}
     )
-    select
+    select to_json(state) as state from (select
       (select json_build_object('version', version, 'token', token) from newest_entry) as head,
       coalesce((select stored_bytes from newest_entry), 0) as "storedBytes",
       (select token from sync_log
-        where user_id = ${actor.id} and version >= ${cursor?.head.version ?? null}::bigint
+        where user_id = (select current_user_id()) and version >= ${cursor?.head.version ?? null}::bigint
         order by version limit 1) as "cursorToken",
       array(select logged.save_id::text
         from unnest(${saveIds}::uuid[]) as save (id),
-        lateral (select save_id from sync_log where user_id = ${actor.id} and save_id = save.id limit 1) as logged
+        lateral (select save_id from sync_log where user_id = (select current_user_id()) and save_id = save.id limit 1) as logged
       ) as "loggedSaveIds",
       (select coalesce(json_agg(stored), '[]')
         from unnest(${recordKeys.map((key) => key.type)}::text[], ${recordKeys.map((key) => key.id)}::text[])
           as key (type, id),
         lateral (select type, id, data, field_times as "fieldTimes" from records
-          where user_id = ${actor.id} and type = key.type and id = key.id limit 1) as stored
+          where user_id = (select current_user_id()) and type = key.type and id = key.id limit 1) as stored
       ) as "storedRecords",
       (select coalesce(json_agg(newer order by version), '[]') from newer where is_in_page) as page,
-      exists (select from newer where not is_in_page) as "hasMore"
+      exists (select from newer where not is_in_page) as "hasMore",
+      (${extraQuery}) as "extraResult"
+    ) as state
   `.execute(tx);
 
-  const [state] = rows;
+  const state = rows[0]?.state;
   if (state?.cursorToken !== (cursor?.head.token ?? null)) {
     throw createEndpointError(syncEndpoint, 'cursor_unknown');
   }

@@ -3,11 +3,11 @@ import { getAccessEnd, type Subscription } from '@triada/domain/subscriptions/su
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../db/database';
 
-function formatInstant(expression: string): RawBuilder<string> {
-  return sql.raw(`to_char(${expression} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+function formatInstant(expression: string): string {
+  return `to_char(${expression} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-const SELECT_ACCOUNT = sql`
+const SELECT_ACCOUNT = sql.raw(`
   select users.id, email, users.name, role, trial_used as "trialUsed", coach.name as "coachName",
     has_removal_notice as "hasRemovalNotice",
     ${formatInstant('ambassador_since')} as "ambassadorSince",
@@ -21,7 +21,7 @@ const SELECT_ACCOUNT = sql`
       ) order by period_end, purchases.id), '[]')
       from purchases where user_id = users.id and not is_replaced) as subscriptions
   from users left join own_coach as coach on coach.client_id = users.id
-`;
+`);
 
 interface AccountRow extends Omit<Account, 'coverage'> {
   coverageEnd: string | null;
@@ -34,11 +34,18 @@ function clearOverdueRenewal(subscription: Subscription, now: Date): Subscriptio
 }
 
 /** Runs on every sync, as the user, and on sign-in, as the system. Keep it to one query. */
-export async function loadAccount(tx: Transaction, userId: string, now: Date): Promise<Account> {
-  const { rows } = await sql<AccountRow>`${SELECT_ACCOUNT} where users.id = ${userId}`.execute(tx);
-  if (!rows[0]) throw new Error(`No visible account for userId=${userId}`);
+export function buildAccountQuery(userId: string): RawBuilder<{ account: AccountRow }> {
+  return sql`select to_json(account) as account from (${SELECT_ACCOUNT} where users.id = ${userId}) as account`;
+}
 
-  const { coverageEnd, isCoverageOpenEnded, subscriptions, ...account } = rows[0];
+export async function loadAccount(tx: Transaction, userId: string, now: Date): Promise<Account> {
+  const { rows } = await buildAccountQuery(userId).execute(tx);
+  if (!rows[0]) throw new Error(`No visible account for userId=${userId}`);
+  return convertAccountRow(rows[0].account, now);
+}
+
+export function convertAccountRow(row: AccountRow, now: Date): Account {
+  const { coverageEnd, isCoverageOpenEnded, subscriptions, ...account } = row;
   return {
     ...account,
     subscriptions: subscriptions.map((subscription) => clearOverdueRenewal(subscription, now)),

@@ -6,7 +6,7 @@ import { openDatabase, DATABASE_TIMEOUTS } from './db/database';
 import { replayLedger } from './db/ledger';
 import { runAsSystem } from './db/transactions';
 import type { ServerContext } from './feature';
-import { buildAccountQuery, convertAccountRow, loadAccount } from './features/accounts/load-account';
+import { convertAccountRow, loadAccount, OWN_ACCOUNT_QUERY } from './features/accounts/load-account';
 import { recordOpen } from './features/invites/user-status';
 import { SERVER_FEATURES } from './features/registry';
 import { createAccessTokens } from './http/access-tokens';
@@ -89,7 +89,7 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
     (feature) => feature.createRecordListeners?.(context) ?? [],
   );
   registerSyncRoutes(router, {
-    buildAccountQuery,
+    accountQuery: OWN_ACCOUNT_QUERY,
     convertAccountRow,
     loadAccount,
     recordListeners,

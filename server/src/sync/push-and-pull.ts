@@ -1,7 +1,6 @@
 import type { EndpointInput } from '@triada/domain/api/endpoint';
 import { formatRecordKey, type syncEndpoint, type SyncResponse } from '@triada/domain/sync/protocol';
 import { uniqBy } from 'es-toolkit';
-import type { RawBuilder } from 'kysely';
 import { applySaves } from './apply-saves';
 import type { RecordListener } from './record-listener';
 import type { LockedSyncContext } from './sync-lock';
@@ -11,7 +10,7 @@ export async function pushAndPull(
   context: LockedSyncContext,
   { cursor, saves }: EndpointInput<typeof syncEndpoint>,
   listeners: RecordListener[],
-  extraQuery?: RawBuilder<unknown>,
+  extraQuery?: string,
 ): Promise<Omit<SyncResponse, 'account' | 'serverTime'> & { extraResult: unknown }> {
   const changes = saves.flatMap((save) => save.changes);
   const state = await readSyncState(context, {

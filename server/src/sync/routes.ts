@@ -7,7 +7,7 @@ import {
   syncEndpoint,
   type AppOpen,
 } from '@triada/domain/sync/protocol';
-import type { NotNull, RawBuilder } from 'kysely';
+import type { NotNull } from 'kysely';
 import type { Transaction } from '../db/database';
 import type { Router } from '../http/router';
 import { pushAndPull } from './push-and-pull';
@@ -16,7 +16,8 @@ import { restoreRecords } from './restore';
 import { runWithSyncLock } from './sync-lock';
 
 interface SyncRouteOptions<AccountRow> {
-  buildAccountQuery: (userId: string) => RawBuilder<{ account: AccountRow }>;
+  /** SQL that selects the current user's `AccountRow` as one JSON value. */
+  accountQuery: string;
   convertAccountRow: (row: AccountRow, now: Date) => Account;
   loadAccount: (tx: Transaction, userId: string, now: Date) => Promise<Account>;
   recordListeners: RecordListener[];
@@ -24,17 +25,12 @@ interface SyncRouteOptions<AccountRow> {
 }
 
 export function registerSyncRoutes<AccountRow>(router: Router, options: SyncRouteOptions<AccountRow>): void {
-  const { buildAccountQuery, convertAccountRow, loadAccount, recordListeners, recordOpen } = options;
+  const { accountQuery, convertAccountRow, loadAccount, recordListeners, recordOpen } = options;
 
   router.addUserRoute(syncEndpoint, (request) =>
     runWithSyncLock(request, async (context) => {
       const { input, userId, now } = request;
-      const { extraResult, ...page } = await pushAndPull(
-        context,
-        input,
-        recordListeners,
-        buildAccountQuery(userId),
-      );
+      const { extraResult, ...page } = await pushAndPull(context, input, recordListeners, accountQuery);
       if (input.lastOpen) await recordOpen(context, input.lastOpen);
 
       // The account was read before the write, and it holds a copy of the profile's name.

@@ -7,7 +7,8 @@ import {
   type Cursor,
   type RecordKey,
 } from '@triada/domain/sync/protocol';
-import { sql, type RawBuilder } from 'kysely';
+import { memoize } from 'es-toolkit';
+import { CompiledQuery, sql } from 'kysely';
 import { DEFERRED } from '../db/kysely-pool';
 import type { LockedSyncContext } from './sync-lock';
 
@@ -22,8 +23,8 @@ interface SyncStateQuery {
   saveIds: string[];
   recordKeys: RecordKey[];
   shouldPull: boolean;
-  /** A scalar query to evaluate in the same statement, before any write. */
-  extraQuery?: RawBuilder<unknown>;
+  /** The constant text of a scalar query to evaluate in the same statement, before any write. */
+  extraQuery?: string;
 }
 
 export interface SyncState {
@@ -41,37 +42,33 @@ export interface SyncState {
   extraResult: unknown;
 }
 
-/**
- * Reads everything that a sync needs in one round trip.
- * Throws `cursor_unknown` if the cursor's log entry is missing, as it is after a restore from a backup.
- */
-export async function readSyncState({ tx }: LockedSyncContext, query: SyncStateQuery): Promise<SyncState> {
-  const { cursor, saveIds, recordKeys, shouldPull, extraQuery = sql`null` } = query;
-  const { rows } = await sql<{ state: SyncState & { cursorToken: string | null } }>`
+/** Built once, because compiling this query on every request is a measurable part of a sync. */
+const getStateQueryText = memoize(
+  (extraQuery: string) => `
     with newest_entry as (
       select version, token, stored_bytes from sync_log where user_id = (select current_user_id()) order by version desc limit 1
     ), newer as (
       select type, id, data, field_times as "fieldTimes", version,
-        row_number() over by_version <= ${sql.lit(MAX_RECORDS_PER_PAGE)}
-          and coalesce(sum(length(data::text)) over by_version, 0) <= ${sql.lit(MAX_PAGE_BYTES)} as is_in_page
+        row_number() over by_version <= ${MAX_RECORDS_PER_PAGE}
+          and coalesce(sum(length(data::text)) over by_version, 0) <= ${MAX_PAGE_BYTES} as is_in_page
       from records
-      where ${shouldPull} and user_id = (select current_user_id()) and version > ${cursor?.version ?? 0}::bigint
+      where $1 and user_id = (select current_user_id()) and version > $2::bigint
       window by_version as (order by version rows unbounded preceding)
       order by version
-      limit ${sql.lit(MAX_RECORDS_PER_PAGE + 1)}
+      limit ${MAX_RECORDS_PER_PAGE + 1}
     )
     select to_json(state) as state from (select
       (select json_build_object('version', version, 'token', token) from newest_entry) as head,
       coalesce((select stored_bytes from newest_entry), 0) as "storedBytes",
       (select token from sync_log
-        where user_id = (select current_user_id()) and version >= ${cursor?.head.version ?? null}::bigint
+        where user_id = (select current_user_id()) and version >= $3::bigint
         order by version limit 1) as "cursorToken",
       array(select logged.save_id::text
-        from unnest(${saveIds}::uuid[]) as save (id),
+        from unnest($4::uuid[]) as save (id),
         lateral (select save_id from sync_log where user_id = (select current_user_id()) and save_id = save.id limit 1) as logged
       ) as "loggedSaveIds",
       (select coalesce(json_agg(stored), '[]')
-        from unnest(${recordKeys.map((key) => key.type)}::text[], ${recordKeys.map((key) => key.id)}::text[])
+        from unnest($5::text[], $6::text[])
           as key (type, id),
         lateral (select type, id, data, field_times as "fieldTimes" from records
           where user_id = (select current_user_id()) and type = key.type and id = key.id limit 1) as stored
@@ -80,7 +77,26 @@ export async function readSyncState({ tx }: LockedSyncContext, query: SyncStateQ
       exists (select from newer where not is_in_page) as "hasMore",
       (${extraQuery}) as "extraResult"
     ) as state
-  `.execute(tx);
+  `,
+);
+
+/**
+ * Reads everything that a sync needs in one round trip.
+ * Throws `cursor_unknown` if the cursor's log entry is missing, as it is after a restore from a backup.
+ */
+export async function readSyncState({ tx }: LockedSyncContext, query: SyncStateQuery): Promise<SyncState> {
+  const { cursor, saveIds, recordKeys, shouldPull, extraQuery = 'null' } = query;
+  const parameters = [
+    shouldPull,
+    cursor?.version ?? 0,
+    cursor?.head.version ?? null,
+    saveIds,
+    recordKeys.map((key) => key.type),
+    recordKeys.map((key) => key.id),
+  ];
+  const { rows } = await tx.executeQuery<{ state: SyncState & { cursorToken: string | null } }>(
+    CompiledQuery.raw(getStateQueryText(extraQuery), parameters),
+  );
 
   const state = rows[0]?.state;
   if (state?.cursorToken !== (cursor?.head.token ?? null)) {

@@ -1,13 +1,13 @@
 import type { Account } from '@triada/domain/accounts/account';
 import { getAccessEnd, type Subscription } from '@triada/domain/subscriptions/subscription';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';
 
 function formatInstant(expression: string): string {
   return `to_char(${expression} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-const SELECT_ACCOUNT = sql.raw(`
+const SELECT_ACCOUNT = `
   select users.id, email, users.name, role, trial_used as "trialUsed", coach.name as "coachName",
     has_removal_notice as "hasRemovalNotice",
     ${formatInstant('ambassador_since')} as "ambassadorSince",
@@ -21,7 +21,7 @@ const SELECT_ACCOUNT = sql.raw(`
       ) order by period_end, purchases.id), '[]')
       from purchases where user_id = users.id and not is_replaced) as subscriptions
   from users left join own_coach as coach on coach.client_id = users.id
-`);
+`;
 
 interface AccountRow extends Omit<Account, 'coverage'> {
   coverageEnd: string | null;
@@ -33,15 +33,15 @@ function clearOverdueRenewal(subscription: Subscription, now: Date): Subscriptio
   return now < getAccessEnd(subscription) ? subscription : { ...subscription, isRenewing: false };
 }
 
-/** Runs on every sync, as the user, and on sign-in, as the system. Keep it to one query. */
-export function buildAccountQuery(userId: string): RawBuilder<{ account: AccountRow }> {
-  return sql`select to_json(account) as account from (${SELECT_ACCOUNT} where users.id = ${userId}) as account`;
-}
+/** Part of every sync's state query, so it must stay cheap. */
+export const OWN_ACCOUNT_QUERY = `
+  select to_json(account) from (${SELECT_ACCOUNT} where users.id = (select current_user_id())) as account
+`;
 
 export async function loadAccount(tx: Transaction, userId: string, now: Date): Promise<Account> {
-  const { rows } = await buildAccountQuery(userId).execute(tx);
+  const { rows } = await sql<AccountRow>`${sql.raw(SELECT_ACCOUNT)} where users.id = ${userId}`.execute(tx);
   if (!rows[0]) throw new Error(`No visible account for userId=${userId}`);
-  return convertAccountRow(rows[0].account, now);
+  return convertAccountRow(rows[0], now);
 }
 
 export function convertAccountRow(row: AccountRow, now: Date): Account {

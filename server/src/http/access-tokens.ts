@@ -5,10 +5,14 @@ import type { SessionClaims } from '../db/transactions';
 
 const ACCESS_TOKEN_TTL_MS = 15 * 60_000;
 
+export interface TokenClaims extends SessionClaims {
+  expiresAtMs: number;
+}
+
 export interface AccessTokens {
   signToken(claims: SessionClaims & { role: Role }): Promise<string>;
   /** Throws `unauthorized` unless the header holds a valid bearer token. */
-  verifyHeader(authorizationHeader: string | undefined): Promise<SessionClaims>;
+  verifyHeader(authorizationHeader: string | undefined): Promise<TokenClaims>;
 }
 
 export async function createAccessTokens(secret: string, getNow: () => Date): Promise<AccessTokens> {
@@ -26,11 +30,11 @@ export async function createAccessTokens(secret: string, getNow: () => Date): Pr
     async verifyHeader(authorizationHeader = '') {
       try {
         const token = authorizationHeader.replace(/^Bearer /i, '');
-        const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, key, {
+        const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(token, key, {
           algorithms: ['HS256'],
           currentDate: getNow(),
         });
-        return { userId: payload.sub, sessionId: payload.sid };
+        return { userId: payload.sub, sessionId: payload.sid, expiresAtMs: payload.exp * 1000 };
       } catch {
         throw createCommonError('unauthorized');
       }

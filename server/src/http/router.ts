@@ -4,6 +4,7 @@ import type { RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
 import { runAsUser, type SessionClaims, type UserCallback } from '../db/transactions';
 import type { AccessTokens } from './access-tokens';
+import { createCachedTokenVerifier } from './cached-token-verifier';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -72,10 +73,11 @@ function buildRouteOptions(endpoint: Endpoint): Omit<RouteOptions, 'handler'> {
 }
 
 export function createRouter({ server, db, accessTokens, countUserRequest, getNow }: RouterOptions): Router {
+  const verifyHeader = createCachedTokenVerifier(accessTokens, getNow);
   server.decorateRequest('claims', null);
 
   async function authenticateRequest(request: FastifyRequest): Promise<void> {
-    const claims = await accessTokens.verifyHeader(request.headers.authorization);
+    const claims = await verifyHeader(request.headers.authorization);
     countUserRequest(claims.userId);
     request.setDecorator('claims', claims);
   }

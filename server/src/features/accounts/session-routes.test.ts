@@ -79,6 +79,7 @@ test('the sign-in limit resets after its window', async () => {
 
 test('an access token expires after 15 minutes', async () => {
   const user = await server.createUser();
+  await pullRecords(user);
   server.advanceClock(16 * 60_000);
   await expect(pullRecords(user)).rejects.toMatchObject({ status: 401 });
 });
@@ -93,6 +94,7 @@ test('a refresh extends the session', async () => {
 
 test('sign-out invalidates both tokens immediately', async () => {
   const user = await server.createUser();
+  await pullRecords(user);
   await server.callEndpoint(signOutEndpoint, { input: { refreshToken: user.refreshToken } });
   await expect(pullRecords(user)).rejects.toMatchObject({ status: 401 });
   await expect(refreshAccessToken(user)).rejects.toMatchObject({ code: 'session_expired' });

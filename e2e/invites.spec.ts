@@ -65,7 +65,7 @@ test('check 8: signing up from an invite link, across a restart, makes a client 
   await clickButton(page, 'Create my account');
   await expect(getField(page, 'Invitation code (optional)')).toHaveValue(coach.inviteCode);
   await requestSignUpCode(page, email);
-  await page.goto('/');
+  await restartApp(page, '/');
   await confirmSignUpCode(page, stack.server.inbox, email);
   await expectText(page, 'All that your coach will see');
   await clickButton(page, 'Accept the invitation');

@@ -16,6 +16,7 @@ import {
 import { test } from './support/fixtures';
 import { expectStreak } from './support/habits';
 import { logEggs, typeMeal } from './support/meals';
+import { restartApp } from './support/restart';
 
 function buildMeal(id, date, time, text) {
   const items = parseMeal(text, 'en').recognized.map((entry) => entry.item);
@@ -60,7 +61,7 @@ test('an edited item survives more typing and a restart', async ({ page, createU
   await getField(page, 'What did you eat?').fill('a banana and 2 eggs');
   await clickButton(page, 'Increase Banana');
   await clickButton(page, 'Back');
-  await page.goto('/meals/new');
+  await restartApp(page, '/meals/new');
   await expect(getButton(page, 'Save · 496 kcal')).toBeVisible();
 });
 

@@ -177,7 +177,7 @@ test.describe('adding a photo', () => {
     await Promise.all([page.waitForEvent('filechooser'), clickButton(page, 'Camera')]);
     const imageUri = encodeDataUri(await createImage().jpeg().toBuffer());
     await page.evaluate((uri) => localStorage.setItem('camera:pendingImage', uri), imageUri);
-    await page.goto('/');
+    await restartApp(page, '/');
     await expectImageSize(page, 'Photo', '400×300');
   });
 

@@ -7,6 +7,7 @@ import { buildExercise } from '@triada/domain/workouts/testing/fixtures';
 import { blockApi, clickButton, expectText, getButton, getDate, getField, selectOption } from './support/app';
 import { test } from './support/fixtures';
 import { addExercise, openWorkoutForm, saveNewWorkout } from './support/workouts';
+import { restartApp } from './support/restart';
 
 const BAND_FILLS = { none: '#5B675F40', moderate: '#B93C1A80', high: '#B93C1A' };
 
@@ -89,7 +90,7 @@ test('a draft with a catalog and a custom exercise survives a restart, uncounted
   await clickButton(page, 'Back');
   await expectText(page, "You have a workout that isn't saved yet.");
 
-  await page.goto('/');
+  await restartApp(page, '/');
   await expect(getButton(page, /^Body\./)).not.toHaveAccessibleName(/\. Done/);
   await clickButton(page, /^Body\./);
   await clickButton(page, /Continue workout$/);
@@ -129,7 +130,7 @@ test('a load in pounds keeps its value through an edit in kilograms and a repeat
   await clickButton(page, 'Save');
   await expectText(page, '85 kg × 5');
 
-  await page.goto('/settings');
+  await restartApp(page, '/settings');
   await selectOption(page, /^Pounds/);
   await expect(page.getByRole('radio', { name: /^Pounds/ })).toBeChecked();
   await page.goto(`/workouts/${date}`);

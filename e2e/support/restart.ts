@@ -18,8 +18,8 @@ export function trackDatabaseActivity(context) {
   return context.addInitScript(countPendingWorkerRequests);
 }
 
-/** Reloads once the database is idle. A test would otherwise end the app within milliseconds of a tap. */
-export async function restartApp(page) {
+/** Restarts once the database is idle. A test would otherwise end the app within milliseconds of a tap. */
+export async function restartApp(page, path?) {
   await page.waitForFunction(() => window.pendingWorkerRequestCount === 0);
-  await page.reload();
+  await (path ? page.goto(path) : page.reload());
 }

@@ -81,7 +81,8 @@ await runWithCleanup(async (addCleanup) => {
   const AI_URL = `http://127.0.0.1:${AI_PORT}`;
   const aiProcess = execa('npm', ['run', 'ai'], {
     cwd: PROJECT_DIRECTORY,
-    env: { AI_PORT },
+    // A directory with no model, so that this check downloads none.
+    env: { AI_PORT, PLATE_MODEL_DIRECTORY: releaseDirectory },
     stdio: 'inherit',
     reject: false,
   });

@@ -1,14 +1,15 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 import { openDeviceStorage } from './db/device-storage';
 import { createAuth } from './features/accounts/auth';
 import { shellStrings } from './features/shell/strings';
 import { Root } from './root';
 import { createTestPorts } from './testing/test-ports';
 
-const { apiUrl, accounts, routeVisits } = JSON.parse(process.env.NATIVE_TEST_CONTEXT);
+const { apiUrl, accounts, newUsersByPlatform, routeVisits } = JSON.parse(process.env.NATIVE_TEST_CONTEXT);
+const credentialsByRole = { ...accounts, newUser: newUsersByPlatform[Platform.OS] };
 // With an empty cache, Jest transforms a screen's modules while the test waits for it.
 const WAIT_OPTIONS = { timeout: 60_000 };
 const portsByRole = new Map();
@@ -20,7 +21,7 @@ async function getDevicePorts(role) {
   const ports = createTestPorts(apiUrl);
   if (role) {
     const auth = await createAuth(ports, await openDeviceStorage(ports.databases));
-    await auth.signIn(accounts[role]);
+    await auth.signIn(credentialsByRole[role]);
     await auth.state.getState().session.synchronize();
   }
   portsByRole.set(role, ports);

@@ -12,7 +12,9 @@ try {
   const accounts = await seedDemoData(server);
   const testContext = {
     apiUrl: server.url,
-    accounts: { ...accounts, newUser: await createAccount(server) },
+    accounts,
+    // An account onboards only once, and both platforms' tests run against this server.
+    newUsersByPlatform: { ios: await createAccount(server), android: await createAccount(server) },
     routeVisits: await listRouteVisits(server.url, accounts),
   };
   // React Query's cache timers would keep Jest running for five more minutes.

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { ApiConnection } from '@triada/app/api/send-request';
 import { RECORD_RULES } from '@triada/app/features/record-rules';
 import type { SqlDatabases } from '@triada/app/ports/sql-databases';
+import { recordOpen } from '@triada/app/sync/app-opens';
 import { flushOutbox } from '@triada/app/sync/flush-outbox';
 import { openSession, type Session } from '@triada/app/sync/session';
 import type { Credentials } from '@triada/domain/accounts/endpoints';
+import { PROFILE_ID } from '@triada/domain/profile/records';
 import type { Change } from '@triada/domain/sync/protocol';
 import { chunk } from 'es-toolkit';
 import { createMemoryDatabases } from './memory-databases';
@@ -33,6 +35,12 @@ export function openHeadlessDevice(
   });
 }
 
+/** An open tells the server the user's zone. Without one, a coach's list would count the user's days in UTC. */
+async function recordOpenInProfileZone({ store, keyValues }: Session): Promise<void> {
+  const profile = await store.getRecord('profile', PROFILE_ID);
+  if (profile) await recordOpen(keyValues, { instant: new Date().toISOString(), timeZone: profile.timeZone });
+}
+
 /** Writes `changes` to an account the way a phone does: through the store, the record rules and sync. */
 export async function uploadChanges(
   apiUrl: string,
@@ -42,6 +50,7 @@ export async function uploadChanges(
   const databases = createMemoryDatabases();
   const device = await openHeadlessDevice(apiUrl, credentials, { databases });
   for (const batch of chunk(changes, CHANGES_PER_SAVE)) await device.store.saveChanges(batch);
+  await recordOpenInProfileZone(device);
   await flushOutbox(device);
 
   const unsentSaves = await device.database.selectRows<{ status: string }>('select status from outbox_saves');

@@ -7,6 +7,7 @@ import { completeOnboarding, confirmSignUpCode, requestSignUpCode } from './supp
 import { clickButton, expectText, getField, waitForSync } from './support/app';
 import { test } from './support/fixtures';
 import { expectStreak, finishFinancial, finishMental } from './support/habits';
+import { restartApp } from './support/restart';
 import { logWalk } from './support/workouts';
 
 test('a new user signs up, completes a day, and finds it on a second device', async ({
@@ -38,7 +39,7 @@ test('a half-finished sign-up survives a restart', async ({ page, stack }) => {
   await page.goto('/sign-up');
   await requestSignUpCode(page, email);
 
-  await page.goto('/');
+  await restartApp(page, '/');
   await confirmSignUpCode(page, stack.server.inbox, email);
   await expectText(page, 'Before we start');
 });
@@ -59,6 +60,8 @@ test('a forgotten password is reset with an e-mailed code', async ({ page, stack
   const { email } = await createUser();
   await page.goto('/sign-in');
   await clickButton(page, 'I forgot my password');
+  // The sign-in screen has a field of the same name.
+  await expect(page).toHaveURL(/reset-password/);
   await getField(page, 'E-mail').fill(email);
   await clickButton(page, 'Send me the code');
   await getField(page, 'Choose a password').fill('a new password');

@@ -2,12 +2,21 @@ import { expect } from '@playwright/test';
 import { createModeratorAccount } from '@triada/dev/demo/demo-accounts';
 import { PERSONAS } from '@triada/dev/demo/personas';
 import { seedProgressPhotos } from '@triada/dev/demo/progress-photos';
-import { openPath, signIn } from '@triada/dev/preview/browser';
+import { signIn } from '@triada/dev/preview/browser';
 import { acceptRules, createPost } from '@triada/dev/server/community';
 import { startPlan } from '@triada/dev/store/plans';
 import { createImage } from '@triada/dev/testing/images';
 import { range } from 'es-toolkit';
-import { blockApi, clickButton, expectText, getButton, getField, openTab, selectOption } from './support/app';
+import {
+  blockApi,
+  clickButton,
+  expectText,
+  getButton,
+  getField,
+  navigateTo,
+  openTab,
+  selectOption,
+} from './support/app';
 import { test as base } from './support/fixtures';
 import { expectImageSize, pickImage } from './support/photos';
 import { logWalk } from './support/workouts';
@@ -51,7 +60,7 @@ test('a medal is earned, posted, liked, reported, hidden and restored', async ({
   await test.step('the author earns a medal and posts it', async () => {
     await signIn(page, (await createAuthor('Irma Vega', { hasAcceptedRules: false })).email);
     await logWalk(page);
-    await openPath(page, '/medals?medal=firstWorkout');
+    await navigateTo(page, '/medals?medal=firstWorkout');
     await clickButton(page, 'Post to the community');
     await clickButton(page, 'I accept the rules');
     await getField(page, TEXT_LABEL).fill('My first walk');

@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
-import { PHONE_CONTEXT_OPTIONS, signIn } from '@triada/dev/preview/browser';
+import { signIn } from '@triada/dev/preview/browser';
 import { buildMark } from '@triada/domain/habits/marks';
 import { buildCompleteDays } from '@triada/domain/testing/fixtures';
-import { getInstant } from '@triada/domain/time/calendar';
-import { clickButton, expectText, getButton, getDate, getField, openTab } from './support/app';
+import { clickButton, expectText, getButton, getDate, getField, openTab, startClockAt } from './support/app';
 import { test } from './support/fixtures';
 import { expectStreak, finishFinancial, finishMental } from './support/habits';
 import { logEggs } from './support/meals';
+import { restartApp } from './support/restart';
 import { logWalk } from './support/workouts';
 
 function buildPhysicalAndMentalMarks() {
@@ -42,9 +42,7 @@ test('check 2: a missed day restarts the streak at 1 and keeps the best at 9', a
 
 test('the date turns over at midnight while the app is open', async ({ page, createUser }) => {
   const user = await createUser({ changes: buildPhysicalAndMentalMarks() });
-  await page.clock.install({
-    time: getInstant({ date: getDate(), time: '23:58' }, PHONE_CONTEXT_OPTIONS.timezoneId),
-  });
+  await startClockAt(page, '23:58');
   await signIn(page, user.email);
   await expect(getButton(page, /\. Done\./)).toHaveCount(2);
 
@@ -82,6 +80,6 @@ test('a journal draft survives a restart', async ({ page, createUser }) => {
   await finishFinancial(page);
   await getButton(page, /^Money\. Done/).waitFor();
 
-  await page.goto('/mental');
+  await restartApp(page, '/mental');
   await expect(getField(page, 'Your journal')).toHaveValue('Half a thought');
 });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { signIn } from '@triada/dev/preview/browser';
-import { clickButton, expectText, getButton, openSettings, openTab } from './support/app';
+import { clickButton, expectText, getButton, openSettings, openTab, startClockAt } from './support/app';
 import { test } from './support/fixtures';
 import { logWalk } from './support/workouts';
 
@@ -20,6 +20,8 @@ async function returnToToday(page) {
 }
 
 test("a watch's walk finishes Body once health sync is on", async ({ page, createUser }) => {
+  // The walk ends now, and belongs to the day on which it started.
+  await startClockAt(page, '12:00');
   await signIn(page, (await createUser()).email);
   await clickInDevPanel(page, 'Add a watch walk');
   await openSettings(page);

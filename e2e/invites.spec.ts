@@ -1,12 +1,22 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { signIn } from '@triada/dev/preview/browser';
-import { insertClients } from '@triada/dev/server/bulk-users';
+import { insertAmbassadors, insertClients } from '@triada/dev/server/bulk-users';
 import { createCoach, getInviteCode, redeemCode } from '@triada/dev/server/relationships';
 import { startPlan } from '@triada/dev/store/plans';
 import { buildCreate } from '@triada/domain/sync/changes';
 import { buildCompleteDays } from '@triada/domain/testing/fixtures';
 import { completeOnboarding, confirmSignUpCode, requestSignUpCode } from './support/accounts';
-import { blockApi, clickButton, expectText, getButton, getDate, getField, openTab } from './support/app';
+import {
+  blockApi,
+  clickButton,
+  expectText,
+  getButton,
+  getDate,
+  getField,
+  navigateTo,
+  openTab,
+} from './support/app';
 import { test as base } from './support/fixtures';
 import { getLastShare } from './support/share';
 import { restartApp } from './support/restart';
@@ -22,7 +32,7 @@ const test = base.extend({
 
 async function openAs(page, user, path) {
   await signIn(page, user.account.email);
-  await page.goto(path);
+  await navigateTo(page, path);
   return page;
 }
 
@@ -59,7 +69,7 @@ test('check 8: signing up from an invite link, across a restart, makes a client 
   coach,
   openDevice,
 }) => {
-  const email = 'invited@example.com';
+  const email = `${randomUUID()}@example.com`;
   await page.goto(`/invite/${coach.inviteCode.toLowerCase()}`);
   await expectText(page, 'Lupita invited you to Triada');
   await clickButton(page, 'Create my account');
@@ -82,9 +92,10 @@ test('sign-up tells a network failure from a bad code, and can go on without one
   page,
   stack,
 }) => {
+  const email = `${randomUUID()}@example.com`;
   await page.goto('/sign-up');
   await getField(page, 'Your name').fill('Ana');
-  await getField(page, 'E-mail').fill('bad-code@example.com');
+  await getField(page, 'E-mail').fill(email);
   await getField(page, 'Invitation code (optional)').fill('abcd-2345');
 
   const unblockApi = await blockApi(page);
@@ -98,7 +109,7 @@ test('sign-up tells a network failure from a bad code, and can go on without one
   await expectText(page, "That code doesn't exist or has expired.");
   await clickButton(page, 'Continue without a code');
   await getField(page, 'Six-digit code').waitFor();
-  await confirmSignUpCode(page, stack.server.inbox, 'bad-code@example.com');
+  await confirmSignUpCode(page, stack.server.inbox, email);
   await expect(getButton(page, 'Accept and continue')).toBeVisible();
 });
 
@@ -186,8 +197,16 @@ test("the server's landing page copies the code", async ({ page, stack, coach })
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(coach.inviteCode);
 });
 
-test("the team tree expands to a member's own team", async ({ page, demoAccounts }) => {
-  await openAs(page, demoAccounts.ambassador, '/business?view=team');
-  await clickButton(page, /^Martha Cisneros, 17 clientes activos/);
+test("the team tree expands to a member's own team", async ({ page, stack, coach }) => {
+  const memberId = randomUUID();
+  await insertAmbassadors(stack.server, [
+    { id: memberId, name: 'Martha Cisneros', uplineId: coach.account.id, daysSinceJoining: 160 },
+    { id: randomUUID(), name: 'Cecilia Franco', uplineId: memberId, daysSinceJoining: 35 },
+  ]);
+  const bulkClient = { name: 'Client', coachId: memberId, daysSinceLastOpen: 0, streak: 0 };
+  await insertClients(stack.server, Array(17).fill(bulkClient));
+
+  await openAs(page, coach, '/business?view=team');
+  await clickButton(page, /^Martha Cisneros, 17 active clients/);
   await expectText(page, 'Cecilia Franco');
 });

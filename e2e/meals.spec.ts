@@ -12,6 +12,7 @@ import {
   openSettings,
   openTab,
   selectOption,
+  startClockAt,
 } from './support/app';
 import { test } from './support/fixtures';
 import { expectStreak } from './support/habits';
@@ -93,7 +94,7 @@ test('"Same as yesterday" adds the meal of this time of day', async ({ page, cre
     buildMeal('a', getDate(-1), '08:00', '2 eggs and a banana'),
     buildMeal('b', getDate(-1), '14:00', 'rice'),
   ];
-  await page.clock.install({ time: `${getDate()}T08:30:00-06:00` });
+  await startClockAt(page, '08:30');
   await signIn(page, (await createUser({ changes })).email);
   await typeMeal(page, '');
   await clickButton(page, 'Same as yesterday');
@@ -131,7 +132,7 @@ test('a back-dated meal enters history and earns no mark', async ({ page, create
   await expect(getButton(page, 'Previous day')).toBeVisible();
   await expect(getButton(page, /^Egg.*143 kcal/)).toBeVisible();
 
-  await page.goto('/');
+  await restartApp(page, '/');
   await expectStreak(page, 0);
 });
 

@@ -4,6 +4,7 @@ import { openPath, signIn } from '@triada/dev/preview/browser';
 import { buildCompleteDays } from '@triada/domain/testing/fixtures';
 import { blockApi, clickButton, expectText, getButton, getDate, openTab } from './support/app';
 import { test } from './support/fixtures';
+import { waitForIdleDatabase } from './support/restart';
 import { getLastShare } from './support/share';
 import { logWalk } from './support/workouts';
 
@@ -26,6 +27,7 @@ test('a medal earned offline is celebrated once, without blocking the screen', a
   await logWalk(page);
   await expect(getButton(page, 'New medal! First workout')).toBeVisible();
 
+  await waitForIdleDatabase(page);
   await openPath(page, '/medals');
   await expectText(page, '1 of 7 earned');
   expect(await countBanners(page)).toBe(0);

@@ -8,6 +8,7 @@ import {
   getButton,
   getDate,
   openSettings,
+  signalReconnection,
   waitForSync,
 } from './support/app';
 import { test } from './support/fixtures';
@@ -70,6 +71,7 @@ test('writes queued when a session expires are sent only by the same account', a
     tx.deleteFrom('sessions').where('user_id', '=', user.account.id).execute(),
   );
   await unblockApi();
+  await signalReconnection(page);
   await expectText(page, 'Please sign in again');
 
   await signIn(page, otherUser.email);

@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
-import { PHONE_CONTEXT_OPTIONS, signIn } from '@triada/dev/preview/browser';
+import { signIn } from '@triada/dev/preview/browser';
 import { buildMark } from '@triada/domain/habits/marks';
 import { buildCreate } from '@triada/domain/sync/changes';
 import { buildCompleteDays } from '@triada/domain/testing/fixtures';
-import { getInstant } from '@triada/domain/time/calendar';
 import {
   clickButton,
   expectText,
@@ -12,6 +11,7 @@ import {
   openSettings,
   openTab,
   selectOption,
+  startClockAt,
 } from './support/app';
 import { test } from './support/fixtures';
 import { finishFinancial, finishMental } from './support/habits';
@@ -27,9 +27,7 @@ function buildTodayMarks(modules) {
 }
 
 async function signInAt18(page, user) {
-  await page.clock.install({
-    time: getInstant({ date: getDate(), time: '18:00' }, PHONE_CONTEXT_OPTIONS.timezoneId),
-  });
+  await startClockAt(page, '18:00');
   await signIn(page, user.email);
 }
 

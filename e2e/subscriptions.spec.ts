@@ -1,7 +1,15 @@
 import { expect } from '@playwright/test';
 import { signIn } from '@triada/dev/preview/browser';
 import { sendStoreEvent, startPlan } from '@triada/dev/store/plans';
-import { clickButton, expectText, getButton, getDate, openTab, selectOption } from './support/app';
+import {
+  clickButton,
+  expectText,
+  getButton,
+  getDate,
+  navigateTo,
+  openTab,
+  selectOption,
+} from './support/app';
 import { test } from './support/fixtures';
 import { restartApp } from './support/restart';
 
@@ -133,7 +141,7 @@ test('a locked feature explains itself, leads to the offer and opens after the p
   await startPlan(stack.server, user, 'member_monthly');
   await sendStoreEvent(stack.server, user, 'refund');
   await signIn(page, user.email);
-  await page.goto('/progress/new?view=photos');
+  await navigateTo(page, '/progress/new?view=photos');
   await expectText(page, 'New progress photos need a subscription');
 
   await clickButton(page, 'See plans');
@@ -150,7 +158,7 @@ test('the offer on Today stays hidden once dismissed', async ({ page, createUser
   await clickButton(page, 'Hide this offer');
   await openTab(page, 'Me');
 
-  await page.goto('/');
+  await restartApp(page, '/');
   await expect(getButton(page, /^Money/)).toBeVisible();
   await expect(getButton(page, 'Hide this offer')).toBeHidden();
 });

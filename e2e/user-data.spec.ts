@@ -25,6 +25,15 @@ async function submitDeletion(page, password) {
   await clickButton(page, 'Delete permanently');
 }
 
+/** Ends on Settings with the API blocked. Returns a function that restores it. */
+async function openSettingsWithUnsentWalk(page, email) {
+  await signIn(page, email);
+  const unblockApi = await blockApi(page);
+  await logWalk(page);
+  await openSettings(page);
+  return unblockApi;
+}
+
 /** The device would skip onboarding if it still held the old account's profile. */
 async function expectEmptyAccount(page) {
   await expectText(page, 'Before we start');
@@ -34,10 +43,7 @@ test('an export that fails offline succeeds on retry, with the work that was uns
   page,
   createUser,
 }) => {
-  await signIn(page, (await createUser()).email);
-  const unblockApi = await blockApi(page);
-  await logWalk(page);
-  await openSettings(page);
+  const unblockApi = await openSettingsWithUnsentWalk(page, (await createUser()).email);
   await clickButton(page, 'Export my data');
   await clickButton(page, 'Create my file');
   await expectText(page, 'Needs connection');
@@ -84,10 +90,7 @@ test("a device that kept a deleted account's work gives none to a new account wi
   openDevice,
 }) => {
   const { email } = await createUser();
-  await signIn(page, email);
-  const unblockApi = await blockApi(page);
-  await logWalk(page);
-  await openSettings(page);
+  const unblockApi = await openSettingsWithUnsentWalk(page, email);
   await clickButton(page, 'Sign out');
   await clickButton(page, 'Keep and sign out');
   await clickButton(page, 'I already have an account');

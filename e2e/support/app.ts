@@ -1,10 +1,22 @@
 import { expect } from '@playwright/test';
 import { PHONE_CONTEXT_OPTIONS } from '@triada/dev/preview/browser';
-import { addDays, getLocalDate } from '@triada/domain/time/calendar';
+import { addDays, getInstant, getLocalDate } from '@triada/domain/time/calendar';
 
 /** The date `dayOffset` days from today, in the test browser's time zone. */
 export function getDate(dayOffset = 0) {
   return addDays(getLocalDate(new Date(), PHONE_CONTEXT_OPTIONS.timezoneId), dayOffset);
+}
+
+/** Starts the page's clock at the `HH:mm` `time` of today. Call it before the app loads. */
+export function startClockAt(page, time) {
+  return page.clock.install({
+    time: getInstant({ date: getDate(), time }, PHONE_CONTEXT_OPTIONS.timezoneId),
+  });
+}
+
+/** Opens `path` in the running app, as a link would. */
+export function navigateTo(page, path) {
+  return page.evaluate((href) => window.router.navigate(href), path);
 }
 
 export function getButton(page, name) {
@@ -36,6 +48,11 @@ export function expectText(page, text) {
 export async function blockApi(page) {
   await page.context().route('**/api/**', (route) => route.abort());
   return () => page.context().unroute('**/api/**');
+}
+
+/** Starts a sync now. After several failures, the app's own next retry can come later than a test's timeout. */
+export function signalReconnection(page) {
+  return page.evaluate(() => window.dispatchEvent(new Event('online')));
 }
 
 /** Waits until the outbox is empty. Starts on any tab, and ends on the Me tab. */

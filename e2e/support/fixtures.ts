@@ -1,8 +1,10 @@
 import { test as base, expect } from '@playwright/test';
 import { seedDemoData } from '@triada/dev/demo/seed';
 import { uploadChanges } from '@triada/dev/devices/headless-device';
+import { PHONE_CONTEXT_OPTIONS } from '@triada/dev/preview/browser';
 import { startPreviewStack } from '@triada/dev/preview/preview-stack';
 import { createAccount } from '@triada/dev/server/create-account';
+import { waitForStableDate } from '@triada/dev/testing/midnight';
 import { buildCreate } from '@triada/domain/sync/changes';
 import { buildProfile } from '@triada/domain/testing/fixtures';
 import { trackDatabaseActivity } from './restart';
@@ -31,6 +33,15 @@ export const test = base.extend({
   demoAccounts: [
     async ({ stack }, provide) => provide(await seedDemoData(stack.server)),
     { scope: 'worker' },
+  ],
+
+  /** Keeps "today" the same from a test's set-up to its last assertion. The wait is not part of its timeout. */
+  stableDate: [
+    async ({}, provide, testInfo) => {
+      await waitForStableDate(PHONE_CONTEXT_OPTIONS.timezoneId, testInfo.timeout);
+      await provide();
+    },
+    { auto: true, timeout: 0 },
   ],
 
   baseURL: ({ stack }, provide) => provide(stack.appUrl),

@@ -18,8 +18,12 @@ export function trackDatabaseActivity(context) {
   return context.addInitScript(countPendingWorkerRequests);
 }
 
-/** Restarts once the database is idle. A test would otherwise end the app within milliseconds of a tap. */
+/** Call it before the page unloads. A test would otherwise end the app within milliseconds of a tap. */
+export function waitForIdleDatabase(page) {
+  return page.waitForFunction(() => window.pendingWorkerRequestCount === 0);
+}
+
 export async function restartApp(page, path?) {
-  await page.waitForFunction(() => window.pendingWorkerRequestCount === 0);
+  await waitForIdleDatabase(page);
   await (path ? page.goto(path) : page.reload());
 }

@@ -6,6 +6,7 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
     restoreMocks: true,
     unstubEnvs: true,
     setupFiles: ['domain/src/testing/setup.ts'],
@@ -14,7 +15,13 @@ export default defineConfig({
       { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'], isolate: false } },
       {
         extends: true,
-        test: { name: 'server', include: ['{server,dev}/**/*.test.ts'], isolate: false, globalSetup },
+        test: {
+          name: 'server',
+          include: ['{server,dev}/**/*.test.ts'],
+          isolate: false,
+          globalSetup,
+          setupFiles: ['dev/testing/file-setup.ts'],
+        },
       },
       { extends: true, test: { name: 'app', include: ['app/**/*.test.ts'], globalSetup } },
     ],

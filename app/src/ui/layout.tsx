@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 
 interface LayoutProps extends ViewProps {
   gap?: number;
@@ -9,26 +9,28 @@ interface LayoutProps extends ViewProps {
   fill?: boolean;
 }
 
-export function Column({ gap = 12, align, justify, fill, style, ...props }: LayoutProps): ReactNode {
-  return (
-    <View
-      {...props}
-      style={[{ gap, alignItems: align, justifyContent: justify }, fill && { flex: 1 }, style]}
-    />
-  );
+const DEFAULT_GAP = 12;
+
+export function Column({ gap = DEFAULT_GAP, align, justify, fill, style, ...props }: LayoutProps): ReactNode {
+  const spacing = { gap, alignItems: align, justifyContent: justify };
+  return <View {...props} style={[spacing, fill && styles.fill, style]} />;
 }
 
 export function Row({
+  gap = DEFAULT_GAP,
   align = 'center',
+  justify,
+  fill,
   wrap,
   style,
   ...props
 }: LayoutProps & { wrap?: boolean }): ReactNode {
-  return (
-    <Column
-      {...props}
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+  const spacing = { gap, alignItems: align, justifyContent: justify };
+  return <View {...props} style={[styles.row, spacing, fill && styles.fill, wrap && styles.wrap, style]} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -7,19 +7,26 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, SCREEN_PADDING } from './theme';
 import { setToastOffset } from './toast-store';
+import { useHasScrolled } from './use-has-scrolled';
 
 /** Keeps a focused field's error or hint visible above the footer. */
 const FIELD_CLEARANCE = 56;
 const ONE_BUTTON_FOOTER_HEIGHT = 76;
 
-/** About three rows beyond each edge. Rows that are out of view cost as much to open as visible ones. */
-const LIST_OVERSCAN = 200;
+/** About four rows beyond each edge. */
+const LIST_OVERSCAN = 250;
 
 interface ScreenProps {
   header?: ReactNode;
   /** The main action. It stays at the bottom, above the keyboard and the safe area. */
   footer?: ReactNode;
   children?: ReactNode;
+}
+
+/** A component, because `useFocusEffect` renders its caller a second time. */
+function ToastOffset({ offset }: { offset: number }): null {
+  useFocusEffect(useCallback(() => setToastOffset(offset), [offset]));
+  return null;
 }
 
 /** A screen whose content does its own scrolling. Prefer `Screen` or `ListScreen`. */
@@ -29,12 +36,11 @@ export function ScreenFrame(props: ScreenProps & { onFooterHeight?: (height: num
   // A tab bar already covers the bottom safe area.
   const tabBarHeight = use(BottomTabBarHeightContext);
   const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
-
   const toastOffset = (tabBarHeight ?? insets.bottom) + (props.footer ? ONE_BUTTON_FOOTER_HEIGHT : 0);
-  useFocusEffect(useCallback(() => setToastOffset(toastOffset), [toastOffset]));
 
   return (
     <View style={[styles.frame, { paddingTop: insets.top, paddingBottom }]}>
+      <ToastOffset offset={toastOffset} />
       {props.header}
       <View style={styles.frame}>{props.children}</View>
       {props.footer && (
@@ -81,11 +87,13 @@ export function ListScreen<Item>({
   ...listProps
 }: ScreenProps & FlashListProps<Item> & RefAttributes<FlashListRef<Item>>): ReactNode {
   const styles = useStyles();
+  const { hasScrolled, onScroll } = useHasScrolled();
   return (
     <ScreenFrame header={header} footer={footer}>
       <FlashList
         renderScrollComponent={ListScrollView}
-        drawDistance={LIST_OVERSCAN}
+        drawDistance={hasScrolled ? LIST_OVERSCAN : 0}
+        onScroll={onScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // The default would keep a newly added first row scrolled out of view.

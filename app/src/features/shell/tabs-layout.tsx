@@ -1,10 +1,10 @@
-import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../i18n/strings';
 import { Icon, type IconSource } from '../../ui/icon';
@@ -15,6 +15,9 @@ import { useAccess } from '../subscriptions/use-access';
 import { shellStrings } from './strings';
 
 const TAB_BAR_HEIGHT = 64;
+
+/** The navigator renders its bar again, with the same props, after every navigation. */
+const MemoizedTabBar = memo(BottomTabBar);
 
 function buildTabOptions(title: string, icon: IconSource): BottomTabNavigationOptions {
   return {
@@ -39,6 +42,7 @@ export function TabsLayout(): ReactNode {
 
   return (
     <Tabs
+      tabBar={(props) => <MemoizedTabBar {...props} insets={insets} />}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

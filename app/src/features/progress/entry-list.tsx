@@ -2,9 +2,11 @@ import { CIRCUMFERENCES, type BodyMetric } from '@triada/domain/progress/records
 import type { RecordOf } from '@triada/domain/sync/record-registry';
 import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
+import { useFormatters } from '../../i18n/formatters';
 import { useStrings } from '../../i18n/strings';
 import { useDayLabel } from '../../i18n/use-day-label';
+import { Button } from '../../ui/button';
 import { CardSegment } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { ProgressList } from './progress-list';
@@ -13,8 +15,14 @@ import type { BodyEntries } from './use-body-entries';
 import { useMetricFormat } from './use-metric-format';
 
 const METRICS: BodyMetric[] = ['weightKg', ...CIRCUMFERENCES];
+const RECENT_ENTRY_COUNT = 5;
 
-function EntryRow({ entry, metric }: { entry: RecordOf<'bodyEntry'>; metric: BodyMetric }): ReactNode {
+interface EntryRowProps {
+  entry: RecordOf<'bodyEntry'>;
+  metric: BodyMetric;
+}
+
+const EntryRow = memo(function EntryRow({ entry, metric }: EntryRowProps): ReactNode {
   const t = useStrings(progressStrings);
   const getDayLabel = useDayLabel();
   const { formatValue } = useMetricFormat();
@@ -41,7 +49,7 @@ function EntryRow({ entry, metric }: { entry: RecordOf<'bodyEntry'>; metric: Bod
       }
     />
   );
-}
+});
 
 interface EntryListProps {
   entries: BodyEntries;
@@ -49,19 +57,32 @@ interface EntryListProps {
   children: ReactNode;
 }
 
-/** Lists the entries that have a reading of `metric`, below `children`. */
+/** Lists the latest entries that have a reading of `metric`, below `children`. */
 export function EntryList({ entries, metric, children }: EntryListProps): ReactNode {
+  const t = useStrings(progressStrings);
+  const { formatNumber } = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
   const matchingEntries = useMemo(
     () => entries.filter((entry) => entry[metric] !== undefined),
     [entries, metric],
   );
+  const listedEntries = isExpanded ? matchingEntries : matchingEntries.slice(0, RECENT_ENTRY_COUNT);
+  const expandButton = listedEntries.length < matchingEntries.length && (
+    <Button
+      variant="secondary"
+      label={t('showAll', { total: formatNumber(matchingEntries.length) })}
+      onPress={() => setIsExpanded(true)}
+    />
+  );
+
   return (
     <ProgressList
-      data={matchingEntries}
-      initialNumToRender={5}
+      data={listedEntries}
+      initialNumToRender={RECENT_ENTRY_COUNT}
+      footer={expandButton}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === matchingEntries.length - 1}>
+        <CardSegment isFirst={index === 0} isLast={index === listedEntries.length - 1}>
           <EntryRow entry={item} metric={metric} />
         </CardSegment>
       )}

@@ -61,8 +61,10 @@ export function MuscleMapView(): ReactNode {
   const [weeksAgo, setWeeksAgo] = useState(0);
   const week = getWeekRange(addDays(useToday(), -7 * weeksAgo));
   const workouts = useRecords('workout', week);
-  const setCounts = countWeeklySets(workouts ?? [], week.from);
+  // The diagram has many paths, so opening the screen waits for the workouts instead of drawing it twice.
+  if (!workouts && weeksAgo === 0) return null;
 
+  const setCounts = countWeeklySets(workouts ?? [], week.from);
   return (
     <>
       <Card>

@@ -11,6 +11,7 @@ import { Text } from '../../../ui/text';
 import { NewRecordBadge } from '../exercise-history';
 import { exerciseStrings } from '../exercise-strings';
 import { muscleStrings } from '../muscle-strings';
+import { useSetFormatter } from '../use-set-formatter';
 import { useExerciseSessions } from '../workout-queries';
 import { ExerciseMenu, type ExerciseActions } from './exercise-menu';
 import { SetHeaderRow, SetRow } from './set-row';
@@ -29,6 +30,17 @@ function LiveRecordBadge({ form, exercise, exerciseIndex, savedStartedAt }: Exer
   return <NewRecordBadge exerciseId={exercise.exerciseId} sets={sets} startedAt={savedStartedAt} />;
 }
 
+/** Loads the history by itself, so that its arrival doesn't render every input again. */
+function PreviousSet({
+  exercise,
+  savedStartedAt,
+  setIndex,
+}: ExerciseCardProps & { setIndex: number }): ReactNode {
+  const formatSet = useSetFormatter('compact');
+  const set = useExerciseSessions(exercise.exerciseId, savedStartedAt)?.[0]?.sets[setIndex];
+  return <Text variant="caption">{set ? formatSet(set) : '—'}</Text>;
+}
+
 export function ExerciseCard(props: ExerciseCardProps): ReactNode {
   const { form, exercise, exerciseIndex, savedStartedAt, ...actions } = props;
   const { control } = form;
@@ -37,7 +49,6 @@ export function ExerciseCard(props: ExerciseCardProps): ReactNode {
   const { exerciseId, muscleGroup } = exercise;
   const name = exercise.name[useLocale()];
   const sets = useFieldArray({ control, name: `exercises.${exerciseIndex}.sets` });
-  const lastSession = useExerciseSessions(exerciseId, savedStartedAt)?.[0];
 
   function copyLastSet(): void {
     sets.append(form.getValues(`exercises.${exerciseIndex}.sets`).slice(-1), { shouldFocus: false });
@@ -62,7 +73,7 @@ export function ExerciseCard(props: ExerciseCardProps): ReactNode {
             control={control}
             name={`exercises.${exerciseIndex}.sets.${setIndex}`}
             setNumber={setIndex + 1}
-            previousSet={lastSession?.sets[setIndex]}
+            previousSet={<PreviousSet {...props} setIndex={setIndex} />}
             onRemove={sets.fields.length > 1 ? () => sets.remove(setIndex) : actions.onRemove}
           />
         ))}

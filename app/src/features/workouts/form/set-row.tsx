@@ -1,5 +1,5 @@
 import { convertLimits } from '@triada/domain/profile/units';
-import { LOAD_LIMITS_KG, REP_LIMITS, type ExerciseSet } from '@triada/domain/workouts/records';
+import { LOAD_LIMITS_KG, REP_LIMITS } from '@triada/domain/workouts/records';
 import type { WorkoutFormValues } from '@triada/domain/workouts/workout-form';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -13,7 +13,7 @@ import { Text } from '../../../ui/text';
 import { MIN_TARGET_SIZE } from '../../../ui/theme';
 import { useDisplayUnits } from '../../profile/profile-context';
 import { exerciseStrings } from '../exercise-strings';
-import { LOAD_DECIMAL_COUNT, useSetFormatter } from '../use-set-formatter';
+import { LOAD_DECIMAL_COUNT } from '../use-set-formatter';
 
 /** Above this text scale the inputs need the width of the "last time" column. */
 const MAX_FONT_SCALE_FOR_PREVIOUS_SET = 1.3;
@@ -62,14 +62,13 @@ interface SetRowProps {
   control: Control<WorkoutFormValues>;
   name: `exercises.${number}.sets.${number}`;
   setNumber: number;
-  previousSet: ExerciseSet | undefined;
+  previousSet: ReactNode;
   onRemove: () => void;
 }
 
 export function SetRow({ control, name, setNumber, previousSet, onRemove }: SetRowProps): ReactNode {
   const t = useStrings(exerciseStrings);
   const { weight } = useDisplayUnits();
-  const formatSet = useSetFormatter('compact');
   const inputProps = { control, isLabelHidden: true, isCompact: true, trailing: null };
 
   return (
@@ -80,7 +79,7 @@ export function SetRow({ control, name, setNumber, previousSet, onRemove }: SetR
           {setNumber}
         </Text>
       }
-      previousSet={<Text variant="caption">{previousSet ? formatSet(previousSet) : '—'}</Text>}
+      previousSet={previousSet}
       load={
         <NumberField
           {...inputProps}

@@ -7,7 +7,7 @@ import {
   type Activity,
 } from '@triada/domain/workouts/records';
 import type { WorkoutFormValues } from '@triada/domain/workouts/workout-form';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import { ChoiceField } from '../../../forms/choice-field';
 import { NumberField } from '../../../forms/number-field';
@@ -67,12 +67,8 @@ function DurationFields({ form }: WorkoutFieldsProps): ReactNode {
   );
 }
 
-export function WorkoutFields({ form, savedStartedAt }: WorkoutFieldsProps): ReactNode {
+function ActivityField({ form, savedStartedAt }: WorkoutFieldsProps): ReactNode {
   const t = useStrings(workoutStrings);
-  const { control } = form;
-  const activity = useWatch({ control, name: 'activity' });
-  const exercises = useFieldArray({ control, name: 'exercises' });
-  const hasExercises = exercises.fields.length > 0;
   const usualWorkouts = useUsualWorkouts();
 
   function applyActivityDefaults(selectedActivity: Activity): void {
@@ -84,21 +80,34 @@ export function WorkoutFields({ form, savedStartedAt }: WorkoutFieldsProps): Rea
   }
 
   return (
+    <ChoiceField
+      control={form.control}
+      name="activity"
+      label={t('activity')}
+      options={ACTIVITIES.map((value) => ({
+        value,
+        label: t(`activity.${value}`),
+        icon: getActivityIcon(value),
+      }))}
+      onSelect={applyActivityDefaults}
+    />
+  );
+}
+
+/** Memoized, because `useForm` renders its caller a second time when it mounts. */
+export const WorkoutFields = memo(function WorkoutFields({
+  form,
+  savedStartedAt,
+}: WorkoutFieldsProps): ReactNode {
+  const { control } = form;
+  const activity = useWatch({ control, name: 'activity' });
+  const exercises = useFieldArray({ control, name: 'exercises' });
+  const hasExercises = exercises.fields.length > 0;
+
+  return (
     <>
       {/* Hidden once there are exercises, so that a stray tap can't discard them. */}
-      {!hasExercises && (
-        <ChoiceField
-          control={control}
-          name="activity"
-          label={t('activity')}
-          options={ACTIVITIES.map((value) => ({
-            value,
-            label: t(`activity.${value}`),
-            icon: getActivityIcon(value),
-          }))}
-          onSelect={applyActivityDefaults}
-        />
-      )}
+      {!hasExercises && <ActivityField form={form} savedStartedAt={savedStartedAt} />}
       {(hasExercises || activity === 'weights') && (
         <ExerciseList form={form} exercises={exercises} savedStartedAt={savedStartedAt} />
       )}
@@ -106,4 +115,4 @@ export function WorkoutFields({ form, savedStartedAt }: WorkoutFieldsProps): Rea
       <StartFields control={control} isNew={savedStartedAt === undefined} />
     </>
   );
-}
+});

@@ -25,7 +25,7 @@ const SUGGESTED_TOPICS = [
 ] as const;
 const CONTENT_STYLE = { gap: 12, padding: SCREEN_PADDING, paddingTop: 8 };
 
-function AdvisorChat({ header, figures }: { header: ReactNode; figures: BusinessFigures }): ReactNode {
+function AdvisorChat({ figures }: { figures: BusinessFigures }): ReactNode {
   const t = useStrings(advisorStrings);
   const scrollViewRef = useRef<ScrollView>(null);
   const { exchanges, call, askQuestion } = useChat(figures);
@@ -37,7 +37,7 @@ function AdvisorChat({ header, figures }: { header: ReactNode; figures: Business
   }
 
   return (
-    <ScreenFrame header={header} footer={<QuestionInput onSubmit={askQuestion} />}>
+    <ScreenFrame footer={<QuestionInput onSubmit={askQuestion} />}>
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
@@ -67,9 +67,13 @@ function AdvisorChat({ header, figures }: { header: ReactNode; figures: Business
   );
 }
 
-export function AdvisorView({ header }: { header: ReactNode }): ReactNode {
+export function AdvisorView(): ReactNode {
   const figures = useBusinessFigures();
   const canEdit = useCanEditBusiness();
-  if (canEdit && figures) return <AdvisorChat header={header} figures={figures} />;
-  return <Screen header={header}>{!canEdit && <BusinessNotice />}</Screen>;
+  if (canEdit) return figures && <AdvisorChat figures={figures} />;
+  return (
+    <Screen>
+      <BusinessNotice />
+    </Screen>
+  );
 }

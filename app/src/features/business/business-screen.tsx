@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { IconButton } from '../../ui/button';
 import { TabHeader } from '../../ui/header';
+import { HeaderFrame } from '../../ui/header-frame';
 import { Row } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { TeamView } from '../team/team-view';
@@ -14,7 +15,6 @@ import { ClientsView } from './customers/clients-view';
 import { SalesView } from './sales/sales-view';
 import { businessStrings } from './strings';
 
-/** Each view renders a whole screen around the `header` that it receives. */
 const SEGMENTS = [
   { name: 'advisor', View: AdvisorView },
   { name: 'clients', View: ClientsView },
@@ -58,5 +58,9 @@ export function BusinessScreen(): ReactNode {
       />
     </TabHeader>
   );
-  return <segment.View header={header} />;
+  return (
+    <HeaderFrame header={header}>
+      <segment.View />
+    </HeaderFrame>
+  );
 }

@@ -8,7 +8,7 @@ import { RemoteFallback } from '../../ui/remote-content';
 import { ListScreen, Screen } from '../../ui/screen';
 
 interface AuthorListScreenProps {
-  header: ReactNode;
+  header?: ReactNode;
   query: UseQueryResult<{ authors: { id: string; name: string }[] }>;
   emptyState: ReactNode;
   removeLabel: string;

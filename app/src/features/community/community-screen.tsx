@@ -10,6 +10,7 @@ import { useStrings } from '../../i18n/strings';
 import { useAccount } from '../../sync/session-context';
 import { Button, IconButton } from '../../ui/button';
 import { TabHeader } from '../../ui/header';
+import { HeaderFrame } from '../../ui/header-frame';
 import { Row } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { EmptyState } from '../../ui/states';
@@ -59,11 +60,9 @@ function CommunityHeader({ scope }: { scope: FeedScope }): ReactNode {
   );
 }
 
-export function CommunityScreen(): ReactNode {
+function Feed({ scope }: { scope: FeedScope }): ReactNode {
   const t = useStrings(communityStrings);
   const queryClient = useQueryClient();
-  const { view, newPostId = '' } = useLocalSearchParams<{ view?: string; newPostId?: string }>();
-  const scope = view === 'own' ? 'own' : 'all';
   const isModerator = useAccount().role === 'moderator';
   const posts = usePosts(scope);
   const [selectedPost, setSelectedPost] = useState<Post>();
@@ -78,10 +77,7 @@ export function CommunityScreen(): ReactNode {
   return (
     <>
       <PagedListScreen
-        // A new key starts the list at its top.
-        key={scope + newPostId}
         {...posts}
-        header={<CommunityHeader scope={scope} />}
         footer={
           isModerator && <Button label={t('openModeration')} onPress={() => router.navigate('/moderation')} />
         }
@@ -94,9 +90,20 @@ export function CommunityScreen(): ReactNode {
             action={scope === 'own' ? { label: t('newPost'), onPress: openComposer } : undefined}
           />
         }
-        renderItem={(post) => <PostCard post={post} onOpenOptions={() => setSelectedPost(post)} />}
+        renderItem={(post) => <PostCard post={post} onOpenOptions={setSelectedPost} />}
       />
       {selectedPost && <PostOptions post={selectedPost} onClose={() => setSelectedPost(undefined)} />}
     </>
+  );
+}
+
+export function CommunityScreen(): ReactNode {
+  const { view, newPostId = '' } = useLocalSearchParams<{ view?: string; newPostId?: string }>();
+  const scope = view === 'own' ? 'own' : 'all';
+  return (
+    <HeaderFrame header={<CommunityHeader scope={scope} />}>
+      {/* A new key starts the list at its top. */}
+      <Feed key={scope + newPostId} scope={scope} />
+    </HeaderFrame>
   );
 }

@@ -12,7 +12,6 @@ import { LoadingState } from '../../ui/states';
 import type { PagedQuery } from './use-paged-query';
 
 interface PagedListScreenProps<Item> extends PagedQuery<Item> {
-  header: ReactNode;
   footer?: ReactNode;
   emptyState: ReactNode;
   renderItem: (item: Item) => ReactElement;
@@ -22,7 +21,7 @@ interface PagedListScreenProps<Item> extends PagedQuery<Item> {
 export function PagedListScreen<Item extends { id: string | number }>(
   props: PagedListScreenProps<Item>,
 ): ReactNode {
-  const { query, reloadFirstPage, header, footer, emptyState, renderItem } = props;
+  const { query, reloadFirstPage, footer, emptyState, renderItem } = props;
   const t = useStrings(commonStrings);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -40,7 +39,7 @@ export function PagedListScreen<Item extends { id: string | number }>(
 
   if (items.length === 0 && !query.hasNextPage) {
     return (
-      <Screen header={header} footer={footer}>
+      <Screen footer={footer}>
         {query.data ? emptyState : <RemoteFallback query={query} />}
         <RemoteDataAge query={query} />
       </Screen>
@@ -50,7 +49,6 @@ export function PagedListScreen<Item extends { id: string | number }>(
   return (
     <ListScreen
       ref={listRef}
-      header={header}
       footer={footer}
       data={items}
       keyExtractor={(item) => String(item.id)}

@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Heart from 'lucide-react-native/icons/heart';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
 import { useStrings } from '../../i18n/strings';
@@ -43,7 +43,12 @@ function LikeButton({ post }: { post: FeedPost }): ReactNode {
   );
 }
 
-export function PostCard({ post, onOpenOptions }: { post: FeedPost; onOpenOptions: () => void }): ReactNode {
+interface PostCardProps {
+  post: FeedPost;
+  onOpenOptions: (post: FeedPost) => void;
+}
+
+export const PostCard = memo(function PostCard({ post, onOpenOptions }: PostCardProps): ReactNode {
   const t = useStrings(communityStrings);
   const isOwn = useAccount().id === post.authorId;
   const name = post.authorName;
@@ -61,13 +66,13 @@ export function PostCard({ post, onOpenOptions }: { post: FeedPost; onOpenOption
             icon={isOwn ? Trash : Ellipsis}
             color="muted"
             label={isOwn ? t('deletePost') : t('options', { name })}
-            onPress={onOpenOptions}
+            onPress={() => onOpenOptions(post)}
           />
         </Row>
       </Card>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Aligns the icons with the content, although their touch targets are larger.

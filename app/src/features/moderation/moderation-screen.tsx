@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
 import { useAccount } from '../../sync/session-context';
 import { Header } from '../../ui/header';
+import { HeaderFrame } from '../../ui/header-frame';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { EmptyState } from '../../ui/states';
 import { SCREEN_PADDING } from '../../ui/theme';
@@ -20,7 +21,6 @@ import { moderationStrings } from './strings';
 const VIEWS = ['reported', 'hidden', 'bans', 'log'] as const;
 
 interface ViewProps {
-  header: ReactNode;
   emptyState: ReactNode;
 }
 
@@ -64,32 +64,37 @@ export function ModerationScreen(): ReactNode {
   const view = VIEWS.find((candidate) => candidate === parameters.view) ?? 'reported';
   if (useAccount().role !== 'moderator') return <Redirect href="/community" />;
 
-  const viewProps: ViewProps = {
-    header: (
-      <>
-        <Header title={t('title')} />
-        <View style={styles.views}>
-          <SegmentedControl
-            label={t('title')}
-            options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
-            value={view}
-            onChange={(value) => router.setParams({ view: value })}
-          />
-        </View>
-      </>
-    ),
-    emptyState: (
-      <EmptyState
-        icon={ShieldCheck}
-        tone="money"
-        title={t(`emptyTitle.${view}`)}
-        message={t(`emptyDetail.${view}`)}
-      />
-    ),
-  };
-  if (view === 'bans') return <BansView {...viewProps} />;
-  if (view === 'log') return <LogView {...viewProps} />;
-  return <QueueView key={view} queue={view} {...viewProps} />;
+  const header = (
+    <>
+      <Header title={t('title')} />
+      <View style={styles.views}>
+        <SegmentedControl
+          label={t('title')}
+          options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+          value={view}
+          onChange={(value) => router.setParams({ view: value })}
+        />
+      </View>
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      icon={ShieldCheck}
+      tone="money"
+      title={t(`emptyTitle.${view}`)}
+      message={t(`emptyDetail.${view}`)}
+    />
+  );
+
+  return (
+    <HeaderFrame header={header}>
+      {(view === 'reported' || view === 'hidden') && (
+        <QueueView key={view} queue={view} emptyState={emptyState} />
+      )}
+      {view === 'bans' && <BansView emptyState={emptyState} />}
+      {view === 'log' && <LogView emptyState={emptyState} />}
+    </HeaderFrame>
+  );
 }
 
 const styles = StyleSheet.create({ views: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 4 } });

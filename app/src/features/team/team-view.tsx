@@ -49,7 +49,7 @@ function TeamSummary({ team: { members, monthlyJoins } }: { team: Team }): React
 }
 
 /** The Team segment of the Business tab. */
-export function TeamView({ header }: { header: ReactNode }): ReactNode {
+export function TeamView(): ReactNode {
   const t = useStrings(teamStrings);
   const { api } = useSession();
   const accountId = useAccount().id;
@@ -63,7 +63,7 @@ export function TeamView({ header }: { header: ReactNode }): ReactNode {
 
   if (!team || roots.length === 0) {
     return (
-      <Screen header={header}>
+      <Screen>
         {team ? (
           <EmptyState icon={Network} tone="mind" title={t('emptyTitle')} message={t('emptyDetail')} />
         ) : (
@@ -77,7 +77,6 @@ export function TeamView({ header }: { header: ReactNode }): ReactNode {
   const nodes = listVisibleNodes(roots, (id) => expandedIds.includes(id));
   return (
     <ListScreen
-      header={header}
       data={nodes}
       keyExtractor={(node) => node.id}
       ListHeaderComponent={<TeamSummary team={team} />}

@@ -1,5 +1,6 @@
+import type { Alert } from '@triada/domain/business/alerts';
 import Bell from 'lucide-react-native/icons/bell';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
 import { Header } from '../../../ui/header';
@@ -28,9 +29,8 @@ function PermissionNotice(): ReactNode {
   );
 }
 
-export function AlertsScreen(): ReactNode {
+const AlertList = memo(function AlertList({ alerts }: { alerts: Alert[] | undefined }): ReactNode {
   const t = useStrings(alertStrings);
-  const alerts = useAlerts(useCustomerDirectory());
   const { sendMessage, confirmationSheet } = useCustomerMessages();
   const emptyState = (
     <EmptyState icon={Bell} tone="money" title={t('emptyTitle')} message={t('emptyMessage')} />
@@ -54,4 +54,8 @@ export function AlertsScreen(): ReactNode {
       {confirmationSheet}
     </>
   );
+});
+
+export function AlertsScreen(): ReactNode {
+  return <AlertList alerts={useAlerts(useCustomerDirectory())} />;
 }

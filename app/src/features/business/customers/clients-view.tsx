@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
 import { Button, IconButton } from '../../../ui/button';
@@ -12,7 +12,7 @@ import { CardSegment } from '../../../ui/card';
 import { ChipGroup } from '../../../ui/chip';
 import { Column, Row } from '../../../ui/layout';
 import { RemoteDataAge } from '../../../ui/remote-content';
-import { ListScreen, Screen } from '../../../ui/screen';
+import { ListScreen } from '../../../ui/screen';
 import { SearchInput } from '../../../ui/search-input';
 import { StatTiles } from '../../../ui/stat-tiles';
 import { EmptyState, LoadingState } from '../../../ui/states';
@@ -23,19 +23,19 @@ import { NoSeatNotice } from '../../invites/no-seat-notice';
 import { BusinessNotice } from '../business-notice';
 import { ListHeader } from '../list-header';
 import { openNewSale } from '../navigation';
-import { useAlerts, useCanEditBusiness, useCustomerDirectory } from '../queries';
+import { useAlerts, useBusinessSettings, useCanEditBusiness, useCustomerDirectory } from '../queries';
 import { businessStrings } from '../strings';
 import { CLIENT_FILTERS, filterCustomers, indexAlerts, type ClientFilter } from './client-filters';
 import { CustomerRow } from './customer-row';
 import { customerStrings } from './strings';
 import { useCustomerMessages } from './use-customer-messages';
 
-interface ClientStatsProps {
+interface ClientListProps {
   customers: Customer[];
   alertsByCustomerId: Map<string, Alert>;
 }
 
-function ClientStats({ customers, alertsByCustomerId }: ClientStatsProps): ReactNode {
+function ClientStats({ customers, alertsByCustomerId }: ClientListProps): ReactNode {
   const t = useStrings(customerStrings);
   const countMatches = (filter: ClientFilter): number =>
     filterCustomers(customers, filter, alertsByCustomerId).length;
@@ -109,27 +109,20 @@ function EmptyClients({ hasCustomers }: { hasCustomers: boolean }): ReactNode {
   return <EmptyState icon={Users} tone="mind" title={t('emptyTitle')} message={t('emptyMessage')} />;
 }
 
+/** A failed refresh shows above the list, and a successful one below it. */
+function StatusAge({ position }: { position: 'above' | 'below' }): ReactNode {
+  const clientsQuery = useClients();
+  return position === (clientsQuery.isError ? 'above' : 'below') && <RemoteDataAge query={clientsQuery} />;
+}
+
 /** The `filter` search parameter selects one of `CLIENT_FILTERS`. */
-export function ClientsView({ header }: { header: ReactNode }): ReactNode {
+const ClientList = memo(function ClientList({ customers, alertsByCustomerId }: ClientListProps): ReactNode {
   const t = useStrings(customerStrings);
   const params = useLocalSearchParams<{ filter?: string }>();
   const [query, setQuery] = useState('');
   const canEdit = useCanEditBusiness();
-  const directory = useCustomerDirectory();
-  const clientsQuery = useClients();
-  const alerts = useAlerts(directory);
-  const alertsByCustomerId = useMemo(() => alerts && indexAlerts(alerts), [alerts]);
   const { sendMessage, confirmationSheet } = useCustomerMessages();
 
-  if (!directory || !alertsByCustomerId) {
-    return (
-      <Screen header={header}>
-        <LoadingState />
-      </Screen>
-    );
-  }
-
-  const { customers } = directory;
   const filter = CLIENT_FILTERS.find((name) => name === params.filter) ?? 'all';
   const isUnfilteredSearch = filter === 'all' && query.trim() !== '';
   const matches = searchCustomers(
@@ -137,13 +130,11 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
     query,
   );
   const hasClients = customers.some(({ client }) => client);
-  const isStatusOutdated = hasClients && clientsQuery.isError;
   const inviteCard = canEdit && <InviteCard />;
 
   return (
     <>
       <ListScreen
-        header={header}
         footer={canEdit && <ClientsFooter hasCustomers={customers.length > 0} />}
         data={matches}
         keyExtractor={(customer) => customer.id}
@@ -151,7 +142,7 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
           <ListHeader>
             <BusinessNotice />
             <NoSeatNotice />
-            {isStatusOutdated && <RemoteDataAge query={clientsQuery} />}
+            {hasClients && <StatusAge position="above" />}
             {customers.length === 0 && inviteCard}
             {customers.length > 0 && (
               <>
@@ -166,7 +157,7 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
         ListFooterComponent={
           <Column style={{ paddingTop: 12 }}>
             {customers.length > 0 && inviteCard}
-            {hasClients && !isStatusOutdated && <RemoteDataAge query={clientsQuery} />}
+            {hasClients && <StatusAge position="below" />}
           </Column>
         }
         renderItem={({ item: customer, index }) => {
@@ -186,4 +177,14 @@ export function ClientsView({ header }: { header: ReactNode }): ReactNode {
       {confirmationSheet}
     </>
   );
+});
+
+export function ClientsView(): ReactNode {
+  const directory = useCustomerDirectory();
+  const alerts = useAlerts(directory);
+  const alertsByCustomerId = useMemo(() => alerts && indexAlerts(alerts), [alerts]);
+  // Every row formats its amount for the business's currency.
+  const areSettingsLoaded = useBusinessSettings() !== undefined;
+  if (!directory || !alertsByCustomerId || !areSettingsLoaded) return <LoadingState />;
+  return <ClientList customers={directory.customers} alertsByCustomerId={alertsByCustomerId} />;
 }

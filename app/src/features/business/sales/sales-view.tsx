@@ -4,7 +4,7 @@ import { currencySchema, type Currency } from '@triada/domain/profile/country';
 import { getMonthRange } from '@triada/domain/time/calendar';
 import { uniq } from 'es-toolkit/array';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { useDayLabel } from '../../../i18n/use-day-label';
 import { useToday } from '../../../time/clock';
@@ -31,18 +31,52 @@ import { describeLines, SaleRow } from './sale-row';
 import { saleStrings } from './strings';
 import { useMonthSales } from './use-month-sales';
 
-interface SalesListProps {
-  header: ReactNode;
-  footer: ReactNode;
+function NewSaleButton(): ReactNode {
+  const t = useStrings(businessStrings);
+  return <Button label={t('newSale')} onPress={() => openNewSale()} />;
+}
+
+interface SaleListProps {
+  directory: CustomerDirectory;
+  month: string;
+  currency: Currency;
+  /** Rendered above the sales. */
+  overview: ReactElement;
+}
+
+function SaleList({ directory, month, currency, overview }: SaleListProps): ReactNode {
+  const getDayLabel = useDayLabel();
+  const { sales = [], loadMore } = useMonthSales(month, currency);
+
+  return (
+    <ListScreen
+      footer={useCanEditBusiness() && <NewSaleButton />}
+      data={sales}
+      keyExtractor={(sale) => sale.id}
+      onEndReached={loadMore}
+      ListHeaderComponent={overview}
+      renderItem={({ item: sale, index }) => {
+        const customer = directory.customersByCardId.get(sale.customerId);
+        const subtitle = `${getDayLabel(sale.date)} · ${describeLines(sale)}`;
+        return (
+          <CardSegment isFirst={index === 0} isLast={index === sales.length - 1}>
+            <SaleRow sale={sale} customer={customer} title={customer?.name ?? ''} subtitle={subtitle} />
+          </CardSegment>
+        );
+      }}
+    />
+  );
+}
+
+interface MonthlySalesProps {
   directory: CustomerDirectory;
   allSummaries: MonthSummary[];
   latestSummary: MonthSummary;
 }
 
-function SalesList({ directory, allSummaries, latestSummary, ...screenProps }: SalesListProps): ReactNode {
+function MonthlySales({ directory, allSummaries, latestSummary }: MonthlySalesProps): ReactNode {
   const t = useStrings(saleStrings);
   const tCustomers = useStrings(customerStrings);
-  const getDayLabel = useDayLabel();
   const currentMonth = getMonthRange(useToday()).from;
   const [selectedMonth, setSelectedMonth] = useState<string>();
   const [selectedCurrency, setSelectedCurrency] = useState<Currency>();
@@ -53,7 +87,6 @@ function SalesList({ directory, allSummaries, latestSummary, ...screenProps }: S
   const summaries = allSummaries.filter((summary) => summary.currency === currency);
   const monthSummary = summaries.find((summary) => summary.month === month);
   const balances = listReceivables(directory.customers, currency);
-  const { sales = [], loadMore } = useMonthSales(month, currency);
 
   const overview = (
     <ListHeader>
@@ -81,56 +114,22 @@ function SalesList({ directory, allSummaries, latestSummary, ...screenProps }: S
     </ListHeader>
   );
 
-  return (
-    <ListScreen
-      {...screenProps}
-      data={sales}
-      keyExtractor={(sale) => sale.id}
-      onEndReached={loadMore}
-      ListHeaderComponent={overview}
-      renderItem={({ item: sale, index }) => {
-        const customer = directory.customersByCardId.get(sale.customerId);
-        const subtitle = `${getDayLabel(sale.date)} · ${describeLines(sale)}`;
-        return (
-          <CardSegment isFirst={index === 0} isLast={index === sales.length - 1}>
-            <SaleRow sale={sale} customer={customer} title={customer?.name ?? ''} subtitle={subtitle} />
-          </CardSegment>
-        );
-      }}
-    />
-  );
+  return <SaleList directory={directory} month={month} currency={currency} overview={overview} />;
 }
 
-export function SalesView({ header }: { header: ReactNode }): ReactNode {
+export function SalesView(): ReactNode {
   const t = useStrings(saleStrings);
-  const tBusiness = useStrings(businessStrings);
   const directory = useCustomerDirectory();
   const summaries = useMonthSummaries();
-  const latestSummary = summaries?.at(-1);
-  const footer = useCanEditBusiness() && (
-    <Button label={tBusiness('newSale')} onPress={() => openNewSale()} />
-  );
+  const canEdit = useCanEditBusiness();
+  if (!directory || !summaries) return <LoadingState />;
 
-  if (!directory || !summaries) {
-    return (
-      <Screen header={header} footer={footer}>
-        <LoadingState />
-      </Screen>
-    );
-  }
+  const latestSummary = summaries.at(-1);
   if (latestSummary) {
-    return (
-      <SalesList
-        header={header}
-        footer={footer}
-        directory={directory}
-        allSummaries={summaries}
-        latestSummary={latestSummary}
-      />
-    );
+    return <MonthlySales directory={directory} allSummaries={summaries} latestSummary={latestSummary} />;
   }
   return (
-    <Screen header={header} footer={footer}>
+    <Screen footer={canEdit && <NewSaleButton />}>
       <BusinessNotice />
       {currencySchema.options.map((currency) => (
         <OwedCard

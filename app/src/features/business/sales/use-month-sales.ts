@@ -5,9 +5,11 @@ import { useState } from 'react';
 import { useSession } from '../../../sync/session-context';
 import { listMonthSales } from '../ledger-store';
 
-const INITIAL_LIMIT = 30;
+/** The month's overview fills the first viewport, so few rows are needed before a scroll. */
+const INITIAL_LIMIT = 5;
+const LIMIT_GROWTH_FACTOR = 4;
 
-/** Loads the newest sales of `month`, and twice as many after each call to `loadMore`. */
+/** Loads the newest sales of `month`, and more after each call to `loadMore`. */
 export function useMonthSales(
   month: string,
   currency: Currency,
@@ -23,7 +25,7 @@ export function useMonthSales(
   });
 
   function loadMore(): void {
-    if (sales?.length === limit) setLimit(limit * 2);
+    if (sales?.length === limit) setLimit(limit * LIMIT_GROWTH_FACTOR);
   }
 
   return { sales, loadMore };

@@ -10,7 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { MODULE_STYLES } from '../habits/module-styles';
 import { habitStrings } from '../habits/strings';
-import { PreviousEntry } from './journal/previous-entry';
+import { PreviousEntryCard, usePreviousEntry } from './journal/previous-entry';
 import { programmeStrings } from './strings';
 import type { LessonModule } from './use-daily-lesson';
 
@@ -30,9 +30,14 @@ export function LessonScreen({ module, lesson, isDone, footer, children }: Lesso
   const badge = (
     <Badge tone={tone} label={t('dayAndTheme', { day: lesson.programmeDay, theme: lesson.theme })} />
   );
+  const header = <Header title={tHabits(`module.${module}`)} trailing={badge} />;
+
+  // The content waits for the previous entry, so that its card doesn't push the text field down on arrival.
+  const previousEntry = usePreviousEntry(module, lesson.programmeDay);
+  if (previousEntry === undefined) return <Screen header={header} footer={footer} />;
 
   return (
-    <Screen header={<Header title={tHabits(`module.${module}`)} trailing={badge} />} footer={footer}>
+    <Screen header={header} footer={footer}>
       {isDone && <Notice tone="money" icon={CircleCheck} message={t('doneToday')} />}
       <Text role="heading" variant="title">
         {lesson.title}
@@ -48,7 +53,7 @@ export function LessonScreen({ module, lesson, isDone, footer, children }: Lesso
         </Text>
         <Text variant="strong">{lesson.task}</Text>
       </Card>
-      <PreviousEntry module={module} programmeDay={lesson.programmeDay} />
+      {previousEntry && <PreviousEntryCard entry={previousEntry} />}
       {children}
     </Screen>
   );

@@ -10,7 +10,8 @@ import type { LessonModule } from '../use-daily-lesson';
 import { ENTRY_TYPES, type LessonEntry } from './entry-types';
 import { journalStrings } from './strings';
 
-function usePreviousEntry(module: LessonModule, programmeDay: number): LessonEntry | undefined {
+/** What the user last wrote for the same lesson in an earlier round: null if nothing, and undefined while loading. */
+export function usePreviousEntry(module: LessonModule, programmeDay: number): LessonEntry | null | undefined {
   const { recordType } = ENTRY_TYPES[module];
   const entries = useLocalQuery({
     key: ['previousEntry', recordType, programmeDay],
@@ -24,22 +25,12 @@ function usePreviousEntry(module: LessonModule, programmeDay: number): LessonEnt
         [recordType, programmeDay, PROGRAMME_LENGTH_DAYS],
       ),
   });
-  return entries?.[0];
+  return entries && (entries[0] ?? null);
 }
 
-/** What the user last wrote for the same lesson, in an earlier round of the programme. */
-export function PreviousEntry({
-  module,
-  programmeDay,
-}: {
-  module: LessonModule;
-  programmeDay: number;
-}): ReactNode {
+export function PreviousEntryCard({ entry }: { entry: LessonEntry }): ReactNode {
   const t = useStrings(journalStrings);
   const getDayLabel = useDayLabel();
-  const entry = usePreviousEntry(module, programmeDay);
-  if (!entry) return null;
-
   return (
     <Card tone="neutral">
       <Text variant="caption">{t('lastTime', { date: getDayLabel(entry.date) })}</Text>

@@ -19,7 +19,7 @@ import { buildWorkoutChanges } from './workouts';
 
 const DAY_BUILDERS = [buildMealChanges, buildWorkoutChanges, buildProgressChanges, buildProgrammeChanges];
 
-function buildOnboardingChanges({ profile, diet }: Persona, acceptedAt: string): Change[] {
+export function buildOnboardingChanges({ profile, diet }: Persona, acceptedAt: string): Change[] {
   const consents = CONSENT_KINDS.map((kind) => ({
     kind,
     textVersion: CONSENT_TEXT_VERSION,

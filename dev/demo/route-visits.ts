@@ -14,6 +14,12 @@ const PARAMETER_VALUES: Partial<Record<string, string>> = {
   code: 'ABCD2345',
 };
 
+/** The views that a search parameter selects, other than each tab's default. */
+export const VIEW_PATHS = [
+  ...['advisor', 'sales', 'team'].map((view) => `/business?view=${view}`),
+  ...['measures', 'photos', 'muscles'].map((view) => `/progress?view=${view}`),
+];
+
 export interface RouteVisit {
   /** The path with its parameter's name in place of a value. */
   route: string;
@@ -39,21 +45,41 @@ async function findParameterValue(apiUrl: string, user: Credentials, parameterNa
   return records[0].id;
 }
 
-/** Lists a path for every route file, so that a new screen is tested without being registered. */
-export function listRouteVisits(apiUrl: string, accounts: DemoAccounts): Promise<RouteVisit[]> {
-  const fileNames = readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: 'utf8' })
+/** Lists every route file, so that a new screen is tested without being registered. */
+function listRoutes(): Omit<RouteVisit, 'path'>[] {
+  return readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .map((fileName) => fileName.replaceAll('\\', '/'))
-    .filter((fileName) => fileName.endsWith('.tsx') && !fileName.endsWith('_layout.tsx'));
+    .filter((fileName) => fileName.endsWith('.tsx') && !fileName.endsWith('_layout.tsx'))
+    .sort()
+    .map((fileName) => ({
+      role: getRouteRole(fileName),
+      route: `/${fileName.replace(/\([\w-]+\)\//g, '').replace(/(\/?index)?\.tsx$/, '')}`,
+    }));
+}
 
+function getParameterName(route: string): string | undefined {
+  return /\[(\w+)\]/.exec(route)?.[1];
+}
+
+function needsRecord(route: string): boolean {
+  const parameterName = getParameterName(route);
+  return parameterName !== undefined && !(parameterName in PARAMETER_VALUES);
+}
+
+/** Lists a path for every route. With `hasRecords` false, it omits the routes that need a record. */
+export function listRouteVisits(
+  apiUrl: string,
+  accounts: DemoAccounts,
+  { hasRecords = true }: { hasRecords?: boolean } = {},
+): Promise<RouteVisit[]> {
+  const routes = listRoutes().filter(({ route }) => hasRecords || !needsRecord(route));
   return Promise.all(
-    fileNames.sort().map(async (fileName) => {
-      const role = getRouteRole(fileName);
-      const path = `/${fileName.replace(/\([\w-]+\)\//g, '').replace(/(\/?index)?\.tsx$/, '')}`;
-      const parameterName = /\[(\w+)\]/.exec(path)?.[1];
-      if (parameterName === undefined) return { role, route: path, path };
+    routes.map(async ({ role, route }) => {
+      const parameterName = getParameterName(route);
+      if (parameterName === undefined) return { role, route, path: route };
 
       const value = await findParameterValue(apiUrl, accounts[role ?? 'member'], parameterName);
-      return { role, route: path, path: path.replace(`[${parameterName}]`, value) };
+      return { role, route, path: route.replace(`[${parameterName}]`, value) };
     }),
   );
 }

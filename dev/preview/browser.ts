@@ -21,7 +21,8 @@ export function getLaunchOptions(): LaunchOptions {
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (executablePath === undefined)
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-gpu'] };
+  // Hinting rounds glyph widths to whole pixels, so text would space and wrap unlike on a phone.
+  return { executablePath, args: ['--disable-gpu', '--font-render-hinting=none'] };
 }
 
 /** Signs in through the app's form, in either language. The page's context needs a `baseURL`. */
@@ -39,7 +40,7 @@ export async function signIn(page: Page, email: string): Promise<void> {
 }
 
 /** Waits until a screen has a heading, shows no loading indicator, and has stopped changing. */
-async function waitForScreen(page: Page): Promise<void> {
+export async function waitForScreen(page: Page): Promise<void> {
   await page.getByRole('heading').first().waitFor();
   await page.locator('[role=progressbar]:not([aria-valuenow]):visible').first().waitFor({ state: 'hidden' });
 
@@ -53,5 +54,11 @@ async function waitForScreen(page: Page): Promise<void> {
 /** Starts the app at `path`, as a deep link would, and waits for the screen. */
 export async function openPath(page: Page, path: string): Promise<void> {
   await page.goto(path);
+  await waitForScreen(page);
+}
+
+/** Replaces the current screen through the preview's `window.router`, without restarting the app. */
+export async function replacePath(page: Page, path: string): Promise<void> {
+  await page.evaluate(`window.router.replace(${JSON.stringify(path)})`);
   await waitForScreen(page);
 }

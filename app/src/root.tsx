@@ -12,6 +12,12 @@ import { createStyles, DarkModeContext, MAX_CONTENT_WIDTH } from './ui/theme';
 import { FONTS } from './ui/typography';
 import { StartupGate } from './features/shell/startup-gate';
 
+/** Separate from `Root`, because a second render of `ExpoRoot` remounts every screen. */
+function DarkModeProvider({ children }: { children: ReactNode }): ReactNode {
+  const isDarkMode = useColorScheme() === 'dark';
+  return <DarkModeContext value={isDarkMode}>{children}</DarkModeContext>;
+}
+
 function AppWindow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
@@ -25,17 +31,16 @@ function AppWindow({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function Root({ ports }: { ports: Ports }): ReactNode {
-  const isDarkMode = useColorScheme() === 'dark';
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   useEffect(() => startClock(), []);
 
   return (
     <PortsContext value={ports}>
-      <DarkModeContext value={isDarkMode}>
+      <DarkModeProvider>
         <AppWindow>
           <StartupGate>{(areFontsLoaded || fontError) && <ExpoRoot context={routeContext} />}</StartupGate>
         </AppWindow>
-      </DarkModeContext>
+      </DarkModeProvider>
     </PortsContext>
   );
 }

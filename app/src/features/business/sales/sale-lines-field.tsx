@@ -11,13 +11,12 @@ import { buildSaleLine, getPriceForQuantity } from '@triada/domain/business/sale
 import { findSupply } from '@triada/domain/business/supplies';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useFieldArray, useFormState, type UseFormReturn } from 'react-hook-form';
 import { MoneyField } from '../../../forms/number-field';
 import { useFormatters } from '../../../i18n/formatters';
 import { useStrings } from '../../../i18n/strings';
-import { Button, IconButton } from '../../../ui/button';
+import { Button } from '../../../ui/button';
 import { Card, Divider } from '../../../ui/card';
 import { FieldError } from '../../../ui/field';
 import { Column, Row } from '../../../ui/layout';
@@ -50,11 +49,11 @@ function LineFields({ form, line, index, onRemove }: LineFieldsProps): ReactNode
   }
 
   const priceLabel = t(line.taxPct === 0 ? 'price.untaxed' : `price.${country}`);
-  const unitPrice = hasValidPrice(line) && (
+  const unitPrice = line.qty > 1 && hasValidPrice(line) && (
     <Text variant="caption">{t('unitPrice', { amount: formatMoney(getPriceForQuantity(line, 1)) })}</Text>
   );
   return (
-    <Column gap={0}>
+    <Column gap={8}>
       <Row gap={8}>
         <Column fill gap={0}>
           <Text variant="strong">{line.productName}</Text>
@@ -67,21 +66,10 @@ function LineFields({ form, line, index, onRemove }: LineFieldsProps): ReactNode
           value={line.qty}
           limits={QUANTITY_LIMITS}
           onChange={changeQuantity}
-        />
-      </Row>
-      <Row style={{ marginVertical: -4 }}>
-        <Column fill>
-          <Text variant="label">{priceLabel}</Text>
-        </Column>
-        <IconButton
-          icon={X}
-          color="muted"
-          label={t('removeLine', { name: line.productName })}
-          onPress={onRemove}
+          removeAction={{ label: t('removeLine', { name: line.productName }), onPress: onRemove }}
         />
       </Row>
       <MoneyField
-        isLabelHidden
         control={form.control}
         name={`lines.${index}.priceChargedCents`}
         label={priceLabel}

@@ -65,7 +65,7 @@ export function IconButton({ label, icon, color, variant = 'plain', ...props }: 
 }
 
 const useStyles = createStyles((colors) => {
-  const outlined = { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.surface };
+  const outlined = { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface };
   return {
     button: {
       flexDirection: 'row',
@@ -76,7 +76,7 @@ const useStyles = createStyles((colors) => {
       borderRadius: CONTROL_RADIUS,
     },
     primary: { minHeight: 52, paddingHorizontal: 20, backgroundColor: colors.ink },
-    secondary: { ...outlined, minHeight: 48, paddingHorizontal: 16 },
+    secondary: { ...outlined, minHeight: 52, paddingHorizontal: 16 },
     text: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE },
     label: { flexShrink: 1, textAlign: 'center' },
     iconButton: {

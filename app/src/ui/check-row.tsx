@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ListCard } from './card';
 import { CheckMark } from './check-mark';
 import { ListRow } from './list-row';
@@ -15,7 +16,11 @@ interface CheckRowProps {
 }
 
 export function CheckRow({ role, label, description, isChecked, onPress }: CheckRowProps): ReactNode {
-  const checkMark = <CheckMark isChecked={isChecked} shape={role === 'radio' ? 'circle' : 'square'} />;
+  const checkMark = (
+    <View style={styles.checkMark}>
+      <CheckMark isChecked={isChecked} shape={role === 'radio' ? 'circle' : 'square'} />
+    </View>
+  );
   return (
     <Touchable role={role} aria-checked={isChecked} onPress={onPress}>
       <ListRow title={label} subtitle={description} leading={checkMark} />
@@ -43,3 +48,6 @@ export function RadioList<Value extends OptionValue>({
     </ListCard>
   );
 }
+
+// Centred in a row of the minimum height, and beside the label in a taller one.
+const styles = StyleSheet.create({ checkMark: { alignSelf: 'flex-start', marginTop: 6 } });

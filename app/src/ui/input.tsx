@@ -63,16 +63,28 @@ export function Input({
 interface PickerButtonProps {
   label: string;
   valueText: string;
+  /** Whether `valueText` is a prompt rather than a chosen value. */
+  isPlaceholder?: boolean;
   icon: IconSource;
   onPress: () => void;
 }
 
 /** Looks like an input, and opens a picker. */
-export function PickerButton({ label, valueText, icon, onPress }: PickerButtonProps): ReactNode {
+export function PickerButton({
+  label,
+  valueText,
+  isPlaceholder,
+  icon,
+  onPress,
+}: PickerButtonProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable aria-label={`${label}: ${valueText}`} onPress={onPress} style={styles.frame}>
-      <Text variant="reading" style={styles.value}>
+    <Touchable
+      aria-label={`${label}: ${valueText}`}
+      onPress={onPress}
+      style={[styles.frame, styles.pickerFrame]}
+    >
+      <Text variant="reading" color={isPlaceholder ? 'muted' : 'ink'} style={styles.value}>
         {valueText}
       </Text>
       <Icon icon={icon} color="muted" size={18} />
@@ -89,7 +101,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: 16,
     borderWidth: 1,
     borderRadius: CONTROL_RADIUS,
-    borderColor: colors.line,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.ink },
@@ -110,5 +122,7 @@ const useStyles = createStyles((colors) => ({
   compactFrame: { minHeight: 0, paddingHorizontal: 4, borderRadius: 12, backgroundColor: colors.background },
   compactInput: { minHeight: MIN_TARGET_SIZE, paddingVertical: 8, textAlign: 'center' },
   multiline: { minHeight: 132, textAlignVertical: 'top' },
+  // Leaves room for a date with its year in half of a small phone's width.
+  pickerFrame: { gap: 0, paddingRight: 12 },
   value: { flex: 1, paddingVertical: 8 },
 }));

@@ -49,8 +49,10 @@ export function Footnote({
   color?: ColorName;
 }): ReactNode {
   return (
-    <Row gap={4} justify="center" style={{ flexShrink: 1 }}>
-      <Icon icon={icon} color={color} size={14} />
+    <Row gap={4} align="flex-start" justify="center" style={{ flexShrink: 1 }}>
+      <Column style={{ marginTop: 2 }}>
+        <Icon icon={icon} color={color} size={14} />
+      </Column>
       <Text variant="caption" color={color} style={{ flexShrink: 1 }}>
         {text}
       </Text>

@@ -107,7 +107,7 @@ export function ListScreen<Item>({
 
 const useStyles = createStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.background },
-  content: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: SCREEN_PADDING },
-  scrollContent: { flexGrow: 1, gap: 12 },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: SCREEN_PADDING },
+  scrollContent: { gap: 12 },
   footer: { gap: 8, padding: SCREEN_PADDING, paddingTop: 8, backgroundColor: colors.background },
 }));

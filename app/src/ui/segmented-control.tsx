@@ -7,6 +7,8 @@ import { Touchable } from './touchable';
 
 export function SegmentedControl<Value extends OptionValue>(props: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  // More than two labels fit on a small phone only if each segment takes its label's width.
+  const hasEqualWidths = props.options.length === 2;
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.track}>
       {props.options.map(({ value, label }) => (
@@ -15,9 +17,17 @@ export function SegmentedControl<Value extends OptionValue>(props: ChoiceProps<V
           role="radio"
           aria-checked={value === props.value}
           onPress={() => props.onChange(value)}
-          style={[styles.segment, value === props.value && styles.selected]}
+          style={[
+            styles.segment,
+            hasEqualWidths && styles.equalWidth,
+            value === props.value && styles.selected,
+          ]}
         >
-          <Text variant={value === props.value ? 'strong' : 'body'} align="center">
+          <Text
+            variant={value === props.value ? 'strong' : 'body'}
+            color={value === props.value ? 'ink' : 'muted'}
+            align="center"
+          >
             {label}
           </Text>
         </Touchable>
@@ -42,5 +52,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: CONTROL_RADIUS,
     borderColor: colors.line,
   },
+  equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.surface },
 }));

@@ -11,7 +11,7 @@ import { Sheet } from './sheet';
 export function Select<Value extends OptionValue>(props: ChoiceProps<Value>): ReactNode {
   const t = useStrings(commonStrings);
   const [isOpen, setIsOpen] = useState(false);
-  const valueText = props.options.find((option) => option.value === props.value)?.label ?? t('choose');
+  const selectedOption = props.options.find((option) => option.value === props.value);
 
   function selectValue(value: Value): unknown {
     setIsOpen(false);
@@ -22,7 +22,8 @@ export function Select<Value extends OptionValue>(props: ChoiceProps<Value>): Re
     <>
       <PickerButton
         label={props.label}
-        valueText={valueText}
+        valueText={selectedOption?.label ?? t('choose')}
+        isPlaceholder={!selectedOption}
         icon={ChevronDown}
         onPress={() => setIsOpen(true)}
       />

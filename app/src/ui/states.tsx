@@ -20,16 +20,18 @@ interface EmptyStateProps {
 /** Fills an area that has nothing to show, or failed to load, and says what to do next. */
 export function EmptyState({ icon, tone = 'neutral', title, message, action }: EmptyStateProps): ReactNode {
   return (
-    <Column style={styles.state}>
+    <Column gap={16} style={styles.state}>
       <IconTile icon={icon} tone={tone} size={64} />
-      <Text role="heading" variant="subheading" align="center">
-        {title}
-      </Text>
-      {message !== undefined && (
-        <Text color="muted" align="center">
-          {message}
+      <Column gap={4} style={styles.texts}>
+        <Text role="heading" variant="subheading" align="center">
+          {title}
         </Text>
-      )}
+        {message !== undefined && (
+          <Text color="muted" align="center">
+            {message}
+          </Text>
+        )}
+      </Column>
       {action && <Button variant="secondary" {...action} />}
     </Column>
   );
@@ -56,4 +58,5 @@ export function LoadingState({ message }: { message?: string }): ReactNode {
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24 },
+  texts: { width: '100%', maxWidth: 300 },
 });

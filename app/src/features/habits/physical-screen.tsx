@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { useToday } from '../../time/clock';
 import { Button, IconButton } from '../../ui/button';
+import { Chip } from '../../ui/chip';
 import { Header } from '../../ui/header';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -68,12 +69,7 @@ export function PhysicalScreen(): ReactNode {
         <Header
           title={t('module.physical')}
           trailing={
-            <Button
-              variant="secondary"
-              icon={Plus}
-              label={t('addWorkout')}
-              onPress={() => router.navigate('/workouts/new')}
-            />
+            <Chip icon={Plus} label={t('addWorkout')} onPress={() => router.navigate('/workouts/new')} />
           }
         />
       }

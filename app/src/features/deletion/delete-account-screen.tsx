@@ -66,6 +66,7 @@ function DeletionForm({ onBack, onExport }: { onBack?: () => void; onExport?: ()
         </>
       }
     >
+      <BillingWarning />
       <Card>
         <Text variant="strong">{consequences.data}</Text>
         {role === 'ambassador' && <Text color="muted">{consequences.clients}</Text>}
@@ -74,7 +75,6 @@ function DeletionForm({ onBack, onExport }: { onBack?: () => void; onExport?: ()
           <Button variant="secondary" icon={Download} label={t('exportFirst')} onPress={onExport} />
         )}
       </Card>
-      <BillingWarning />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ export const plateStrings = defineStrings({
     photoLabel: 'Photo of your plate',
     introTitle: 'Take a photo of your plate',
     introDetail: 'You get approximate portions and calories, and can correct them before saving.',
-    'tip.frame': 'From above, showing the whole plate',
+    'tip.frame': 'The whole plate, from above',
     'tip.light': 'In good light',
     privacy: 'Sent for analysis. Never posted.',
 

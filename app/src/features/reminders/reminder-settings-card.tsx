@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactNode } from 'react';
 import { useFormatters } from '../../i18n/formatters';
@@ -5,6 +6,7 @@ import { useStrings } from '../../i18n/strings';
 import { usePorts } from '../../ports/ports';
 import { ListCard } from '../../ui/card';
 import { DateTimeDialog } from '../../ui/date-time-input';
+import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { SwitchRow } from '../../ui/switch-row';
@@ -24,6 +26,7 @@ export function ReminderSettingsCard(): ReactNode {
     <>
       <ListCard>
         <SwitchRow
+          leading={<IconTile icon={Bell} tone="streak" />}
           label={t('dailyReminder')}
           description={t('dailyReminderDetail')}
           isOn={isEnabled}

@@ -34,7 +34,7 @@ export function GrowthCard({ growth }: { growth: MonthlyGrowth[] }): ReactNode {
         {growth.map(({ month, joinedCount, memberCount }, index) => {
           const isCurrentMonth = index === growth.length - 1;
           const height = (MAX_BAR_HEIGHT * memberCount) / maxMemberCount;
-          const backgroundColor = isCurrentMonth ? colors.mind : colors.mindTint;
+          const opacity = isCurrentMonth ? 1 : 0.35;
           const label = t('growthBar', {
             month: formatDate(month, 'monthAndYear'),
             memberCount,
@@ -45,7 +45,7 @@ export function GrowthCard({ growth }: { growth: MonthlyGrowth[] }): ReactNode {
               <Text variant="label" align="center" maxFontSizeMultiplier={1.2}>
                 {formatNumber(memberCount)}
               </Text>
-              <View style={[styles.bar, { height, backgroundColor }]} />
+              <View style={[styles.bar, { height, opacity, backgroundColor: colors.mind }]} />
               <Text variant={isCurrentMonth ? 'label' : 'caption'} align="center" maxFontSizeMultiplier={1.5}>
                 {formatDate(month, 'shortMonth')}
               </Text>

@@ -20,7 +20,7 @@ export const muscleStrings = defineStrings({
     setsByMuscle: 'Sets by muscle',
     notWorked: 'No sets: {{muscles}}.',
     countingRule: 'Each set counts toward its main muscle, Monday to Sunday.',
-    emptyWeek: 'No sets in this week. Log weights and the muscles you work will light up.',
+    emptyWeek: 'No sets this week. Log weights and the muscles you work will light up.',
     logWeights: 'Log weights',
     'muscle.chest': 'Chest',
     'muscle.back': 'Upper back',

@@ -14,7 +14,7 @@ import { useDeviceTime } from '../../time/clock';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Header } from '../../ui/header';
-import { Icon, IconTile } from '../../ui/icon';
+import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
@@ -90,15 +90,15 @@ function WorkoutDetails({ workout }: { workout: RecordOf<'workout'> }): ReactNod
 
   return (
     <Screen header={<Header title={title} trailing={actions} />} footer={<RepeatButton workout={workout} />}>
-      <Row>
-        <IconTile icon={getActivityIcon(workout.activity)} tone="body" />
-        <Column fill gap={0}>
-          <Text variant="subheading">
+      <Card tone="body">
+        <Column gap={8} align="center" style={{ paddingVertical: 8 }}>
+          <Icon icon={getActivityIcon(workout.activity)} color="body" size={48} />
+          <Text variant="heading" align="center">
             {getDayLabel(start.date)} · {formatTime(start.time)}
           </Text>
           {workout.source && <ImportLabel source={workout.source} />}
         </Column>
-      </Row>
+      </Card>
       <WorkoutStats workout={workout} />
       {workout.exercises?.map((exercise, index) => (
         <ExerciseSummary key={index} exercise={exercise} startedAt={workout.startedAt} />

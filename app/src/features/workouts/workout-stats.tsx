@@ -34,5 +34,5 @@ export function WorkoutStats({ workout }: { workout: Workout }): ReactNode {
   if (volume > 0)
     stats.push({ value: formatNumber(volume), label: t('stat.volume', { unit: units.weight.symbol }) });
 
-  return <StatTiles stats={stats} />;
+  return <StatTiles stats={stats.map((stat) => ({ ...stat, color: 'body' }))} />;
 }

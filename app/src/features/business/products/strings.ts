@@ -20,7 +20,7 @@ export const productStrings = defineStrings({
     'listPriceHint.asPaid': 'With IVA, as you pay it, and before your discount.',
     includesIva: 'The price I typed includes IVA',
     savedWithoutIva: 'It will be saved as {{price}} before IVA.',
-    daysSupply: 'Days that one lasts',
+    daysSupply: 'Days each one lasts',
     daysSupplyError: 'Type a whole number of days from {{min}} to {{max}}.',
     taxHint: 'Optional. Leave it empty to use your {{taxPct}}%, or type 0 if this product is exempt.',
     saveAndAddAnother: 'Save and add another',

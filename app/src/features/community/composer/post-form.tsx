@@ -50,8 +50,8 @@ export function PostForm(): ReactNode {
         hint={t('characterCount', lengths)}
         errorText={lengths.length > MAX_POST_LENGTH ? t('tooLong', lengths) : t('empty')}
       />
-      <MedalField value={medalCode ?? null} onChange={(code) => form.setValue('medalCode', code)} />
       <PhotosField value={photoIds} onChange={(ids) => form.setValue('photoIds', ids)} />
+      <MedalField value={medalCode ?? null} onChange={(code) => form.setValue('medalCode', code)} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { useRecords } from '../../../sync/record-queries';
 import { Button } from '../../../ui/button';
 import { CardSegment } from '../../../ui/card';
 import { Header } from '../../../ui/header';
+import { IconTile } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { ListScreen } from '../../../ui/screen';
 import { EmptyState } from '../../../ui/states';
@@ -39,8 +40,9 @@ export function CustomFoodsScreen(): ReactNode {
       renderItem={({ item: food, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === foods.length - 1}>
           <ListRow
+            leading={<IconTile icon={Bookmark} tone="body" size={40} />}
             title={food.name}
-            value={formatKcal(food.kcal)}
+            subtitle={formatKcal(food.kcal)}
             onPress={() => router.navigate(`/meals/foods/${food.id}`)}
           />
         </CardSegment>

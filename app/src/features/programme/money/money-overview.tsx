@@ -1,12 +1,14 @@
 import { getMonthRange } from '@triada/domain/time/calendar';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { useRecords } from '../../../sync/record-queries';
 import { useToday } from '../../../time/clock';
 import { Button } from '../../../ui/button';
 import { Card, ListCard } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { SectionHeader } from '../../../ui/section-header';
 import { GoalCard } from './goal-card';
@@ -39,6 +41,7 @@ export function MoneyOverview(): ReactNode {
           <MoneyEntryRow key={entry.id} entry={entry} />
         ))}
         <ListRow
+          leading={<Icon icon={Wallet} color="money" />}
           title={t('allEntries')}
           subtitle={t('allEntriesDetail')}
           onPress={() => router.navigate('/money')}

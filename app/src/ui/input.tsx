@@ -60,6 +60,11 @@ export function Input({
   );
 }
 
+/** Wraps a trailing icon button, so that its icon aligns with the input's padding. */
+export function InputAccessory({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().accessory}>{children}</View>;
+}
+
 interface PickerButtonProps {
   label: string;
   valueText: string;
@@ -122,6 +127,7 @@ const useStyles = createStyles((colors) => ({
   compactFrame: { minHeight: 0, paddingHorizontal: 4, borderRadius: 12, backgroundColor: colors.background },
   compactInput: { minHeight: MIN_TARGET_SIZE, paddingVertical: 8, textAlign: 'center' },
   multiline: { minHeight: 132, textAlignVertical: 'top' },
+  accessory: { marginLeft: -8, marginRight: -12 },
   // Leaves room for a date with its year in half of a small phone's width.
   pickerFrame: { gap: 0, paddingRight: 12 },
   value: { flex: 1, paddingVertical: 8 },

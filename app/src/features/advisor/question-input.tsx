@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useStrings } from '../../i18n/strings';
 import { IconButton } from '../../ui/button';
-import { Input } from '../../ui/input';
+import { Input, InputAccessory } from '../../ui/input';
 import { advisorStrings } from './strings';
 
 export function QuestionInput({ onSubmit }: { onSubmit: (question: string) => Promise<void> }): ReactNode {
@@ -25,7 +25,11 @@ export function QuestionInput({ onSubmit }: { onSubmit: (question: string) => Pr
       value={text}
       maxLength={MAX_QUESTION_LENGTH}
       enterKeyHint="send"
-      trailing={<IconButton icon={Send} label={t('send')} onPress={submitQuestion} />}
+      trailing={
+        <InputAccessory>
+          <IconButton icon={Send} label={t('send')} onPress={submitQuestion} />
+        </InputAccessory>
+      }
       onChangeText={setText}
       onSubmitEditing={submitQuestion}
     />

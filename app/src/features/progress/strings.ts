@@ -44,7 +44,7 @@ export const progressStrings = defineStrings({
     chartLabel: '{{metric}} chart, from {{from}} to {{to}}',
     emptyRange: 'Nothing logged in this period.',
     showAll: 'See all {{total}} entries',
-    singlePoint: 'Your line appears with an entry on another day.',
+    singlePoint: 'Log another day to see your line.',
     photo: 'Photo',
     photoCount_one: '{{count}} photo',
     photoCount_other: '{{count}} photos',

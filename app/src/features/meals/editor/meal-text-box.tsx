@@ -3,12 +3,11 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
 import { IconButton } from '../../../ui/button';
 import { Field } from '../../../ui/field';
 import { Icon } from '../../../ui/icon';
-import { Input } from '../../../ui/input';
+import { Input, InputAccessory } from '../../../ui/input';
 import { mealStrings } from '../strings';
 import type { MealFormValues } from './meal-form';
 
@@ -41,7 +40,7 @@ export function MealTextBox({ form, error, autoFocus, accessory }: MealTextBoxPr
         label={t('food')}
         placeholder={t('foodPlaceholder')}
         leading={<Icon icon={Search} size={20} />}
-        trailing={<View style={styles.trailing}>{text === '' ? accessory : clearButton}</View>}
+        trailing={<InputAccessory>{text === '' ? accessory : clearButton}</InputAccessory>}
         autoFocus={autoFocus}
         autoCapitalize="none"
         enterKeyHint="done"
@@ -53,5 +52,3 @@ export function MealTextBox({ form, error, autoFocus, accessory }: MealTextBoxPr
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ trailing: { marginLeft: -8, marginRight: -12 } });

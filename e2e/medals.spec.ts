@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { openPath, signIn } from '@triada/dev/preview/browser';
+import { waitForIdleDatabase } from '@triada/dev/preview/database-activity';
 import { buildCompleteDays } from '@triada/domain/testing/fixtures';
 import { blockApi, clickButton, expectText, getButton, getDate, openTab } from './support/app';
 import { test } from './support/fixtures';
-import { waitForIdleDatabase } from './support/restart';
 import { getLastShare } from './support/share';
 import { logWalk } from './support/workouts';
 

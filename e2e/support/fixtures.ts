@@ -2,12 +2,12 @@ import { test as base, expect } from '@playwright/test';
 import { seedDemoData } from '@triada/dev/demo/seed';
 import { uploadChanges } from '@triada/dev/devices/headless-device';
 import { PHONE_CONTEXT_OPTIONS } from '@triada/dev/preview/browser';
+import { trackDatabaseActivity } from '@triada/dev/preview/database-activity';
 import { startPreviewStack } from '@triada/dev/preview/preview-stack';
 import { createAccount } from '@triada/dev/server/create-account';
 import { waitForStableDate } from '@triada/dev/testing/midnight';
 import { buildCreate } from '@triada/domain/sync/changes';
 import { buildProfile } from '@triada/domain/testing/fixtures';
-import { trackDatabaseActivity } from './restart';
 
 function collectConsoleProblems(context, problems) {
   context.on('weberror', (webError) => problems.push(webError.error().stack));

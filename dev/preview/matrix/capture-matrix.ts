@@ -5,8 +5,16 @@ import { uniq } from 'es-toolkit';
 import type { DemoAccounts } from '../../demo/demo-accounts';
 import type { RouteVisit } from '../../demo/route-visits';
 import { createAccount } from '../../server/create-account';
-import { openPath, PHONE_CONTEXT_OPTIONS, replacePath, signIn, submitSignIn, waitForScreen } from '../browser';
+import {
+  openPath,
+  PHONE_CONTEXT_OPTIONS,
+  replacePath,
+  signIn,
+  submitSignIn,
+  waitForScreen,
+} from '../browser';
 import { captureScreen, getScreenName } from '../capture-screen';
+import { trackDatabaseActivity, waitForIdleDatabase } from '../database-activity';
 import type { PreviewStack } from '../preview-stack';
 import type { Screenshot } from './contact-sheet';
 import { openOnboardingSteps } from './onboarding-steps';
@@ -35,6 +43,7 @@ async function captureVariants(page: Page, screenName: string): Promise<NamedScr
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
+      await waitForIdleDatabase(page);
       await waitForScreen(page);
       screenshots.push({ ...viewport, screenName, image: await captureScreen(page) });
     }
@@ -42,16 +51,22 @@ async function captureVariants(page: Page, screenName: string): Promise<NamedScr
   return screenshots;
 }
 
-function openPage({ browser, stack }: MatrixOptions, locale: Locale): Promise<Page> {
-  return browser.newPage({
+async function openPage({ browser, stack }: MatrixOptions, locale: Locale): Promise<Page> {
+  const page = await browser.newPage({
     ...PHONE_CONTEXT_OPTIONS,
     baseURL: stack.appUrl,
     locale: LANGUAGE_TAGS[locale],
     reducedMotion: 'reduce',
   });
+  await trackDatabaseActivity(page.context());
+  return page;
 }
 
-async function captureRole(options: MatrixOptions, role: Role | null, locale: Locale): Promise<NamedScreenshot[]> {
+async function captureRole(
+  options: MatrixOptions,
+  role: Role | null,
+  locale: Locale,
+): Promise<NamedScreenshot[]> {
   const page = await openPage(options, locale);
   if (role === null) {
     await openPath(page, '/welcome');

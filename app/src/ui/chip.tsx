@@ -25,7 +25,7 @@ export function Chip({ label, onPress, icon, role = 'button', isSelected }: Chip
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, visibleIcon && styles.withIcon, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected]}
     >
       {visibleIcon && <Icon icon={visibleIcon} color={color} size={16} />}
       <Text variant="strong" color={color} style={styles.label}>
@@ -61,17 +61,18 @@ const useStyles = createStyles((colors) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 4,
+    minWidth: 64,
     maxWidth: '100%',
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: 16,
+    paddingHorizontal: 12,
     paddingVertical: 4,
     borderWidth: 1,
     borderRadius: MIN_TARGET_SIZE / 2,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  withIcon: { paddingHorizontal: 12 },
   selected: { borderColor: colors.ink, backgroundColor: colors.ink },
   label: { flexShrink: 1 },
 }));

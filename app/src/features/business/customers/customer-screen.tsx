@@ -78,11 +78,13 @@ function CustomerPage({ customer, customers }: { customer: Customer; customers: 
       ListHeaderComponent={<CustomerOverview customer={customer} />}
       ListEmptyComponent={ledger && <Text color="muted">{t('noHistory')}</Text>}
       ListFooterComponent={
-        <Column style={{ paddingTop: 12 }}>
-          {canEdit && <JoinCard customer={customer} customers={customers} />}
-          {canEdit && <ArchiveCard customer={customer} />}
-          {customer.client && <RemoveClientButton client={customer.client} onRemoved={navigateBack} />}
-        </Column>
+        ledger && (
+          <Column style={{ paddingTop: 12 }}>
+            {canEdit && <JoinCard customer={customer} customers={customers} />}
+            {canEdit && <ArchiveCard customer={customer} />}
+            {customer.client && <RemoveClientButton client={customer.client} onRemoved={navigateBack} />}
+          </Column>
+        )
       }
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>

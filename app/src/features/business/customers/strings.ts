@@ -58,7 +58,7 @@ export const customerStrings = defineStrings({
     stillOwes: 'Still owed after this',
     paymentSaved: 'Payment saved',
     supplies: 'Products',
-    runsOutOn: 'Lasts until {{date}}',
+    runsOutOn: 'Until {{date}}',
     sellProductAgain: 'Sell {{name}} again',
     history: 'Purchases and payments',
     noHistory: 'No purchases yet.',

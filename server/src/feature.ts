@@ -22,7 +22,7 @@ export interface ServerFeature {
   registerRoutes?: (router: Router, context: ServerContext) => void;
   createRecordListeners?: (context: ServerContext) => RecordListener[];
   /** Replayed before the server accepts requests. */
-  ledger?: Ledger;
+  ledgers?: Ledger[];
   /** Purges expired data, in a system transaction. Must be idempotent. */
   sweep?: (tx: Transaction, context: ServerContext) => Promise<void>;
 }

@@ -8,7 +8,7 @@ import { runAsSystem } from './db/transactions';
 import type { ServerContext } from './feature';
 import { convertAccountRow, loadAccount, OWN_ACCOUNT_QUERY } from './features/accounts/load-account';
 import { recordOpen } from './features/invites/user-status';
-import { SERVER_FEATURES } from './features/registry';
+import { LEDGERS, SERVER_FEATURES } from './features/registry';
 import { createAccessTokens } from './http/access-tokens';
 import { registerErrorHandlers, sendErrorResponse } from './http/error-handlers';
 import { registerHealthRoutes } from './http/health-routes';
@@ -98,9 +98,7 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
   for (const feature of SERVER_FEATURES) feature.registerRoutes?.(router, context);
 
   server.addHook('onReady', async () => {
-    for (const { ledger } of SERVER_FEATURES) {
-      if (ledger) await replayLedger(db, config, ledger, ports.getNow());
-    }
+    for (const ledger of LEDGERS) await replayLedger(db, config, ledger, ports.getNow());
   });
   return server;
 }

@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Transaction } from './db/database';
+import { sweepLedger } from './db/ledger';
 import type { ServerContext, ServerFeature } from './feature';
-import { SERVER_FEATURES } from './features/registry';
+import { LEDGERS, SERVER_FEATURES } from './features/registry';
 import { schedulePeriodicJob } from './periodic-job';
 
 const SWEEP_INTERVAL_MS = 15 * 60_000;
@@ -11,6 +12,10 @@ type SweepStep = NonNullable<ServerFeature['sweep']>;
 
 async function sweepRateLimits(tx: Transaction, { ports }: ServerContext): Promise<void> {
   await tx.deleteFrom('rate_limits').where('expires_at', '<=', ports.getNow()).execute();
+}
+
+async function sweepLedgers(_tx: Transaction, { config, ports }: ServerContext): Promise<void> {
+  for (const ledger of LEDGERS) await sweepLedger(config, ledger, ports.getNow());
 }
 
 /** Does nothing while another process runs the same step. */
@@ -28,7 +33,7 @@ function runStep(context: ServerContext, step: SweepStep, stepIndex: number): Pr
 
 /** Purges expired data. Each step has its own transaction, so that a failure doesn't affect the others. */
 export async function runSweep(context: ServerContext, signal?: AbortSignal): Promise<void> {
-  const steps = [sweepRateLimits, ...SERVER_FEATURES.flatMap((feature) => feature.sweep ?? [])];
+  const steps = [sweepRateLimits, sweepLedgers, ...SERVER_FEATURES.flatMap((feature) => feature.sweep ?? [])];
   for (const [stepIndex, step] of steps.entries()) {
     if (signal?.aborted) return;
     try {

@@ -6,7 +6,10 @@ import type { Generated } from 'kysely';
 export interface UsersTable {
   id: Generated<string>;
   email: string;
-  password_hash: string;
+  /** Null if a restored backup held a password that has been replaced since. */
+  password_hash: string | null;
+  /** Random, and changes with the password, so that a ledger can name a password without its hash. */
+  password_id: Generated<string>;
   name: string;
   role: Generated<Role>;
   created_at: Date;

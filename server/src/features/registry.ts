@@ -30,3 +30,5 @@ export const SERVER_FEATURES: ServerFeature[] = [
   teamFeature,
   subscriptionsFeature,
 ];
+
+export const LEDGERS = SERVER_FEATURES.flatMap((feature) => feature.ledgers ?? []);

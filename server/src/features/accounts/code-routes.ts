@@ -5,6 +5,7 @@ import type { Router } from '../../http/router';
 import { createEmailCode, redeemEmailCode } from './email-codes';
 import { hashPassword } from './passwords';
 import { AUTH_IP_LIMIT, CODE_BURST_LIMIT, CODE_DAILY_LIMIT, SIGN_IN_LIMIT } from './rate-limits';
+import { replacePassword } from './replace-password';
 import { createSession } from './sessions';
 import { CODE_MAIL_STRINGS } from './strings';
 
@@ -66,14 +67,9 @@ export function registerCodeRoutes(router: Router, context: ServerContext): void
     await rateLimiter.resetCount(SIGN_IN_LIMIT, email);
     const passwordHash = await hashPassword(password);
     return runAsSystem('reset-password', async (tx) => {
-      const user = await tx
-        .updateTable('users')
-        .set({ password_hash: passwordHash })
-        .where('email', '=', email)
-        .returning('id')
-        .executeTakeFirstOrThrow(() => createEndpointError(resetPasswordEndpoint, 'invalid_code'));
-      await tx.deleteFrom('sessions').where('user_id', '=', user.id).execute();
-      return createSession(tx, context, user.id);
+      const userId = await replacePassword(tx, context, email, passwordHash);
+      if (userId === null) throw createEndpointError(resetPasswordEndpoint, 'invalid_code');
+      return createSession(tx, context, userId);
     });
   });
 }

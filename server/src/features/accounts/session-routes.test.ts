@@ -5,9 +5,9 @@ import { refreshEndpoint, signInEndpoint, signOutEndpoint } from '@triada/domain
 import { syncEndpoint } from '@triada/domain/sync/protocol';
 import { MS_PER_DAY } from '@triada/domain/time/calendar';
 import { decodeJwt } from 'jose';
-import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { runSweep } from '../../sweep';
+import { countLockWaiters } from '../../testing/lock-waiters';
 import { grantModeratorRole } from './grant-moderator';
 
 const server = await startTestServer();
@@ -24,20 +24,13 @@ function pullRecords(user) {
   return server.callEndpoint(syncEndpoint, { user, input: { cursor: null, saves: [] } });
 }
 
-async function countLockWaiters() {
-  const { rows } = await sql`
-    select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(server.db);
-  return rows.length;
-}
-
 test('a sign-in fails if a password reset commits after the old password was verified', async () => {
   const { account } = await server.createUser();
   let signInResult;
   await server.db.transaction().execute(async (tx) => {
     await tx.selectFrom('users').select('id').where('id', '=', account.id).forUpdate().execute();
     signInResult = signIn(account.email, DEV_PASSWORD).catch((error) => error);
-    await expect.poll(countLockWaiters, { timeout: 10_000 }).toBe(1);
+    await expect.poll(() => countLockWaiters(server.db), { timeout: 10_000 }).toBe(1);
     await tx.updateTable('users').set({ password_hash: 'new hash' }).where('id', '=', account.id).execute();
   });
   expect(await signInResult).toMatchObject({ code: 'invalid_credentials' });

@@ -25,7 +25,7 @@ export function registerSessionRoutes(router: Router, context: ServerContext): v
   });
 
   router.addPublicRoute(signOutEndpoint, async ({ input }) => {
-    await runAsSystem('sign-out', (tx) => revokeSession(tx, input.refreshToken));
+    await runAsSystem('sign-out', (tx) => revokeSession(tx, context, input.refreshToken));
     return {};
   });
 }

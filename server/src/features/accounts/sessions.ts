@@ -1,7 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Credentials } from '@triada/domain/accounts/endpoints';
 import { MS_PER_DAY } from '@triada/domain/time/calendar';
+import { sql } from 'kysely';
+import { z } from 'zod';
 import type { Transaction } from '../../db/database';
+import { appendToLedger, type Ledger } from '../../db/ledger';
 import type { ServerContext } from '../../feature';
 import { loadAccount } from './load-account';
 
@@ -64,6 +67,31 @@ export async function refreshSession(
   return claims ? context.accessTokens.signToken(claims) : null;
 }
 
-export async function revokeSession(tx: Transaction, refreshToken: string): Promise<void> {
-  await tx.deleteFrom('sessions').where('refresh_token_hash', '=', hashRefreshToken(refreshToken)).execute();
+export const REVOKED_SESSIONS_LEDGER: Ledger = {
+  name: 'revoked-sessions',
+  entrySchema: z.uuid(),
+  isPermanent: false,
+  async applyEntries(tx, sessionIds) {
+    await sql`delete from sessions where id = any (${sessionIds}::uuid[])`.execute(tx);
+  },
+};
+
+export async function revokeSession(
+  tx: Transaction,
+  { config, logger, ports }: ServerContext,
+  refreshToken: string,
+): Promise<void> {
+  const session = await tx
+    .deleteFrom('sessions')
+    .where('refresh_token_hash', '=', hashRefreshToken(refreshToken))
+    .returning('id')
+    .executeTakeFirst();
+  if (!session) return;
+
+  try {
+    await appendToLedger(config, REVOKED_SESSIONS_LEDGER, session.id, ports.getNow());
+  } catch (error) {
+    // A device signs out whatever the response is, so a rollback would leave its session live.
+    logger.error(error, `Appending sessionId=${session.id} to the ledger failed`);
+  }
 }

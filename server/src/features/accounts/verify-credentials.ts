@@ -21,8 +21,8 @@ export async function verifyCredentials(
   const user = await runAsSystem('verify-credentials', (tx) =>
     tx.selectFrom('users').select(['id', 'password_hash']).where('email', '=', email).executeTakeFirst(),
   );
-  const isPasswordValid = await verifyPassword(password, user?.password_hash);
-  if (!user || !isPasswordValid) return null;
+  const isPasswordValid = await verifyPassword(password, user?.password_hash ?? undefined);
+  if (!user?.password_hash || !isPasswordValid) return null;
 
   await rateLimiter.resetCount(SIGN_IN_LIMIT, email);
   return { id: user.id, passwordHash: user.password_hash };

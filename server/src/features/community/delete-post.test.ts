@@ -1,15 +1,10 @@
 import { expect, test } from 'vitest';
-import { replayLedger } from '../../db/ledger';
-import { communityFeature } from './feature';
+import { backUpDatabase, restartServer, restoreDatabase } from '../../testing/backups';
 import { startCommunityServer } from './testing/community-server';
 
 const server = await startCommunityServer();
 const author = await server.createAuthor();
 const reader = await server.createUser();
-
-function replayDeletions() {
-  return replayLedger(server.db, server.context.config, communityFeature.ledger, new Date());
-}
 
 test('a deleted post leaves the feed', async () => {
   const postId = await server.createPost(author);
@@ -32,20 +27,17 @@ test('an author can delete a hidden post', async () => {
 });
 
 test('a deleted post stays deleted after a restore from backup', async () => {
-  const post = { id: await server.createPost(author), author_id: author.account.id, text: 'Hello' };
-  await server.deletePost(author, post.id);
-  await server.db
-    .insertInto('posts')
-    .values({ ...post, created_at: new Date() })
-    .execute();
-  await replayDeletions();
-  expect(await server.findPost(reader, post.id)).toBeUndefined();
+  const postId = await server.createPost(author);
+  const backup = await backUpDatabase(server);
+  await server.deletePost(author, postId);
+  await restoreDatabase(server, backup);
+  expect(await server.findPost(reader, postId)).toBeUndefined();
 });
 
 test("a request to delete a reported post does not put another user's post in the ledger", async () => {
   const postId = await server.createPost(author);
   await server.reportPost(reader, postId, 'abuse');
   await server.deletePost(reader, postId);
-  await replayDeletions();
+  await restartServer(server);
   expect(await server.findPost(author, postId)).toBeDefined();
 });

@@ -1,5 +1,6 @@
 import { createCommonError } from '@triada/domain/api/api-error';
 import { sql } from 'kysely';
+import { z } from 'zod';
 import { appendToLedger, type Ledger } from '../../db/ledger';
 import type { ServerContext } from '../../feature';
 import type { UserSession } from '../../http/router';
@@ -9,7 +10,9 @@ import { lockPost } from './visible-posts';
 /** Keeps a restored backup from publishing a post that its author deleted. The sweep purges its photos. */
 export const DELETED_POSTS_LEDGER: Ledger = {
   name: 'deleted-posts',
-  async applyIds(tx, postIds) {
+  entrySchema: z.uuid(),
+  isPermanent: true,
+  async applyEntries(tx, postIds) {
     await sql`delete from posts where id = any (${postIds}::uuid[])`.execute(tx);
   },
 };
@@ -32,7 +35,7 @@ export async function deletePost(
 
     const locations = await detachPhotos(tx, postId);
     await tx.deleteFrom('posts').where('id', '=', postId).execute();
-    await appendToLedger(context.config, DELETED_POSTS_LEDGER, postId);
+    await appendToLedger(context.config, DELETED_POSTS_LEDGER, postId, context.ports.getNow());
     return locations;
   });
   for (const location of photoLocations) await tryDeletePhoto(context, location);

@@ -1,4 +1,5 @@
 import type { ServerFeature } from '../../feature';
+import { BLOCKS_LEDGER } from './blocks';
 import { DELETED_POSTS_LEDGER } from './delete-post';
 import { registerMembershipRoutes } from './membership';
 import { registerPostPhotoRoutes } from './photo-routes';
@@ -13,6 +14,6 @@ export const communityFeature: ServerFeature = {
     registerPostPhotoRoutes(router, context);
     registerSafetyRoutes(router, context);
   },
-  ledger: DELETED_POSTS_LEDGER,
+  ledgers: [DELETED_POSTS_LEDGER, BLOCKS_LEDGER],
   sweep: sweepPostPhotos,
 };

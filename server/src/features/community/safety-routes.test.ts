@@ -1,5 +1,6 @@
 import { listBlocksEndpoint, reportPostEndpoint, setBlockEndpoint } from '@triada/domain/community/endpoints';
 import { expect, test } from 'vitest';
+import { backUpDatabase, restartServer, restoreDatabase } from '../../testing/backups';
 import { startCommunityServer } from './testing/community-server';
 
 const server = await startCommunityServer();
@@ -55,6 +56,34 @@ test('one unblock lifts a repeated block', async () => {
   const user = await server.createUser();
   const postId = await server.createPost(author);
   for (const isBlocked of [true, true, false]) await setBlock(user, author, isBlocked);
+  expect(await server.findPost(user, postId)).toBeDefined();
+});
+
+test('a block stays in force after a restore from backup', async () => {
+  const user = await server.createUser();
+  const postId = await server.createPost(author);
+  const backup = await backUpDatabase(server);
+  await setBlock(user, author);
+  await restoreDatabase(server, backup);
+  expect(await server.findPost(user, postId)).toBeUndefined();
+});
+
+test('a restore skips the block of an author whose account is newer than the backup', async () => {
+  const user = await server.createUser();
+  const backup = await backUpDatabase(server);
+  const newAuthor = await server.createAuthor();
+  await server.createPost(newAuthor);
+  await setBlock(user, newAuthor);
+  await restoreDatabase(server, backup);
+  expect(await server.callEndpoint(listBlocksEndpoint, { user })).toEqual({ authors: [] });
+});
+
+test('a lifted block stays lifted after a restart', async () => {
+  const user = await server.createUser();
+  const postId = await server.createPost(author);
+  await setBlock(user, author, true);
+  await setBlock(user, author, false);
+  await restartServer(server);
   expect(await server.findPost(user, postId)).toBeDefined();
 });
 

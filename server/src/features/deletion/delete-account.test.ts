@@ -60,12 +60,21 @@ describe('what remains', () => {
     expect(await listTablesContaining(values)).toEqual(['deleted_accounts']);
   });
 
-  test('the data directory keeps nothing but the id in the ledger', async () => {
+  test('the data directory keeps nothing but ledger entries', async () => {
     const { user } = await createPopulatedAccount(server);
     const paths = await listPathsContaining(user.account.id);
     expect(paths.filter((path) => path.endsWith('.jpg'))).toHaveLength(4);
 
     await requestDeletion(user);
+    const remainingPaths = await listPathsContaining(user.account.id);
+    expect(remainingPaths.filter((path) => !path.startsWith('ledgers'))).toEqual([]);
+  });
+
+  test('only the entry in deleted-accounts outlives the backups', async () => {
+    const { user } = await createPopulatedAccount(server);
+    await requestDeletion(user);
+    server.advanceClock(31 * MS_PER_DAY);
+    await runSweep(server.context);
     expect(await listPathsContaining(user.account.id)).toEqual([getLedgerPath(user.account.id)]);
   });
 

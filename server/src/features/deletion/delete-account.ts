@@ -1,5 +1,6 @@
 import { MS_PER_DAY } from '@triada/domain/time/calendar';
 import { sql } from 'kysely';
+import { z } from 'zod';
 import type { Transaction } from '../../db/database';
 import { appendToLedger, type Ledger } from '../../db/ledger';
 import type { ServerContext } from '../../feature';
@@ -32,7 +33,12 @@ async function deleteAccountRows(tx: Transaction, userIds: string[], now: Date):
 }
 
 /** Keeps a restored backup from bringing a deleted account back. */
-export const DELETED_ACCOUNTS_LEDGER: Ledger = { name: 'deleted-accounts', applyIds: deleteAccountRows };
+export const DELETED_ACCOUNTS_LEDGER: Ledger = {
+  name: 'deleted-accounts',
+  entrySchema: z.uuid(),
+  isPermanent: true,
+  applyEntries: deleteAccountRows,
+};
 
 async function purgePhotos({ config, logger }: ServerContext, userId: string): Promise<void> {
   try {
@@ -43,11 +49,12 @@ async function purgePhotos({ config, logger }: ServerContext, userId: string): P
 }
 
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
+  const now = context.ports.getNow();
   await context.runAsSystem('delete-account', async (tx) => {
     // A running sync locks records and then the user, which would deadlock with the cascade.
     await acquireSyncLock(tx, userId);
-    await deleteAccountRows(tx, [userId], context.ports.getNow());
-    await appendToLedger(context.config, DELETED_ACCOUNTS_LEDGER, userId);
+    await deleteAccountRows(tx, [userId], now);
+    await appendToLedger(context.config, DELETED_ACCOUNTS_LEDGER, userId, now);
   });
   await purgePhotos(context, userId);
 }

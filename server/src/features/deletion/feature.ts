@@ -26,6 +26,6 @@ export const deletionFeature: ServerFeature = {
 
     registerDeletionPage(router, context);
   },
-  ledger: DELETED_ACCOUNTS_LEDGER,
+  ledgers: [DELETED_ACCOUNTS_LEDGER],
   sweep: sweepDeletedAccounts,
 };

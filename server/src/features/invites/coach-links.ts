@@ -1,6 +1,7 @@
 import type { Role } from '@triada/domain/accounts/account';
 import { createCommonError } from '@triada/domain/api/api-error';
 import { sql } from 'kysely';
+import { z } from 'zod';
 import type { Transaction } from '../../db/database';
 import type { Ledger } from '../../db/ledger';
 
@@ -54,4 +55,9 @@ export async function endLinks(tx: Transaction, linkIds: string[], now: Date): P
 }
 
 /** Keeps a restored backup from showing a client's status to a coach whom she has left. */
-export const ENDED_LINKS_LEDGER: Ledger = { name: 'ended-coach-links', applyIds: endLinks };
+export const ENDED_LINKS_LEDGER: Ledger = {
+  name: 'ended-coach-links',
+  entrySchema: z.uuid(),
+  isPermanent: true,
+  applyEntries: endLinks,
+};

@@ -14,5 +14,5 @@ export const invitesFeature: ServerFeature = {
     registerAppLinkFiles(router, context.config);
   },
   createRecordListeners: () => [updateStreak],
-  ledger: ENDED_LINKS_LEDGER,
+  ledgers: [ENDED_LINKS_LEDGER],
 };

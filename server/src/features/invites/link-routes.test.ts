@@ -1,6 +1,3 @@
-import { rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { startDevServer } from '@triada/dev/server/dev-server';
 import { startPlan } from '@triada/dev/store/plans';
 import {
   dismissRemovalNoticeEndpoint,
@@ -8,11 +5,11 @@ import {
   getOwnStatusEndpoint,
   leaveCoachEndpoint,
 } from '@triada/domain/invites/endpoints';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
+import { backUpDatabase, breakLedgerDirectory, restoreDatabase } from '../../testing/backups';
 import { startRelationshipServer } from './testing/relationship-server';
 
 const server = await startRelationshipServer({ environment: { LOG_LEVEL: 'silent' } });
-const dataDirectory = server.context.config.DATA_DIRECTORY;
 let coach;
 let client;
 
@@ -64,29 +61,15 @@ test.each([
   ['a removal', () => server.removeClient(coach, client)],
   ['a move', async () => server.redeemCode(client, (await server.createCoach()).inviteCode)],
   ['an ambassador plan', () => startPlan(server, client, 'amb_basic')],
-])('a link ended by %s, and revived by a restore, ends again at start', async (_cause, endLink) => {
-  const clientId = client.account.id;
-  const backupRow = await server.db
-    .selectFrom('coach_links')
-    .selectAll()
-    .where('client_id', '=', clientId)
-    .executeTakeFirst();
+])('a link ended by %s stays ended after a restore from backup', async (_cause, endLink) => {
+  const backup = await backUpDatabase(server);
   await endLink();
-  await server.db.deleteFrom('coach_links').where('client_id', '=', clientId).execute();
-  await server.db.insertInto('coach_links').values(backupRow).execute();
-  expect(await server.listClients(coach)).toHaveLength(1);
-
-  const restartedServer = await startDevServer({ databaseUrl: server.databaseUrl, dataDirectory });
-  await restartedServer.close();
+  await restoreDatabase(server, backup);
   expect(await server.listClients(coach)).toEqual([]);
 });
 
 test('a move that cannot write the ledger keeps the old link', async () => {
-  const ledgersPath = join(dataDirectory, 'ledgers');
-  await rename(ledgersPath, `${ledgersPath}.saved`);
-  await writeFile(ledgersPath, 'not a directory');
-  onTestFinished(() => rm(ledgersPath).then(() => rename(`${ledgersPath}.saved`, ledgersPath)));
-
+  await breakLedgerDirectory(server);
   await expect(server.redeemCode(client, (await server.createCoach()).inviteCode)).rejects.toThrow(
     'status=5',
   );

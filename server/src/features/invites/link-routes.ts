@@ -61,7 +61,7 @@ export function registerLinkRoutes(router: Router, { config, runAsSystem }: Serv
 
       await endLinks(tx, [link.id], now);
       await tx.updateTable('users').set({ has_removal_notice: true }).where('id', '=', clientId).execute();
-      await appendToLedger(config, ENDED_LINKS_LEDGER, link.id);
+      await appendToLedger(config, ENDED_LINKS_LEDGER, link.id, now);
     });
     return {};
   });
@@ -80,7 +80,7 @@ export function registerLinkRoutes(router: Router, { config, runAsSystem }: Serv
       if (!link) return;
 
       await endLinks(tx, [link.id], now);
-      await appendToLedger(config, ENDED_LINKS_LEDGER, link.id);
+      await appendToLedger(config, ENDED_LINKS_LEDGER, link.id, now);
     });
     return {};
   });

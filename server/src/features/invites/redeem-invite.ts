@@ -76,7 +76,7 @@ async function linkClient(
     .values({ client_id: user.userId, ambassador_id: owner.id, created_at: now })
     .execute();
   await updateUser.set({ role: 'client', referrer_id: null, has_removal_notice: false }).execute();
-  if (user.link) await appendToLedger(config, ENDED_LINKS_LEDGER, user.link.id);
+  if (user.link) await appendToLedger(config, ENDED_LINKS_LEDGER, user.link.id, now);
   return 'linked';
 }
 

@@ -1,11 +1,16 @@
 // Each action is logged in the transaction that applies it. One that changes nothing, such as a retry, is not.
 import { createCommonError } from '@triada/domain/api/api-error';
+import { REPORT_REASONS } from '@triada/domain/community/post';
 import type { LogEntry, Review } from '@triada/domain/moderation/endpoints';
+import type { Config } from '../../config';
 import type { Transaction } from '../../db/database';
+import { appendToLedger, removeFromLedger } from '../../db/ledger';
 import { lockPost } from '../community/visible-posts';
+import { BANS_LEDGER, formatHiddenPostEntry, HIDDEN_POSTS_LEDGER } from './ledgers';
 
 export interface ModerationContext {
   tx: Transaction;
+  config: Config;
   moderatorId: string;
   now: Date;
 }
@@ -34,7 +39,7 @@ async function closeReports(tx: Transaction, postId: string): Promise<boolean> {
 }
 
 export async function reviewPost(context: ModerationContext, postId: string, review: Review): Promise<void> {
-  const { tx } = context;
+  const { tx, config, now } = context;
   await lockPost(tx, postId);
   const post = await tx
     .selectFrom('posts')
@@ -51,6 +56,11 @@ export async function reviewPost(context: ModerationContext, postId: string, rev
   const isHidden = post.hidden_reason !== null;
   if (shouldHide === isHidden) return;
 
+  if (!shouldHide) {
+    // After a restore from backup, the ledger's reason may differ from the row's.
+    const entries = REPORT_REASONS.map((reason) => formatHiddenPostEntry(postId, reason));
+    await removeFromLedger(tx, config, HIDDEN_POSTS_LEDGER, entries);
+  }
   await tx
     .updateTable('posts')
     .set({ hidden_reason: shouldHide ? review.reason : null, has_hidden_notice: shouldHide })
@@ -58,14 +68,22 @@ export async function reviewPost(context: ModerationContext, postId: string, rev
     .execute();
   await closeReports(tx, postId);
   await logAction(context, review.action, post.author_id, postId);
+  if (shouldHide) {
+    await appendToLedger(config, HIDDEN_POSTS_LEDGER, formatHiddenPostEntry(postId, review.reason), now);
+  }
 }
 
 export async function setBan(context: ModerationContext, authorId: string, isBanned: boolean): Promise<void> {
-  const { numUpdatedRows } = await context.tx
+  const { tx, config, now } = context;
+  if (!isBanned) await removeFromLedger(tx, config, BANS_LEDGER, [authorId]);
+  const { numUpdatedRows } = await tx
     .updateTable('community_members')
-    .set({ banned_at: isBanned ? context.now : null })
+    .set({ banned_at: isBanned ? now : null })
     .where('user_id', '=', authorId)
     .where('banned_at', isBanned ? 'is' : 'is not', null)
     .executeTakeFirst();
-  if (numUpdatedRows > 0) await logAction(context, isBanned ? 'ban' : 'unban', authorId);
+  if (numUpdatedRows === 0n) return;
+
+  await logAction(context, isBanned ? 'ban' : 'unban', authorId);
+  if (isBanned) await appendToLedger(config, BANS_LEDGER, authorId, now);
 }

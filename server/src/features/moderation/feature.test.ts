@@ -1,5 +1,7 @@
 import { createModeratorAccount } from '@triada/dev/demo/demo-accounts';
+import { acceptRules } from '@triada/dev/server/community';
 import { dismissHiddenNoticeEndpoint, getMembershipEndpoint } from '@triada/domain/community/endpoints';
+import { REPORT_REASONS } from '@triada/domain/community/post';
 import {
   listBansEndpoint,
   listLogEndpoint,
@@ -7,7 +9,8 @@ import {
   reviewPostEndpoint,
   setBanEndpoint,
 } from '@triada/domain/moderation/endpoints';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { backUpDatabase, restartServer, restoreDatabase } from '../../testing/backups';
 import { startCommunityServer } from '../community/testing/community-server';
 
 const server = await startCommunityServer();
@@ -126,4 +129,61 @@ test('each action is logged once, even if repeated', async () => {
   expect(items).toMatchObject(
     ['unban', 'ban', 'restore', 'hide', 'dismiss'].map((action) => ({ action, ...names })),
   );
+});
+
+describe('after a restore from backup', () => {
+  test.each(REPORT_REASONS)('a post stays hidden for the reason %s', async (reason) => {
+    const backup = await backUpDatabase(server);
+    const input = { action: 'hide', reason };
+    await server.callEndpoint(reviewPostEndpoint, { user: moderator, params: { postId: post.id }, input });
+    await restoreDatabase(server, backup);
+    expect(await server.findPost(author, post.id, 'own')).toMatchObject({ hiddenReason: reason });
+  });
+
+  test("a hidden post's reports stay closed", async () => {
+    const backup = await backUpDatabase(server);
+    await reviewPost('hide');
+    await restoreDatabase(server, backup);
+    expect(await findInQueue('reported')).toBeUndefined();
+  });
+
+  test('a ban stays in force', async () => {
+    const backup = await backUpDatabase(server);
+    await setBan(true);
+    await restoreDatabase(server, backup);
+    await expect(server.createPost(author)).rejects.toMatchObject({ code: 'posting_banned' });
+  });
+
+  test('a ban stays in force for an author who accepted the rules after the backup', async () => {
+    const user = await server.createUser();
+    const backup = await backUpDatabase(server);
+    await acceptRules(server.url, user);
+    const params = { authorId: user.account.id };
+    await server.callEndpoint(setBanEndpoint, { user: moderator, params, input: { isBanned: true } });
+    await restoreDatabase(server, backup);
+    expect(await server.callEndpoint(getMembershipEndpoint, { user })).toMatchObject({ isBanned: true });
+  });
+});
+
+describe('after a restart', () => {
+  test('a post that was hidden and then restored stays visible', async () => {
+    await reviewPost('hide');
+    await reviewPost('restore');
+    await restartServer(server);
+    expect(await server.findPost(reader, post.id)).toBeDefined();
+  });
+
+  test('a dismissed notice stays dismissed', async () => {
+    await reviewPost('hide');
+    await server.callEndpoint(dismissHiddenNoticeEndpoint, { user: author });
+    await restartServer(server);
+    expect(await hasHiddenNotice()).toBe(false);
+  });
+
+  test('a lifted ban stays lifted', async () => {
+    await setBan(true);
+    await setBan(false);
+    await restartServer(server);
+    await expect(server.createPost(author)).resolves.toBeDefined();
+  });
 });

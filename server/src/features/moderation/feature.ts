@@ -9,10 +9,11 @@ import {
 import type { ServerFeature } from '../../feature';
 import type { UserSession } from '../../http/router';
 import { reviewPost, setBan, type ModerationContext } from './actions';
+import { BANS_LEDGER, HIDDEN_POSTS_LEDGER } from './ledgers';
 import { listBannedAuthors, listLogEntries, listQueue } from './queries';
 
 export const moderationFeature: ServerFeature = {
-  registerRoutes(router, { runAsSystem }) {
+  registerRoutes(router, { config, runAsSystem }) {
     /** Throws `not_allowed` unless the user is a moderator now. No row-level policy grants moderators anything. */
     async function runAsModerator<Result>(
       { runAsUser, now }: UserSession & { now: Date },
@@ -20,7 +21,7 @@ export const moderationFeature: ServerFeature = {
     ): Promise<Result> {
       const { id, role } = await runAsUser((_tx, actor) => Promise.resolve(actor));
       if (role !== 'moderator') throw createCommonError('not_allowed');
-      return runAsSystem('moderation', (tx) => callback({ tx, moderatorId: id, now }));
+      return runAsSystem('moderation', (tx) => callback({ tx, config, moderatorId: id, now }));
     }
 
     router.addUserRoute(listQueueEndpoint, (request) =>
@@ -47,4 +48,5 @@ export const moderationFeature: ServerFeature = {
       return {};
     });
   },
+  ledgers: [HIDDEN_POSTS_LEDGER, BANS_LEDGER],
 };

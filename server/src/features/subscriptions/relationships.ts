@@ -53,7 +53,7 @@ export async function promoteToAmbassador(
     .executeTakeFirst();
   const uplineId = link?.ambassador_id ?? user.referrer_id;
   if (uplineId !== null) await assignUpline(tx, userId, uplineId);
-  if (link) await appendToLedger(config, ENDED_LINKS_LEDGER, link.id);
+  if (link) await appendToLedger(config, ENDED_LINKS_LEDGER, link.id, now);
 }
 
 /**

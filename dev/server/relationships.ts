@@ -5,7 +5,7 @@ import {
   redeemInviteEndpoint,
   type RedeemOutcome,
 } from '@triada/domain/invites/endpoints';
-import { loadAccount } from '@triada/server/features/accounts/load-account';
+import { loadAccount } from '@triada/server/db/load-account';
 import { startPlan } from '../store/plans';
 import { createAccount, type AccountOptions } from './create-account';
 import type { DevServer } from './dev-server';

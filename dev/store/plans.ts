@@ -1,6 +1,6 @@
 import type { Credentials } from '@triada/domain/accounts/endpoints';
 import type { Plan } from '@triada/domain/subscriptions/plans';
-import { loadAccount } from '@triada/server/features/accounts/load-account';
+import { loadAccount } from '@triada/server/db/load-account';
 import { refreshPurchase } from '@triada/server/features/subscriptions/refresh-purchase';
 import type { DevServer } from '../server/dev-server';
 import type { StoreEvent } from './catalog';

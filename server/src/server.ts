@@ -6,7 +6,6 @@ import { openDatabase, DATABASE_TIMEOUTS } from './db/database';
 import { replayLedger } from './db/ledger';
 import { runAsSystem } from './db/transactions';
 import type { ServerContext } from './feature';
-import { convertAccountRow, loadAccount, OWN_ACCOUNT_QUERY } from './features/accounts/load-account';
 import { recordOpen } from './features/invites/user-status';
 import { LEDGERS, SERVER_FEATURES } from './features/registry';
 import { createAccessTokens } from './http/access-tokens';
@@ -88,13 +87,7 @@ export async function buildServer(config: Config, ports: Ports): Promise<Fastify
   const recordListeners = SERVER_FEATURES.flatMap(
     (feature) => feature.createRecordListeners?.(context) ?? [],
   );
-  registerSyncRoutes(router, {
-    accountQuery: OWN_ACCOUNT_QUERY,
-    convertAccountRow,
-    loadAccount,
-    recordListeners,
-    recordOpen,
-  });
+  registerSyncRoutes(router, { recordListeners, recordOpen });
   for (const feature of SERVER_FEATURES) feature.registerRoutes?.(router, context);
 
   server.addHook('onReady', async () => {

@@ -4,6 +4,8 @@ import { buildCreate, buildDelete, buildPatch } from '@triada/domain/sync/change
 import { listRecordsEndpoint, syncEndpoint } from '@triada/domain/sync/protocol';
 import { buildProfile, buildWorkout } from '@triada/domain/testing/fixtures';
 import { expect, test } from 'vitest';
+import { countLockWaiters } from '../testing/lock-waiters';
+import { acquireSyncLock } from './sync-lock';
 
 const server = await startTestServer();
 
@@ -112,6 +114,26 @@ test('an unknown cursor token applies no save', async () => {
 test("the profile's name becomes the account's name", async () => {
   const change = buildCreate('profile', 'profile', buildProfile({ name: 'Rosa María' }));
   expect((await server.pushChanges(await server.createUser(), [change])).account.name).toBe('Rosa María');
+});
+
+test("a later sync returns the profile's name", async () => {
+  const user = await server.createUser();
+  const change = buildCreate('profile', 'profile', buildProfile({ name: 'Rosa María' }));
+  const { cursor } = await server.pushChanges(user, [change]);
+  expect((await syncSaves(user, [], cursor)).account.name).toBe('Rosa María');
+});
+
+test('a sync that waited for a rename can set the previous name again', async () => {
+  const user = await server.createUser({ name: 'Rosa' });
+  let waitingSync;
+  await server.db.transaction().execute(async (tx) => {
+    await acquireSyncLock(tx, user.account.id);
+    waitingSync = server.pushChanges(user, [buildCreate('profile', 'profile', buildProfile({ name: 'Rosa' }))]);
+    await expect.poll(() => countLockWaiters(server.db), { timeout: 10_000 }).toBe(1);
+    await tx.updateTable('users').set({ name: 'Ana' }).where('id', '=', user.account.id).execute();
+  });
+  const { cursor } = await waitingSync;
+  expect((await syncSaves(user, [], cursor)).account.name).toBe('Rosa');
 });
 
 test('an oversized request is refused with 413', async () => {

@@ -1,4 +1,3 @@
-import type { Account } from '@triada/domain/accounts/account';
 import { createCommonError } from '@triada/domain/api/api-error';
 import {
   listRecordsEndpoint,
@@ -8,36 +7,23 @@ import {
   type AppOpen,
 } from '@triada/domain/sync/protocol';
 import type { NotNull } from 'kysely';
-import type { Transaction } from '../db/database';
 import type { Router } from '../http/router';
 import { pushAndPull } from './push-and-pull';
 import type { RecordListener, SyncContext } from './record-listener';
 import { restoreRecords } from './restore';
 import { runWithSyncLock } from './sync-lock';
 
-interface SyncRouteOptions<AccountRow> {
-  /** SQL that selects the current user's `AccountRow` as one JSON value. */
-  accountQuery: string;
-  convertAccountRow: (row: AccountRow, now: Date) => Account;
-  loadAccount: (tx: Transaction, userId: string, now: Date) => Promise<Account>;
+interface SyncRouteOptions {
   recordListeners: RecordListener[];
   recordOpen: (context: SyncContext, open: AppOpen) => Promise<void>;
 }
 
-export function registerSyncRoutes<AccountRow>(router: Router, options: SyncRouteOptions<AccountRow>): void {
-  const { accountQuery, convertAccountRow, loadAccount, recordListeners, recordOpen } = options;
-
+export function registerSyncRoutes(router: Router, { recordListeners, recordOpen }: SyncRouteOptions): void {
   router.addUserRoute(syncEndpoint, (request) =>
     runWithSyncLock(request, async (context) => {
-      const { input, userId, now } = request;
-      const { extraResult, ...page } = await pushAndPull(context, input, recordListeners, accountQuery);
-      if (input.lastOpen) await recordOpen(context, input.lastOpen);
-
-      // The account was read before the write, and it holds a copy of the profile's name.
-      const account = page.records.some((record) => record.type === 'profile')
-        ? await loadAccount(context.tx, userId, now)
-        : convertAccountRow(extraResult as AccountRow, now);
-      return { ...page, account, serverTime: now.toISOString() };
+      const response = await pushAndPull(context, request.input, recordListeners);
+      if (request.input.lastOpen) await recordOpen(context, request.input.lastOpen);
+      return response;
     }),
   );
 

@@ -1,15 +1,20 @@
+import type { ConfirmedRecord } from '@triada/domain/sync/protocol';
+import { sql } from 'kysely';
+import { DEFERRED } from '../../db/kysely-pool';
 import type { ServerFeature } from '../../feature';
-import { createRecordListener } from '../../sync/record-listener';
+import { findProfileName } from '../../sync/profile-name';
+import type { SyncContext } from '../../sync/record-listener';
 import { registerCodeRoutes } from './code-routes';
 import { REPLACED_PASSWORDS_LEDGER } from './replace-password';
 import { registerSessionRoutes } from './session-routes';
 import { REVOKED_SESSIONS_LEDGER } from './sessions';
 
 /** Other users see the name, so it is copied out of the private profile record. */
-const copyProfileName = createRecordListener('profile', async ({ tx, actor }, [profile]) => {
-  if (!profile?.data || profile.data.name === actor.name) return;
-  await tx.updateTable('users').set({ name: profile.data.name.trim() }).where('id', '=', actor.id).execute();
-});
+async function copyProfileName({ tx, actor }: SyncContext, records: ConfirmedRecord[]): Promise<void> {
+  const name = findProfileName(records);
+  if (name === undefined) return;
+  await sql`${DEFERRED} update users set name = ${name} where id = ${actor.id} and name <> ${name}`.execute(tx);
+}
 
 export const accountsFeature: ServerFeature = {
   registerRoutes(router, context) {

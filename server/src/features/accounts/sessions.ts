@@ -5,8 +5,8 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Transaction } from '../../db/database';
 import { appendToLedger, type Ledger } from '../../db/ledger';
+import { loadAccount } from '../../db/load-account';
 import type { ServerContext } from '../../feature';
-import { loadAccount } from './load-account';
 
 /**
  * A session expires after this long without a refresh. Refresh tokens don't rotate, because a lost response

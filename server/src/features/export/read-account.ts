@@ -1,9 +1,9 @@
 import { camelCase, mapKeys } from 'es-toolkit';
 import { sql } from 'kysely';
+import { loadAccount } from '../../db/load-account';
 import type { Tables } from '../../db/tables';
 import type { ServerContext } from '../../feature';
 import type { UserSession } from '../../http/router';
-import { loadAccount } from '../accounts/load-account';
 import { locatePostPhoto } from '../community/post-photos';
 import type { PhotoLocation } from '../photos/photo-files';
 import { listPhotos } from '../photos/photo-references';

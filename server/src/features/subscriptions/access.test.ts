@@ -5,7 +5,7 @@ import { buildCreate } from '@triada/domain/sync/changes';
 import { buildWorkout } from '@triada/domain/testing/fixtures';
 import { MS_PER_DAY } from '@triada/domain/time/calendar';
 import { describe, expect, test } from 'vitest';
-import { loadAccount } from '../accounts/load-account';
+import { loadAccount } from '../../db/load-account';
 import { requireCapability } from './access';
 import { reconcilePurchases } from './reconcile-purchases';
 import { refreshPurchase } from './refresh-purchase';

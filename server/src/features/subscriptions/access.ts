@@ -1,7 +1,7 @@
 import { createCommonError } from '@triada/domain/api/api-error';
 import { getAccess, type Access, type Capability } from '@triada/domain/subscriptions/access';
 import type { Transaction } from '../../db/database';
-import { loadAccount } from '../accounts/load-account';
+import { loadAccount } from '../../db/load-account';
 
 /** A user's transaction can load only that user's access. A system transaction can load anyone's. */
 export async function loadAccess(tx: Transaction, userId: string, now: Date): Promise<Access> {

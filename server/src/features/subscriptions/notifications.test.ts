@@ -6,7 +6,7 @@ import { pick, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { generateKeyPair, UnsecuredJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
-import { loadAccount } from '../accounts/load-account';
+import { loadAccount } from '../../db/load-account';
 import { reconcilePurchases } from './reconcile-purchases';
 import { recordPurchase } from './record-purchase';
 import { buildTransaction, createAppStoreSimulator } from './testing/app-store-simulator';

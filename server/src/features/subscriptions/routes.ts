@@ -5,12 +5,12 @@ import {
   submitReceiptEndpoint,
 } from '@triada/domain/subscriptions/endpoints';
 import type { StoreName } from '@triada/domain/subscriptions/subscription';
+import { loadAccount } from '../../db/load-account';
 import type { ServerContext } from '../../feature';
 import type { RateLimit } from '../../http/rate-limiter';
 import type { Router } from '../../http/router';
 import { verifySession } from '../../http/verify-session';
 import { StoreVerificationError, type Store } from '../../ports/store';
-import { loadAccount } from '../accounts/load-account';
 import { refreshPurchase } from './refresh-purchase';
 
 /** Each receipt costs a request from the store's API quota. */

@@ -1,7 +1,7 @@
 import type { Account } from '@triada/domain/accounts/account';
 import { getAccessEnd, type Subscription } from '@triada/domain/subscriptions/subscription';
 import { sql } from 'kysely';
-import type { Transaction } from '../../db/database';
+import type { Transaction } from './database';
 
 function formatInstant(expression: string): string {
   return `to_char(${expression} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -23,7 +23,7 @@ const SELECT_ACCOUNT = `
   from users left join own_coach as coach on coach.client_id = users.id
 `;
 
-interface AccountRow extends Omit<Account, 'coverage'> {
+export interface AccountRow extends Omit<Account, 'coverage'> {
   coverageEnd: string | null;
   isCoverageOpenEnded: boolean;
 }
@@ -33,7 +33,7 @@ function clearOverdueRenewal(subscription: Subscription, now: Date): Subscriptio
   return now < getAccessEnd(subscription) ? subscription : { ...subscription, isRenewing: false };
 }
 
-/** Part of every sync's state query, so it must stay cheap. */
+/** Selects the current user's `AccountRow` as JSON. Every sync's state query includes it, so it must stay cheap. */
 export const OWN_ACCOUNT_QUERY = `
   select to_json(account) from (${SELECT_ACCOUNT} where users.id = (select current_user_id())) as account
 `;

@@ -20,6 +20,7 @@ export const subscriptionSchema = z.object({
   isTrial: z.boolean(),
   /** True if a renewal is expected: false after a cancellation, a failed payment or a refund. */
   isRenewing: z.boolean(),
+  /** The end of the last paid or trial period. It includes no grace. */
   periodEnd: instantSchema,
   /** The end of the store's own grace period, while a payment is failing. */
   billingGraceEnd: instantSchema.nullable(),

@@ -2,15 +2,17 @@ import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
 import { planSchema } from '@triada/domain/subscriptions/plans';
 import { maxBy } from 'es-toolkit';
 import { StoreVerificationError, type PurchaseReference, type StorePurchase } from '../../ports/store';
+import { fetchUnpaidRenewalTime, type FetchOrder } from './google-play-period';
 
 const UNPAID_STATES = ['PENDING', 'PENDING_PURCHASE_CANCELED'];
 const ENTITLED_STATES = ['ACTIVE', 'CANCELED', 'IN_GRACE_PERIOD'];
 
 /** Returns null if the first payment has not completed. */
-export function convertPlayPurchase(
+export async function convertPlayPurchase(
   { id, refund }: PurchaseReference,
   purchase: androidpublisher_v3.Schema$SubscriptionPurchaseV2,
-): StorePurchase | null {
+  fetchOrder: FetchOrder,
+): Promise<StorePurchase | null> {
   const state = purchase.subscriptionState?.replace('SUBSCRIPTION_STATE_', '') ?? '';
   if (UNPAID_STATES.includes(state)) return null;
 
@@ -23,8 +25,11 @@ export function convertPlayPurchase(
     );
   }
 
-  // Google extends the expiry through its grace period. On hold, paused or expired, the expiry is in the past.
-  const periodEnd = new Date(item.expiryTime).toISOString();
+  // On hold, paused or expired, the expiry is in the past.
+  const expiryTime = new Date(item.expiryTime);
+  const unpaidRenewalTime = await fetchUnpaidRenewalTime(purchase, item, fetchOrder);
+  const isExpiryExtended = unpaidRenewalTime !== null && unpaidRenewalTime < expiryTime;
+  const isInBillingGrace = state === 'IN_GRACE_PERIOD' || (state === 'CANCELED' && isExpiryExtended);
   const isEarlierOrder = refund?.orderId !== undefined && refund.orderId !== item.latestSuccessfulOrderId;
   const revokedAt = refund && !isEarlierOrder ? refund.refundedAt : null;
   const nextPlan = planSchema.safeParse(item.deferredItemReplacement?.productId).data ?? null;
@@ -43,8 +48,8 @@ export function convertPlayPurchase(
     isTrial: Boolean(item.offerPhase?.freeTrial),
     isRenewing: state === 'ACTIVE' && hasRenewal && revokedAt === null,
     purchasedAt: new Date(purchase.startTime).toISOString(),
-    periodEnd,
-    billingGraceEnd: state === 'IN_GRACE_PERIOD' ? periodEnd : null,
+    periodEnd: (isExpiryExtended ? unpaidRenewalTime : expiryTime).toISOString(),
+    billingGraceEnd: isInBillingGrace ? expiryTime.toISOString() : null,
     revokedAt,
     replacesId: purchase.linkedPurchaseToken ?? resubscription?.expiredPurchaseToken ?? null,
     isSandbox: Boolean(purchase.testPurchase),

@@ -2,6 +2,7 @@ import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { z } from 'zod';
 import { StoreVerificationError, type Store } from '../../ports/store';
 import { verifyPlayNotification, type PushIdentity } from './google-play-notification';
+import type { FetchOrder } from './google-play-period';
 import { convertPlayPurchase } from './google-play-purchase';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -31,7 +32,7 @@ function throwStoreError(error: unknown): never {
 }
 
 export function createGooglePlay({ packageName, authClient, push, rootUrl }: GooglePlayOptions): Store {
-  const { purchases } = androidpublisher({
+  const { orders, purchases } = androidpublisher({
     version: 'v3',
     auth: authClient,
     rootUrl,
@@ -39,6 +40,8 @@ export function createGooglePlay({ packageName, authClient, push, rootUrl }: Goo
     // The app, Pub/Sub and the reconciliation each retry on their own.
     retry: false,
   });
+
+  const fetchOrder: FetchOrder = async (orderId) => (await orders.get({ packageName, orderId })).data;
 
   return {
     // A token is opaque. Fetching it under this app's package name is what verifies it.
@@ -50,7 +53,7 @@ export function createGooglePlay({ packageName, authClient, push, rootUrl }: Goo
       const { data } = await purchases.subscriptionsv2
         .get({ packageName, token: reference.id })
         .catch(throwStoreError);
-      return convertPlayPurchase(reference, data);
+      return convertPlayPurchase(reference, data, fetchOrder);
     },
     async acknowledgePurchase({ id, plan }) {
       try {

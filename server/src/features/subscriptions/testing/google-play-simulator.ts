@@ -6,7 +6,8 @@ import { createGooglePlay } from '../../../adapters/stores/google-play';
 
 const PACKAGE_NAME = 'com.example.triada';
 const ACCESS_TOKEN = 'test-access-token';
-const PURCHASES_PATH = '/androidpublisher/v3/applications/:packageName/purchases';
+const APPLICATION_PATH = '/androidpublisher/v3/applications/:packageName';
+const PURCHASES_PATH = `${APPLICATION_PATH}/purchases`;
 const PUSH_CLAIMS = {
   iss: 'https://accounts.google.com',
   aud: 'https://triada.example/v1/stores/google/notifications',
@@ -21,7 +22,11 @@ function getState(purchase) {
 }
 
 function getOrderId(purchase) {
-  return `GPA.${purchase.periodEnd}`;
+  return `GPA.${purchase.id}.${Date.parse(purchase.periodEnd)}`;
+}
+
+function buildOrder({ plan, periodEnd }) {
+  return { lineItems: [{ productId: plan, subscriptionDetails: { servicePeriodEndTime: periodEnd } }] };
 }
 
 function buildResource(purchase) {
@@ -47,6 +52,7 @@ function buildResource(purchase) {
 export async function startGooglePlaySimulator() {
   const pushKey = await generateKeyPair('RS256');
   const resourcesByToken = new Map();
+  const ordersById = new Map();
   const acknowledgedTokens = new Set();
 
   const api = Fastify();
@@ -62,6 +68,7 @@ export async function startGooglePlaySimulator() {
     const state = acknowledgedTokens.has(params.token) ? 'ACKNOWLEDGED' : 'PENDING';
     return { ...resource, acknowledgementState: `ACKNOWLEDGEMENT_STATE_${state}` };
   });
+  api.get(`${APPLICATION_PATH}/orders/:orderId`, async ({ params }) => ordersById.get(params.orderId));
   api.post(`${PURCHASES_PATH}/subscriptions/:productId/tokens/:action`, async ({ params }, reply) => {
     const token = params.action.replace(/:acknowledge$/, '');
     const isRepeated = acknowledgedTokens.has(token);
@@ -97,12 +104,14 @@ export async function startGooglePlaySimulator() {
       rootUrl,
       push: { audience: PUSH_CLAIMS.aud, email: PUSH_CLAIMS.email, getKey },
     }),
-    setPurchase: (purchase, overrides = {}) =>
+    setPurchase(purchase, overrides = {}) {
+      ordersById.set(getOrderId(purchase), buildOrder(purchase));
       resourcesByToken.set(purchase.id, {
         packageName: PACKAGE_NAME,
         ...buildResource(purchase),
         ...overrides,
-      }),
+      });
+    },
     buildReceipt: async (purchase) => purchase.id,
     buildNotification({ id, revokedAt }, pushOptions?) {
       const subscriptionNotification = { purchaseToken: id, notificationType: revokedAt ? 12 : 2 };

@@ -3,6 +3,10 @@ import { defineEndpoint } from '../api/endpoint';
 import { clientStatusSchema } from './client-status';
 import { inviteCodeSchema } from './invite-code';
 
+/** A removed client who asks to link again. */
+const rejoinRequestSchema = z.object({ id: z.uuid(), name: z.string() });
+export type RejoinRequest = z.infer<typeof rejoinRequestSchema>;
+
 const ownInviteSchema = z.object({
   code: z.string(),
   url: z.string(),
@@ -11,6 +15,7 @@ const ownInviteSchema = z.object({
   usedSeatCount: z.int(),
   /** How many people entered the code while no seat was free, and have not linked since. */
   waitingCount: z.int(),
+  rejoinRequests: z.array(rejoinRequestSchema),
 });
 export type OwnInvite = z.infer<typeof ownInviteSchema>;
 
@@ -43,7 +48,7 @@ export const lookUpInviteEndpoint = defineEndpoint({
   errors: { invalid_invite: 404 },
 });
 
-const inviteEffectSchema = z.enum(['link', 'move', 'set_upline', 'already_linked', 'own_code', 'has_upline']);
+const inviteEffectSchema = z.enum(['link', 'move', 'request_rejoin', 'set_upline', 'already_linked', 'own_code', 'has_upline']);
 export type InviteEffect = z.infer<typeof inviteEffectSchema>;
 
 /** Says what redeeming a code would do for the signed-in user, and changes nothing. */
@@ -56,12 +61,15 @@ export const previewInviteEndpoint = defineEndpoint({
 });
 export type InvitePreview = z.infer<typeof previewInviteEndpoint.output>;
 
-/** Links the user to the code's owner, or sets an ambassador's upline. Repeating it changes nothing. */
+/**
+ * Links the user to the code's owner, asks an owner who removed the user, or sets an ambassador's upline.
+ * Repeating it changes nothing.
+ */
 export const redeemInviteEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/invite/redeem',
   input: codeInputSchema,
-  output: z.object({ outcome: z.enum(['linked', 'no_seat', 'upline_set']) }),
+  output: z.object({ outcome: z.enum(['linked', 'no_seat', 'rejoin_requested', 'upline_set']) }),
   errors: { invalid_invite: 404, own_code: 409, has_upline: 409, upline_cycle: 409 },
 });
 export type RedeemOutcome = z.infer<typeof redeemInviteEndpoint.output>['outcome'];
@@ -102,6 +110,16 @@ export const removeClientEndpoint = defineEndpoint({
   method: 'DELETE',
   path: '/v1/clients/:userId',
   params: z.object({ userId: z.uuid() }),
+  output: z.object({}),
+  errors: {},
+});
+
+/** Closes a removed client's request. If it is allowed, the caller's code links her again when she enters it. */
+export const answerRejoinEndpoint = defineEndpoint({
+  method: 'PUT',
+  path: '/v1/clients/:userId/rejoin',
+  params: z.object({ userId: z.uuid() }),
+  input: z.object({ isAllowed: z.boolean() }),
   output: z.object({}),
   errors: {},
 });

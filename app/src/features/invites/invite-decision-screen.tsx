@@ -28,18 +28,18 @@ export function InviteDecisionScreen({ code, preview, onClose }: InviteDecisionS
   const t = useStrings(joinStrings);
   const { api, synchronize } = useSession();
   const currentCoachName = useAccount().coachName;
-  const [hasNoSeat, setHasNoSeat] = useState(false);
+  const [unlinkedOutcome, setUnlinkedOutcome] = useState<'no_seat' | 'rejoin_requested'>();
   const [errorMessage, setErrorMessage] = useState<string>();
   const name = preview.coachName;
-  const state = hasNoSeat ? 'no_seat' : preview.effect;
+  const state = unlinkedOutcome ?? preview.effect;
   const isLinking = state === 'link' || state === 'move';
-  const canAccept = isLinking || state === 'set_upline';
+  const canAccept = isLinking || state === 'set_upline' || state === 'request_rejoin';
 
   async function acceptInvite(): Promise<void> {
     setErrorMessage(undefined);
     const { outcome } = await api.callEndpoint(redeemInviteEndpoint, { input: { code } });
-    if (outcome === 'no_seat') {
-      setHasNoSeat(true);
+    if (outcome === 'no_seat' || outcome === 'rejoin_requested') {
+      setUnlinkedOutcome(outcome);
       return;
     }
     // The sync brings the new role and coverage, before any screen can offer a plan.

@@ -23,6 +23,7 @@ import { showToast } from '../../ui/toast-store';
 import { LockedFeature } from '../subscriptions/locked-feature';
 import { useAccess } from '../subscriptions/use-access';
 import { NoSeatNotice } from './no-seat-notice';
+import { RejoinRequestCard } from './rejoin-request-card';
 import { ShareInviteButton } from './share-invite-button';
 import { inviteStrings } from './strings';
 import { useInvite, useReplaceInvite } from './use-invite';
@@ -97,6 +98,9 @@ export function InviteScreen(): ReactNode {
   return (
     <Screen header={header} footer={<ShareInviteButton invite={invite} />}>
       <NoSeatNotice />
+      {invite.rejoinRequests.map((request) => (
+        <RejoinRequestCard key={request.id} request={request} />
+      ))}
       <CodeCard invite={invite} />
       <SeatsCard usedSeatCount={invite.usedSeatCount} />
       <Footnote icon={Lock} text={t('privacy')} />

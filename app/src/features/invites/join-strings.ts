@@ -29,6 +29,13 @@ export const joinStrings = defineStrings({
     'detail.move': 'You can have one coach at a time. You keep your data and your streak.',
     'accept.move': 'Yes, change coach',
     leavesCoach: "You'll leave {{name}}, who will stop seeing your activity.",
+    'title.request_rejoin': 'Ask {{name}} to take you back?',
+    'detail.request_rejoin':
+      "{{name}} removed you from their subscription, so the code works for you only if they agree. They'll see your name with the request.",
+    'accept.request_rejoin': 'Ask to come back',
+    'title.rejoin_requested': 'Your request was sent',
+    'detail.rejoin_requested':
+      'Tell {{name}} to look for it on their Invite screen. Once they agree, enter the code again in the Me tab.',
     'title.set_upline': "Join {{name}}'s team?",
     'detail.set_upline':
       "Your plan stays as it is. You can join only one team, and you can't change it later.",
@@ -74,6 +81,13 @@ export const joinStrings = defineStrings({
     'detail.move': 'Solo puedes tener un coach a la vez. Conservas tus datos y tu racha.',
     'accept.move': 'Sí, cambiar de coach',
     leavesCoach: 'Dejarás a {{name}}, que ya no verá tu actividad.',
+    'title.request_rejoin': '¿Quieres volver con {{name}}?',
+    'detail.request_rejoin':
+      '{{name}} te quitó de su suscripción, así que el código solo te sirve si acepta que vuelvas. Verá tu nombre en la solicitud.',
+    'accept.request_rejoin': 'Pedir volver',
+    'title.rejoin_requested': 'Enviamos tu solicitud',
+    'detail.rejoin_requested':
+      'Dile a {{name}} que la busque en su pantalla Invitar. Cuando acepte, escribe el código otra vez en la pestaña Yo.',
     'title.set_upline': '¿Te unes al equipo de {{name}}?',
     'detail.set_upline': 'Tu plan sigue igual. Solo puedes unirte a un equipo y después no se puede cambiar.',
     'accept.set_upline': 'Unirme al equipo',

@@ -31,9 +31,14 @@ export const inviteStrings = defineStrings({
     removeClient: 'Remove from my subscription',
     removeTitle: 'Remove {{name}}?',
     removeDetail:
-      "Their seat frees up and you stop seeing their activity. We'll let them know, and they keep their data. Your sales and what you wrote stay with you.",
+      "Their seat frees up and you stop seeing their activity. We'll let them know, and they keep their data. They can come back only if you agree. Your sales and what you wrote stay with you.",
     removeConfirm: 'Yes, remove',
     removed: '{{name}} no longer has a seat',
+    rejoinTitle: '{{name}} wants to come back',
+    rejoinDetail: 'You removed them from your subscription. If you agree, your code will work for them again.',
+    rejoinAllow: 'Let them come back',
+    rejoinDecline: 'Decline',
+    rejoinAllowed: 'Tell {{name}} to enter your code again',
   },
   es: {
     title: 'Invitar',
@@ -63,8 +68,13 @@ export const inviteStrings = defineStrings({
     removeClient: 'Quitar de mi suscripción',
     removeTitle: '¿Quitar a {{name}}?',
     removeDetail:
-      'Su lugar queda libre y dejas de ver su actividad. Le avisaremos y conserva sus datos. Tus ventas y lo que anotaste se quedan contigo.',
+      'Su lugar queda libre y dejas de ver su actividad. Le avisaremos y conserva sus datos. Solo podrá volver si tú aceptas. Tus ventas y lo que anotaste se quedan contigo.',
     removeConfirm: 'Sí, quitar',
     removed: '{{name}} ya no ocupa un lugar',
+    rejoinTitle: '{{name}} quiere volver',
+    rejoinDetail: 'Quitaste a esta persona de tu suscripción. Si aceptas, tu código le servirá otra vez.',
+    rejoinAllow: 'Aceptar que vuelva',
+    rejoinDecline: 'Rechazar',
+    rejoinAllowed: 'Dile a {{name}} que escriba tu código otra vez',
   },
 });

@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { getInviteEndpoint, replaceInviteEndpoint, type OwnInvite } from '@triada/domain/invites/endpoints';
+import { answerRejoinEndpoint, getInviteEndpoint, replaceInviteEndpoint, type OwnInvite } from '@triada/domain/invites/endpoints';
 import { useSession } from '../../sync/session-context';
 import { useAccess } from '../subscriptions/use-access';
 
@@ -21,6 +21,15 @@ export function useReplaceInvite(): () => Promise<void> {
   return async () => {
     queryClient.setQueryData(INVITE_QUERY_KEY, await api.callEndpoint(replaceInviteEndpoint, {}));
     // Only a fetch writes the offline cache.
+    await queryClient.invalidateQueries({ queryKey: INVITE_QUERY_KEY });
+  };
+}
+
+export function useAnswerRejoin(): (clientId: string, answer: { isAllowed: boolean }) => Promise<void> {
+  const { api } = useSession();
+  const queryClient = useQueryClient();
+  return async (clientId, answer) => {
+    await api.callEndpoint(answerRejoinEndpoint, { params: { userId: clientId }, input: answer });
     await queryClient.invalidateQueries({ queryKey: INVITE_QUERY_KEY });
   };
 }

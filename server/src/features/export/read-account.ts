@@ -45,14 +45,14 @@ export function readAccount({ runAsSystem, ports }: ServerContext, userId: strin
   return runAsSystem('export-account', async (tx) => {
     const details = await tx
       .selectFrom('users')
-      .leftJoin('invite_codes', 'user_id', 'id')
+      .leftJoin('invite_codes', 'user_id', 'users.id')
       .select([
         'created_at as createdAt',
         'upline_id as uplineId',
         'referrer_id as referrerId',
         'code as inviteCode',
       ])
-      .where('id', '=', userId)
+      .where('users.id', '=', userId)
       .executeTakeFirstOrThrow();
     const moderationActions = await tx
       .selectFrom('moderation_log')

@@ -2,11 +2,16 @@ import { randomInt } from 'node:crypto';
 import { createCommonError } from '@triada/domain/api/api-error';
 import type { OwnInvite } from '@triada/domain/invites/endpoints';
 import { getInvitePath, INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@triada/domain/invites/invite-code';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Config } from '../../config';
 import type { Transaction } from '../../db/database';
+import { appendToLedger, type Ledger } from '../../db/ledger';
 import type { ServerContext } from '../../feature';
 import type { RateLimit } from '../../http/rate-limiter';
 import { loadAccess } from '../subscriptions/access';
 import { countUsedSeats } from './coach-links';
+import { listRejoinRequests } from './removals';
 
 /** High, because a mobile carrier puts many users behind one IP address. There are 32^8 codes to guess from. */
 const LOOKUP_IP_LIMIT: RateLimit = { name: 'invite-lookup', maxRequests: 300, windowMinutes: 15 };
@@ -20,6 +25,25 @@ export interface InviteOwner {
 function generateInviteCode(): string {
   const pickCharacter = (): string => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));
   return Array.from({ length: INVITE_CODE_LENGTH }, pickCharacter).join('');
+}
+
+export const REVOKED_CODES_LEDGER: Ledger = {
+  name: 'revoked-invite-codes',
+  entrySchema: z.uuid(),
+  isPermanent: false,
+  async applyEntries(tx, codeIds) {
+    await sql`delete from invite_codes where id = any (${codeIds}::uuid[])`.execute(tx);
+  },
+};
+
+/** Deletes the ambassador's code, if she has one. Needs a system transaction. */
+export async function revokeInviteCode(tx: Transaction, config: Config, ambassadorId: string, now: Date): Promise<void> {
+  const inviteCode = await tx
+    .deleteFrom('invite_codes')
+    .where('user_id', '=', ambassadorId)
+    .returning('id')
+    .executeTakeFirst();
+  if (inviteCode) await appendToLedger(config, REVOKED_CODES_LEDGER, inviteCode.id, now);
 }
 
 /** Returns undefined if `code` is unknown or replaced, or if its owner's plan has expired. */
@@ -60,14 +84,11 @@ export function issueInvite(
     const { capabilities, seatCount } = await loadAccess(tx, ambassadorId, ports.getNow());
     if (!capabilities.businessWrite) throw createCommonError('plan_required');
 
+    if (shouldReplaceCode) await revokeInviteCode(tx, config, ambassadorId, ports.getNow());
     const { code } = await tx
       .insertInto('invite_codes')
       .values({ user_id: ambassadorId, code: generateInviteCode() })
-      .onConflict((conflict) =>
-        conflict
-          .column('user_id')
-          .doUpdateSet((eb) => ({ code: eb.ref(shouldReplaceCode ? 'excluded.code' : 'invite_codes.code') })),
-      )
+      .onConflict((conflict) => conflict.column('user_id').doUpdateSet((eb) => ({ code: eb.ref('invite_codes.code') })))
       .returning('code')
       .executeTakeFirstOrThrow();
     const { waitingCount } = await tx
@@ -83,6 +104,7 @@ export function issueInvite(
       seatCount,
       usedSeatCount: await countUsedSeats(tx, ambassadorId),
       waitingCount: Number(waitingCount),
+      rejoinRequests: await listRejoinRequests(tx, ambassadorId),
     };
   });
 }

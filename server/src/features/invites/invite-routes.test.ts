@@ -8,9 +8,12 @@ import {
 } from '@triada/domain/invites/endpoints';
 import { PLAN_SEAT_COUNTS } from '@triada/domain/subscriptions/plans';
 import { getTeamEndpoint } from '@triada/domain/team/endpoints';
+import { MS_PER_DAY } from '@triada/domain/time/calendar';
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
+import { backUpDatabase, restoreDatabase } from '../../testing/backups';
 import { grantModeratorRole } from '../accounts/grant-moderator';
+import { refreshPurchase } from '../subscriptions/refresh-purchase';
 import { startRelationshipServer } from './testing/relationship-server';
 
 const server = await startRelationshipServer();
@@ -64,6 +67,55 @@ describe('codes', () => {
     expect(await lookUpCode(coach.inviteCode)).toEqual({ coachName: 'Lupita' });
     await sendStoreEvent(server, coach, 'expire');
     await expect(server.createClient(coach)).rejects.toThrow('invalid_invite');
+  });
+
+  test('a replaced code stays invalid after a restore from backup', async () => {
+    const user = await server.createCoach();
+    const backup = await backUpDatabase(server);
+    await server.callEndpoint(replaceInviteEndpoint, { user });
+    await restoreDatabase(server, backup);
+    await expect(lookUpCode(user.inviteCode)).rejects.toThrow('invalid_invite');
+  });
+
+  test.each([
+    ['expire', 'a new purchase', (coach) => startPlan(server, coach, 'amb_basic')],
+    ['expire', 'a recovered payment', (coach) => sendStoreEvent(server, coach, 'renew')],
+    ['refund', 'a new purchase', (coach) => startPlan(server, coach, 'amb_basic')],
+  ])('after the event %s, %s does not revive the code', async (event, _name, resumePlan) => {
+    const coach = await server.createCoach();
+    await sendStoreEvent(server, coach, event);
+    await resumePlan(coach);
+    await expect(lookUpCode(coach.inviteCode)).rejects.toThrow('invalid_invite');
+  });
+
+  test('an ambassador who resubscribes gets a code that works', async () => {
+    const user = await server.createCoach({ name: 'Lupita' });
+    await sendStoreEvent(server, user, 'expire');
+    await startPlan(server, user, 'amb_basic');
+    const { code } = await server.callEndpoint(getInviteEndpoint, { user });
+    expect(await lookUpCode(code)).toEqual({ coachName: 'Lupita' });
+  });
+
+  test('a code survives a resubscription within the grace period', async () => {
+    const coach = await server.createCoach({ name: 'Lupita' });
+    await sendStoreEvent(server, coach, 'endPeriod');
+    await startPlan(server, coach, 'amb_basic');
+    expect(await lookUpCode(coach.inviteCode)).toEqual({ coachName: 'Lupita' });
+  });
+
+  test('a code survives a plan change', async () => {
+    const coach = await server.createCoach({ name: 'Lupita' });
+    await startPlan(server, coach, 'amb_elite');
+    expect(await lookUpCode(coach.inviteCode)).toEqual({ coachName: 'Lupita' });
+  });
+
+  test('a code survives a timely renewal that is recorded after the grace period', async () => {
+    const coach = await server.createCoach({ name: 'Lupita' });
+    server.advanceClock(30 * MS_PER_DAY);
+    const { id } = server.pretendStore.applyEvent(coach.account.id, 'renew');
+    server.advanceClock(10 * MS_PER_DAY);
+    await refreshPurchase(server.context, server.pretendStore, { id });
+    expect(await lookUpCode(coach.inviteCode)).toEqual({ coachName: 'Lupita' });
   });
 
   test('a user who keeps entering wrong codes is rate-limited', async () => {

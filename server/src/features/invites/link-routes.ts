@@ -1,6 +1,7 @@
 import { createCommonError } from '@triada/domain/api/api-error';
 import type { ClientStatus } from '@triada/domain/invites/client-status';
 import {
+  answerRejoinEndpoint,
   dismissRemovalNoticeEndpoint,
   getOwnStatusEndpoint,
   leaveCoachEndpoint,
@@ -16,6 +17,7 @@ import type { Router } from '../../http/router';
 import { verifySession } from '../../http/verify-session';
 import { requireCapability } from '../subscriptions/access';
 import { ENDED_LINKS_LEDGER, endLinks, lockRelationships } from './coach-links';
+import { answerRejoinRequest, removeClient } from './removals';
 
 function selectClientStatus(tx: Transaction): SelectQueryBuilder<Tables, 'client_status', ClientStatus> {
   return tx
@@ -56,12 +58,16 @@ export function registerLinkRoutes(router: Router, { config, runAsSystem }: Serv
     const ambassadorId = await verifySession(session);
     await runAsSystem('remove-client', async (tx) => {
       await requireOwnClient(tx, ambassadorId, clientId);
-      const { link } = await lockRelationships(tx, clientId);
-      if (link?.ambassadorId !== ambassadorId) return;
+      await removeClient(tx, config, { ambassadorId, clientId }, now);
+    });
+    return {};
+  });
 
-      await endLinks(tx, [link.id], now);
-      await tx.updateTable('users').set({ has_removal_notice: true }).where('id', '=', clientId).execute();
-      await appendToLedger(config, ENDED_LINKS_LEDGER, link.id, now);
+  router.addUserRoute(answerRejoinEndpoint, async ({ params: { userId: clientId }, input, ...session }) => {
+    const ambassadorId = await verifySession(session);
+    await runAsSystem('answer-rejoin', async (tx) => {
+      await requireOwnClient(tx, ambassadorId, clientId);
+      await answerRejoinRequest(tx, config, { ambassadorId, clientId }, input.isAllowed);
     });
     return {};
   });

@@ -4,6 +4,7 @@ import {
   type InviteEffect,
   type RedeemOutcome,
 } from '@triada/domain/invites/endpoints';
+import { sql } from 'kysely';
 import type { Config } from '../../config';
 import type { Transaction } from '../../db/database';
 import { appendToLedger } from '../../db/ledger';
@@ -16,6 +17,7 @@ import {
   type Relationships,
 } from './coach-links';
 import { findInviteOwner, type InviteOwner } from './invite-codes';
+import { findRemovedLinkId, requestRejoin } from './removals';
 
 interface InviteRequest {
   userId: string;
@@ -30,11 +32,16 @@ interface Redemption {
   now: Date;
 }
 
-function getInviteEffect({ userId, role, uplineId, link }: Relationships, ownerId: string): InviteEffect {
+async function getInviteEffect(
+  tx: Transaction,
+  { userId, role, uplineId, link }: Relationships,
+  ownerId: string,
+): Promise<InviteEffect> {
   if (userId === ownerId) return 'own_code';
   if (role === 'ambassador') return uplineId === null ? 'set_upline' : 'has_upline';
-  if (!link) return 'link';
-  return link.ambassadorId === ownerId ? 'already_linked' : 'move';
+  if (link?.ambassadorId === ownerId) return 'already_linked';
+  if (await findRemovedLinkId(tx, { ambassadorId: ownerId, clientId: userId })) return 'request_rejoin';
+  return link ? 'move' : 'link';
 }
 
 /** Decides what a code would do for a user. Needs a system transaction. */
@@ -47,7 +54,7 @@ export async function planRedemption(
 
   const owner = await findInviteOwner(tx, code, now);
   if (!owner) throw createEndpointError(redeemInviteEndpoint, 'invalid_invite');
-  return { user, owner, effect: getInviteEffect(user, owner.id), now };
+  return { user, owner, effect: await getInviteEffect(tx, user, owner.id), now };
 }
 
 async function setUpline(tx: Transaction, { user, owner, now }: Redemption): Promise<RedeemOutcome> {
@@ -63,7 +70,7 @@ async function linkClient(
   { user, owner, now }: Redemption,
 ): Promise<RedeemOutcome> {
   // Locks the coach's seats, so that two concurrent requests can't both take the last one.
-  await tx.selectFrom('invite_codes').select('code').where('user_id', '=', owner.id).forUpdate().execute();
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`seats:${owner.id}`}, 0))`.execute(tx);
   const updateUser = tx.updateTable('users').where('id', '=', user.userId);
   if ((await countUsedSeats(tx, owner.id)) >= owner.seatCount) {
     await updateUser.set({ referrer_id: owner.id }).execute();
@@ -91,6 +98,9 @@ export async function redeemInvite(
     case 'link':
     case 'move':
       return linkClient(tx, config, redemption);
+    case 'request_rejoin':
+      await requestRejoin(tx, { ambassadorId: redemption.owner.id, clientId: request.userId });
+      return 'rejoin_requested';
     case 'set_upline':
       return setUpline(tx, redemption);
     case 'already_linked':

@@ -8,7 +8,7 @@ declare module '../../db/tables' {
   }
 
   interface Tables {
-    invite_codes: { user_id: string; code: string };
+    invite_codes: { id: Generated<string>; user_id: string; code: string };
     user_status: {
       user_id: string;
       /** The streak as it stood on `last_complete_date`. */

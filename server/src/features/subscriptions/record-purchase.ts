@@ -10,6 +10,8 @@ import type { Config } from '../../config';
 import type { Transaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { StorePurchase } from '../../ports/store';
+import { revokeInviteCode } from '../invites/invite-codes';
+import { loadAccess } from './access';
 import { promoteToAmbassador } from './relationships';
 
 type PurchaseRow = Selectable<Tables['purchases']>;
@@ -84,7 +86,8 @@ async function markReplacedPurchases(
 }
 
 /**
- * Stores a purchase's state, unless a later fetch is stored already. Needs a system transaction.
+ * Stores a purchase's state, unless a later fetch is stored already. If the owner's ambassador plan had lapsed, her
+ * invite code is revoked, so that the purchase can't revive it. Needs a system transaction.
  * Returns the owner's id, or null if no account owns the purchase.
  */
 export async function recordPurchase(
@@ -101,6 +104,11 @@ export async function recordPurchase(
   const buyerId = await findBuyerId(tx, fetchedPurchase);
   const ownerId = buyerId ?? previousRow?.user_id ?? claimantId;
   if (ownerId === undefined) return null;
+
+  // A renewal that is recorded late, as after a restore from backup, is no lapse if it was paid in time.
+  const changedAt = previousRow?.is_renewing ? new Date(fetchedPurchase.purchasedAt) : fetchedAt;
+  const previousAccess = await loadAccess(tx, ownerId, changedAt);
+  if (!previousAccess.capabilities.businessWrite) await revokeInviteCode(tx, config, ownerId, fetchedAt);
 
   const purchase = applyStoredRefund(fetchedPurchase, previousRow);
   const state = {

@@ -41,6 +41,8 @@ declare module '../../db/tables' {
       created_at: Date;
       /** Null while the link is live. */
       ended_at: Date | null;
+      /** Set from the coach's removal of the client until the coach allows her to rejoin. */
+      removal_status: 'removed' | 'rejoin_requested' | null;
     };
     own_coach: { client_id: string; name: string; coverage_end: Date | null; is_open_ended: boolean | null };
   }

@@ -24,7 +24,8 @@ export function sendErrorResponse(
 ): void {
   const { status, code } = convertToApiError(error);
   if (status >= 500 && !(error instanceof ApiError)) request.log.error(error, 'Request failed');
-  void reply.status(status).send({ code });
+  // A stream that fails before its first byte has set its own content type already.
+  void reply.status(status).type('application/json').send({ code });
 }
 
 /** Makes every error response `{ code }`, with no internal detail. */

@@ -9,6 +9,7 @@ import { buildLine, buildSale } from '@triada/domain/testing/business-fixtures';
 import { buildCompleteDays, buildMealLog, buildProfile, buildWorkout } from '@triada/domain/testing/fixtures';
 import ExcelJS from 'exceljs';
 import { strFromU8, unzipSync } from 'fflate';
+import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { addProgressPhoto, createPopulatedAccount } from '../deletion/testing/populate-account';
 import { startRelationshipServer } from '../invites/testing/relationship-server';
@@ -230,6 +231,13 @@ describe('photos', () => {
     await mkdir(await removePhotoFile(user));
     await expect((await requestExport(user)).arrayBuffer()).rejects.toThrow('terminated');
   });
+});
+
+test('a failure before the first byte gets an error code and no internal detail', async () => {
+  const user = await server.createUser();
+  await sql`alter table moderation_log rename to renamed`.execute(server.db);
+  onTestFinished(() => sql`alter table renamed rename to moderation_log`.execute(server.db));
+  expect(await (await requestExport(user)).json()).toEqual({ code: 'internal' });
 });
 
 test("a coach's export holds nothing of her client", async () => {

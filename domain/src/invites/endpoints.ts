@@ -48,7 +48,15 @@ export const lookUpInviteEndpoint = defineEndpoint({
   errors: { invalid_invite: 404 },
 });
 
-const inviteEffectSchema = z.enum(['link', 'move', 'request_rejoin', 'set_upline', 'already_linked', 'own_code', 'has_upline']);
+const inviteEffectSchema = z.enum([
+  'link',
+  'move',
+  'request_rejoin',
+  'set_upline',
+  'already_linked',
+  'own_code',
+  'has_upline',
+]);
 export type InviteEffect = z.infer<typeof inviteEffectSchema>;
 
 /** Says what redeeming a code would do for the signed-in user, and changes nothing. */

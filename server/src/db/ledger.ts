@@ -49,7 +49,12 @@ async function listEntryDirectories(config: Config, ledger: Ledger): Promise<str
 }
 
 /** Call it as the last step of the action's transaction, so that no committed action is missing. */
-export async function appendToLedger(config: Config, ledger: Ledger, entry: string, now: Date): Promise<void> {
+export async function appendToLedger(
+  config: Config,
+  ledger: Ledger,
+  entry: string,
+  now: Date,
+): Promise<void> {
   const ledgerPath = getLedgerPath(config, ledger);
   const directory = ledger.isPermanent ? ledgerPath : join(ledgerPath, getLocalDate(now, 'UTC'));
   await mkdir(directory, { recursive: true });
@@ -68,7 +73,9 @@ export async function removeFromLedger(
 ): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext(${ledger.name}))`.execute(tx);
   for (const directory of await listEntryDirectories(config, ledger)) {
-    await Promise.all(entries.map((entry) => rm(join(directory, getFileName(ledger, entry)), { force: true })));
+    await Promise.all(
+      entries.map((entry) => rm(join(directory, getFileName(ledger, entry)), { force: true })),
+    );
   }
 }
 

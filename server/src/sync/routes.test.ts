@@ -128,7 +128,9 @@ test('a sync that waited for a rename can set the previous name again', async ()
   let waitingSync;
   await server.db.transaction().execute(async (tx) => {
     await acquireSyncLock(tx, user.account.id);
-    waitingSync = server.pushChanges(user, [buildCreate('profile', 'profile', buildProfile({ name: 'Rosa' }))]);
+    waitingSync = server.pushChanges(user, [
+      buildCreate('profile', 'profile', buildProfile({ name: 'Rosa' })),
+    ]);
     await expect.poll(() => countLockWaiters(server.db), { timeout: 10_000 }).toBe(1);
     await tx.updateTable('users').set({ name: 'Ana' }).where('id', '=', user.account.id).execute();
   });

@@ -87,7 +87,10 @@ const STATE_QUERY = `
  * Reads everything that a sync needs in one round trip.
  * Throws `cursor_unknown` if the cursor's log entry is missing, as it is after a restore from a backup.
  */
-export async function readSyncState({ tx, now }: LockedSyncContext, query: SyncStateQuery): Promise<SyncState> {
+export async function readSyncState(
+  { tx, now }: LockedSyncContext,
+  query: SyncStateQuery,
+): Promise<SyncState> {
   const { cursor, saveIds, recordKeys, shouldPull } = query;
   const parameters = [
     shouldPull,
@@ -97,9 +100,7 @@ export async function readSyncState({ tx, now }: LockedSyncContext, query: SyncS
     recordKeys.map((key) => key.type),
     recordKeys.map((key) => key.id),
   ];
-  const { rows } = await tx.executeQuery<{ state: SyncStateRow }>(
-    CompiledQuery.raw(STATE_QUERY, parameters),
-  );
+  const { rows } = await tx.executeQuery<{ state: SyncStateRow }>(CompiledQuery.raw(STATE_QUERY, parameters));
 
   const state = rows[0]?.state;
   if (state?.cursorToken !== (cursor?.head.token ?? null)) {

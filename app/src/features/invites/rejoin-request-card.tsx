@@ -27,7 +27,11 @@ export function RejoinRequestCard({ request: { id, name } }: { request: RejoinRe
       </Column>
       <Row wrap gap={12}>
         <Button variant="secondary" label={t('rejoinAllow')} onPress={allowRejoin} />
-        <Button variant="text" label={t('rejoinDecline')} onPress={() => answerRejoin(id, { isAllowed: false })} />
+        <Button
+          variant="text"
+          label={t('rejoinDecline')}
+          onPress={() => answerRejoin(id, { isAllowed: false })}
+        />
       </Row>
     </Card>
   );

@@ -35,7 +35,8 @@ export const inviteStrings = defineStrings({
     removeConfirm: 'Yes, remove',
     removed: '{{name}} no longer has a seat',
     rejoinTitle: '{{name}} wants to come back',
-    rejoinDetail: 'You removed them from your subscription. If you agree, your code will work for them again.',
+    rejoinDetail:
+      'You removed them from your subscription. If you agree, your code will work for them again.',
     rejoinAllow: 'Let them come back',
     rejoinDecline: 'Decline',
     rejoinAllowed: 'Tell {{name}} to enter your code again',

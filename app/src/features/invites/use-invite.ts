@@ -1,5 +1,10 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { answerRejoinEndpoint, getInviteEndpoint, replaceInviteEndpoint, type OwnInvite } from '@triada/domain/invites/endpoints';
+import {
+  answerRejoinEndpoint,
+  getInviteEndpoint,
+  replaceInviteEndpoint,
+  type OwnInvite,
+} from '@triada/domain/invites/endpoints';
 import { useSession } from '../../sync/session-context';
 import { useAccess } from '../subscriptions/use-access';
 

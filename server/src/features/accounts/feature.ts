@@ -13,7 +13,9 @@ import { REVOKED_SESSIONS_LEDGER } from './sessions';
 async function copyProfileName({ tx, actor }: SyncContext, records: ConfirmedRecord[]): Promise<void> {
   const name = findProfileName(records);
   if (name === undefined) return;
-  await sql`${DEFERRED} update users set name = ${name} where id = ${actor.id} and name <> ${name}`.execute(tx);
+  await sql`${DEFERRED} update users set name = ${name} where id = ${actor.id} and name <> ${name}`.execute(
+    tx,
+  );
 }
 
 export const accountsFeature: ServerFeature = {

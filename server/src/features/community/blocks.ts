@@ -32,7 +32,11 @@ function formatBlockEntry({ blockerId, authorId }: Block): string {
 }
 
 /** Throws `not_found` unless the author has a visible post, because the list of blocks reveals names. */
-export async function blockAuthor(tx: Transaction, { config, ports }: ServerContext, block: Block): Promise<void> {
+export async function blockAuthor(
+  tx: Transaction,
+  { config, ports }: ServerContext,
+  block: Block,
+): Promise<void> {
   const { blockerId, authorId } = block;
   if (authorId === blockerId) throw createCommonError('not_allowed');
   await tx

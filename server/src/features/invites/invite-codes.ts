@@ -37,7 +37,12 @@ export const REVOKED_CODES_LEDGER: Ledger = {
 };
 
 /** Deletes the ambassador's code, if she has one. Needs a system transaction. */
-export async function revokeInviteCode(tx: Transaction, config: Config, ambassadorId: string, now: Date): Promise<void> {
+export async function revokeInviteCode(
+  tx: Transaction,
+  config: Config,
+  ambassadorId: string,
+  now: Date,
+): Promise<void> {
   const inviteCode = await tx
     .deleteFrom('invite_codes')
     .where('user_id', '=', ambassadorId)
@@ -88,7 +93,9 @@ export function issueInvite(
     const { code } = await tx
       .insertInto('invite_codes')
       .values({ user_id: ambassadorId, code: generateInviteCode() })
-      .onConflict((conflict) => conflict.column('user_id').doUpdateSet((eb) => ({ code: eb.ref('invite_codes.code') })))
+      .onConflict((conflict) =>
+        conflict.column('user_id').doUpdateSet((eb) => ({ code: eb.ref('invite_codes.code') })),
+      )
       .returning('code')
       .executeTakeFirstOrThrow();
     const { waitingCount } = await tx

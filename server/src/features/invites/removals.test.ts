@@ -50,7 +50,9 @@ describe('a removed client', () => {
 
   test('is told beforehand that the code only sends a request', async () => {
     const request = { user: client, input: { code: coach.inviteCode } };
-    expect(await server.callEndpoint(previewInviteEndpoint, request)).toMatchObject({ effect: 'request_rejoin' });
+    expect(await server.callEndpoint(previewInviteEndpoint, request)).toMatchObject({
+      effect: 'request_rejoin',
+    });
   });
 
   test('takes no seat with the same code', async () => {

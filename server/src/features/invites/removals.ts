@@ -26,7 +26,11 @@ export const REMOVED_CLIENTS_LEDGER: Ledger = {
   },
 };
 
-async function setRemovalStatus(tx: Transaction, linkId: string, status: Tables['coach_links']['removal_status']): Promise<void> {
+async function setRemovalStatus(
+  tx: Transaction,
+  linkId: string,
+  status: Tables['coach_links']['removal_status'],
+): Promise<void> {
   await tx.updateTable('coach_links').set({ removal_status: status }).where('id', '=', linkId).execute();
 }
 

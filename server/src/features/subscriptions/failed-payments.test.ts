@@ -28,24 +28,30 @@ describe.each(['apple', 'google'])('%s', (store) => {
     ['member_monthly', 3, 3],
     ['amb_basic', 3, 7],
     ['amb_basic', 16, 16],
-  ])('%s with %i days of store grace lasts %i days after a failed payment', async (plan, graceDays, expectedDays) => {
-    const failedPayment = { plan, periodEnd: getInstant(0), billingGraceEnd: getInstant(graceDays) };
-    await expectAccessToEndIn(await createLapsingBuyer(store, failedPayment), expectedDays);
-  });
+  ])(
+    '%s with %i days of store grace lasts %i days after a failed payment',
+    async (plan, graceDays, expectedDays) => {
+      const failedPayment = { plan, periodEnd: getInstant(0), billingGraceEnd: getInstant(graceDays) };
+      await expectAccessToEndIn(await createLapsingBuyer(store, failedPayment), expectedDays);
+    },
+  );
 });
 
 test.each([
   ['an account hold', 'ON_HOLD', undefined],
   ["Google's cancellation", 'EXPIRED', { systemInitiatedCancellation: {} }],
   ["the buyer's cancellation", 'EXPIRED', { userInitiatedCancellation: { cancelTime: getInstant(-2) } }],
-])("%s after a failed payment adds nothing to an ambassador's 7 days", async (_name, state, canceledStateContext) => {
-  const user = await createLapsingBuyer(
-    'google',
-    { plan: 'amb_basic', periodEnd: getInstant(-4), billingGraceEnd: getInstant(-1) },
-    { subscriptionState: `SUBSCRIPTION_STATE_${state}`, canceledStateContext },
-  );
-  await expectAccessToEndIn(user, 3);
-});
+])(
+  "%s after a failed payment adds nothing to an ambassador's 7 days",
+  async (_name, state, canceledStateContext) => {
+    const user = await createLapsingBuyer(
+      'google',
+      { plan: 'amb_basic', periodEnd: getInstant(-4), billingGraceEnd: getInstant(-1) },
+      { subscriptionState: `SUBSCRIPTION_STATE_${state}`, canceledStateContext },
+    );
+    await expectAccessToEndIn(user, 3);
+  },
+);
 
 test("a member who cancels during Google's grace keeps the rest of it", async () => {
   const user = await createLapsingBuyer(

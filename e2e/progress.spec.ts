@@ -63,6 +63,20 @@ test.describe('entries', () => {
     await expect(getButton(page, 'Today 55.2 lb')).toBeVisible();
   });
 
+  test('a weight can be typed with a fraction', async ({ page, createUser }) => {
+    await openProgress(page, await createUser());
+    await getButton(page, 'Add weight').first().click();
+    await saveWeight(page, '72 1/2');
+    await expect(getButton(page, 'Today 72.5 kg')).toBeVisible();
+  });
+
+  test('a weight that is not a number gets an error that says so', async ({ page, createUser }) => {
+    await openProgress(page, await createUser());
+    await getButton(page, 'Add weight').first().click();
+    await saveWeight(page, '721/2');
+    await expect(page.getByRole('alert')).toHaveText("We couldn't read that as a number.");
+  });
+
   test('187.4 lb is unchanged after ten unit switches and saves', async ({ page, createUser }) => {
     test.slow();
     await openProgress(page, await createUser({ profile: { units: 'us' } }));

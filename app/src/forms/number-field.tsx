@@ -1,4 +1,4 @@
-import { parseCents, parseDecimal } from '@triada/domain/input/numbers';
+import { parseCents, parseNumber } from '@triada/domain/input/numbers';
 import { convertFromMetric, convertToMetric, type DisplayUnit } from '@triada/domain/profile/units';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -16,6 +16,8 @@ type NumericFieldProps<Values extends FieldValues> = FormFieldProps<Values> &
 interface NumberCodec {
   parseText: (text: string) => number | null;
   formatValue: (value: number) => string;
+  /** Replaces `errorText` while the text doesn't parse. */
+  parseErrorText?: string;
 }
 
 /**
@@ -25,9 +27,25 @@ interface NumberCodec {
 export function ParsedField<Values extends FieldValues>(
   props: NumericFieldProps<Values> & NumberCodec,
 ): ReactNode {
-  const { control, name, hint, errorText, isLabelHidden, parseText, formatValue, ...inputProps } = props;
+  const {
+    control,
+    name,
+    hint,
+    errorText,
+    isLabelHidden,
+    parseText,
+    formatValue,
+    parseErrorText,
+    ...inputProps
+  } = props;
+  const t = useStrings(commonStrings);
   const { value, error, onChange, registerInput } = useFormField(props);
   const [lastEdit, setLastEdit] = useState<{ text: string; value: unknown }>();
+
+  function getErrorText(): string | undefined {
+    const isParseError = error !== undefined && typeof value === 'string';
+    return isParseError ? (parseErrorText ?? t('invalidNumber')) : error;
+  }
 
   function getDisplayText(): string {
     if (lastEdit && lastEdit.value === value) return lastEdit.text;
@@ -42,7 +60,7 @@ export function ParsedField<Values extends FieldValues>(
   }
 
   return (
-    <Field label={isLabelHidden ? undefined : props.label} hint={hint} error={error}>
+    <Field label={isLabelHidden ? undefined : props.label} hint={hint} error={getErrorText()}>
       <Input
         inputMode="decimal"
         selectTextOnFocus
@@ -70,7 +88,7 @@ export function NumberField<Values extends FieldValues>({
       {...props}
       formatValue={(value) => String(convertFromMetric(value, unit, decimalCount))}
       parseText={(text) => {
-        const displayValue = parseDecimal(text.toLowerCase().replace(unit.symbol, ''));
+        const displayValue = parseNumber(text.toLowerCase().replace(unit.symbol, ''));
         return displayValue === null ? null : convertToMetric(displayValue, unit);
       }}
     />
@@ -84,6 +102,7 @@ export function MoneyField<Values extends FieldValues>(props: NumericFieldProps<
   return (
     <ParsedField
       errorText={t('invalidAmount')}
+      parseErrorText={t('invalidAmount')}
       leading={
         <Text variant="reading" color="muted">
           $

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { parseCents, parseDecimal } from './numbers';
+import { parseCents, parseNumber } from './numbers';
 
-describe('parseDecimal', () => {
+describe('parseNumber', () => {
   test.each([
     ['72,5', 72.5],
     ['72.5', 72.5],
@@ -12,12 +12,19 @@ describe('parseDecimal', () => {
     ['0,250', 0.25],
     ['8.875', 8.875],
     ['1,200', 1200],
+    ['34 1/2', 34.5],
+    ['34-1/2', 34.5],
+    ['34 y 1/2', 34.5],
+    ['34½', 34.5],
+    ['34 ⅜', 34.375],
+    ['34 11/16', 34.6875],
+    ['3/4', 0.75],
   ])('parses %j as %d', (text, expected) => {
-    expect(parseDecimal(text)).toBe(expected);
+    expect(parseNumber(text)).toBe(expected);
   });
 
-  test.each(['', '.', 'abc', '-5', '1e3', '7,2,5', '7 2'])('rejects %j', (text) => {
-    expect(parseDecimal(text)).toBeNull();
+  test.each(['', '.', 'abc', '-5', '1e3', '7,2,5', '7 2', '1/0', '-1/2', '341/2'])('rejects %j', (text) => {
+    expect(parseNumber(text)).toBeNull();
   });
 });
 

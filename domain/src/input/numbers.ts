@@ -14,6 +14,9 @@ const NUMBER_PATTERNS = [
   /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d*))?$/,
 ];
 
+const FRACTION_GLYPH_PATTERN = /[¼-¾⅐-⅞]/;
+const FRACTION_PATTERN = /^(?:(\d+)(?:[\s-]+|\s+(?:y|and)\s+))?(\d+)\s?[/⁄]\s?([1-9]\d*)$/i;
+
 function splitDigits(text: string): DecimalDigits | null {
   const trimmedText = text.trim();
   if (trimmedText.length > MAX_NUMBER_LENGTH || !/\d/.test(trimmedText)) return null;
@@ -28,10 +31,24 @@ function splitDigits(text: string): DecimalDigits | null {
   return null;
 }
 
-/** Parses a non-negative number with either decimal separator. Returns null for any other text. */
-export function parseDecimal(text: string): number | null {
+function parseFraction(text: string): number | null {
+  // NFKD decomposes "½" into "1⁄2".
+  const expandedText = text.replace(FRACTION_GLYPH_PATTERN, (glyph) => ` ${glyph.normalize('NFKD')}`).trim();
+  if (expandedText.length > MAX_NUMBER_LENGTH) return null;
+  const match = FRACTION_PATTERN.exec(expandedText);
+  if (!match) return null;
+
+  const [, wholePart = '0', numerator = '', denominator] = match;
+  const fraction = Number(numerator) / Number(denominator);
+  // "341/2" is more likely "34 1/2" without its space than 170.5.
+  const isAmbiguous = numerator.length > 1 && fraction > 1;
+  return isAmbiguous ? null : Number(wholePart) + fraction;
+}
+
+/** Parses a non-negative number such as "34.5", "34,5", "34 1/2" or "34½". Returns null for any other text. */
+export function parseNumber(text: string): number | null {
   const digits = splitDigits(text);
-  return digits && Number(`${digits.integerDigits}.${digits.fractionDigits}`);
+  return digits ? Number(`${digits.integerDigits}.${digits.fractionDigits}`) : parseFraction(text);
 }
 
 /**

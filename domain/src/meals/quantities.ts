@@ -1,4 +1,4 @@
-import { parseDecimal, roundToDecimals } from '../input/numbers';
+import { roundToDecimals } from '../input/numbers';
 import type { MealItem } from './records';
 import { isStandardUnit, type MealUnit } from './units';
 
@@ -12,23 +12,11 @@ const FRACTION_GLYPHS = Object.entries({
   '⅔': 2 / 3,
   '¾': 3 / 4,
 });
-const FRACTION_PATTERN = /^(?:(\d+)\s+)?(\d+)\s?[/⁄]\s?([1-9]\d*)$/;
 const TOLERANCE = 0.01;
 
 const STANDARD_STEPS = { g: 10, kg: 0.1, oz: 1, lb: 0.25, ml: 50, l: 0.25, flOz: 2 };
 const HALF_STEP_UNITS: readonly MealUnit[] = ['cup', 'glass', 'plate', 'bowl', 'serving', 'scoop'];
 const MIN_HOUSEHOLD_QUANTITY = 0.25;
-
-/** Parses "2", "1,5", "1.5", "1/2", "1 1/2" or "1½". Returns null for any other text. */
-export function parseQuantity(text: string): number | null {
-  // NFKD decomposes "½" into "1⁄2".
-  const expandedText = text.replace(/[⅛¼⅓½⅔¾]/, (glyph) => ` ${glyph.normalize('NFKD')}`);
-  const match = FRACTION_PATTERN.exec(expandedText.trim());
-  if (!match) return parseDecimal(text);
-
-  const [, wholePart = '0', numerator, denominator] = match;
-  return Number(wholePart) + Number(numerator) / Number(denominator);
-}
 
 /** Formats a household quantity as a fraction where one fits ("1½"), and any other as a decimal. */
 export function formatQuantity({ qty, unit }: Portion): string {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseDecimal, roundToDecimals } from '../input/numbers';
+import { parseNumber, roundToDecimals } from '../input/numbers';
 import type { Country } from './country';
 
 export const unitSystemSchema = z.enum(['metric', 'us']);
@@ -41,7 +41,7 @@ export function getDefaultUnits(country: Country): UnitSystem {
 
 /** Parses a height in centimetres, or in metres ("1.62"), which is how people in Mexico state it. */
 export function parseHeightCm(text: string): number | null {
-  const height = parseDecimal(text.replace(/c?m\s*$/i, ''));
+  const height = parseNumber(text.replace(/c?m\s*$/i, ''));
   return height !== null && height < MAX_HEIGHT_METERS ? roundToDecimals(height * 100, 1) : height;
 }
 

@@ -1,5 +1,5 @@
 import { MAX_TAX_PCT } from '@triada/domain/business/records';
-import { parseDecimal } from '@triada/domain/input/numbers';
+import { parseNumber } from '@triada/domain/input/numbers';
 import type { Country } from '@triada/domain/profile/country';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -11,7 +11,7 @@ import { businessStrings } from './strings';
 
 /** A rate has no thousands, so "8,875" is a decimal. */
 function parseRate(text: string): number | null {
-  return parseDecimal(text.replace('%', '').replace(',', '.'));
+  return parseNumber(text.replace('%', '').replace(',', '.'));
 }
 
 export function TaxRateField<Values extends FieldValues>({

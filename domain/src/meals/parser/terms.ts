@@ -1,4 +1,4 @@
-import { parseQuantity } from '../quantities';
+import { parseNumber } from '../../input/numbers';
 import { getLexicon, type Meaning } from './lexicon';
 import type { Token } from './tokenize';
 import { stemWord } from './word-forms';
@@ -29,7 +29,7 @@ function getWordMeaning(word: string): Meaning {
   if (COMPOSITION_PATTERN.test(word)) return { role: 'modifier' };
   if (word.includes(':')) return { role: 'filler' };
 
-  const value = parseQuantity(word);
+  const value = parseNumber(word);
   return value === null ? { role: 'content' } : { role: 'number', value, form: 'digits' };
 }
 

@@ -1,3 +1,4 @@
+import { parseNumber } from '@triada/domain/input/numbers';
 import {
   buildMealItem,
   convertGramsToQuantity,
@@ -6,7 +7,6 @@ import {
   resizeItem,
 } from '@triada/domain/meals/items';
 import type { LoggableFood } from '@triada/domain/meals/loggable-food';
-import { parseQuantity } from '@triada/domain/meals/quantities';
 import { MAX_ITEM_KCAL, type MealItem } from '@triada/domain/meals/records';
 import { getMealUnitLabel, type MealUnit } from '@triada/domain/meals/units';
 import { union } from 'es-toolkit/array';
@@ -52,7 +52,7 @@ export function PortionEditor({ item, food, onChange, onDone, children }: Portio
   const units = union(food ? listFoodUnits(food) : [], [initialUnit]);
 
   function parseItem(text: string): MealItem | undefined {
-    const resizedItem = resizeItem(baseItem, parseQuantity(text) ?? 0);
+    const resizedItem = resizeItem(baseItem, parseNumber(text) ?? 0);
     return isItemWithinLimits(resizedItem) ? resizedItem : undefined;
   }
 

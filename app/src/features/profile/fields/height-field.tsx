@@ -1,4 +1,4 @@
-import { parseDecimal, roundToDecimals } from '@triada/domain/input/numbers';
+import { parseNumber, roundToDecimals } from '@triada/domain/input/numbers';
 import { HEIGHT_LIMITS_CM } from '@triada/domain/profile/records';
 import {
   convertFromFeetAndInches,
@@ -31,8 +31,8 @@ function FeetAndInchesField(props: FormFieldProps<ProfileFormValues>): ReactNode
   });
 
   function changeTexts(newTexts: typeof texts): void {
-    const feet = parseDecimal(newTexts.feet);
-    const inches = newTexts.inches.trim() === '' ? 0 : parseDecimal(newTexts.inches);
+    const feet = parseNumber(newTexts.feet);
+    const inches = newTexts.inches.trim() === '' ? 0 : parseNumber(newTexts.inches);
     setTexts(newTexts);
     onChange(feet === null || inches === null ? null : convertFromFeetAndInches({ feet, inches }));
   }

@@ -1,18 +1,14 @@
 import { buildEdit } from '@triada/domain/sync/changes';
 import type { RecordOf } from '@triada/domain/sync/record-registry';
-import { useLocalSearchParams } from 'expo-router';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactNode } from 'react';
 import { DiscardGuard } from '../../forms/discard-guard';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { useLocale, useStrings } from '../../i18n/strings';
 import { DeleteRecordButton } from '../../sync/delete-record-button';
-import { useRecord } from '../../sync/record-queries';
+import { RecordRoute } from '../../sync/record-route';
 import { useSession } from '../../sync/session-context';
 import { Header } from '../../ui/header';
 import { navigateBack } from '../../ui/navigation';
-import { Screen } from '../../ui/screen';
-import { EmptyState } from '../../ui/states';
 import { PlatePhoto } from '../plates/plate-photo';
 import { MealEditor, type EditedMeal } from './editor/meal-editor';
 import { EMPTY_MEAL_FORM, mealFormSchema } from './editor/meal-form';
@@ -35,7 +31,7 @@ function EditMealForm({
   }
 
   const name = items.map((item) => item.name[locale]).join(', ');
-  const deleteButton = <DeleteRecordButton type="mealLog" id={id} name={name} onDeleted={navigateBack} />;
+  const deleteButton = <DeleteRecordButton type="mealLog" id={id} name={name} />;
   return (
     <MealEditor
       form={form}
@@ -50,13 +46,7 @@ function EditMealForm({
 
 export function EditMealScreen(): ReactNode {
   const t = useStrings(mealStrings);
-  const { mealLogId } = useLocalSearchParams<{ mealLogId: string }>();
-  const meal = useRecord('mealLog', mealLogId);
-  if (meal) return <EditMealForm meal={meal} />;
-
   return (
-    <Screen header={<Header title={t('editMeal')} />}>
-      {meal === null && <EmptyState icon={Utensils} title={t('mealNotFound')} />}
-    </Screen>
+    <RecordRoute type="mealLog" title={t('editMeal')} renderScreen={(meal) => <EditMealForm meal={meal} />} />
   );
 }

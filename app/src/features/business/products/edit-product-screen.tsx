@@ -1,6 +1,5 @@
 import { productSchema, type BusinessSettings, type Product } from '@triada/domain/business/records';
 import { buildEdit, pickKnownFields } from '@triada/domain/sync/changes';
-import { useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { DiscardGuard } from '../../../forms/discard-guard';
@@ -8,14 +7,13 @@ import { useValidatedForm } from '../../../forms/use-validated-form';
 import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { DeleteRecordButton } from '../../../sync/delete-record-button';
-import { useRecord } from '../../../sync/record-queries';
+import { RecordRoute } from '../../../sync/record-route';
 import { useSession } from '../../../sync/session-context';
 import { Button } from '../../../ui/button';
 import { Header } from '../../../ui/header';
 import { navigateBack } from '../../../ui/navigation';
 import { Footnote } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
-import { MissingRecordScreen } from '../fallback-screens';
 import { SetupGate } from '../setup-screen';
 import { businessStrings } from '../strings';
 import { convertToProduct, ProductFields, productFormSchema } from './product-form';
@@ -36,9 +34,7 @@ function EditProductForm({ product, settings }: { product: Product; settings: Bu
     navigateBack();
   });
 
-  const deleteButton = (
-    <DeleteRecordButton type="product" id={product.id} name={product.name} onDeleted={navigateBack} />
-  );
+  const deleteButton = <DeleteRecordButton type="product" id={product.id} name={product.name} />;
   return (
     <Screen
       header={<Header title={t('editProduct')} trailing={deleteButton} />}
@@ -53,14 +49,15 @@ function EditProductForm({ product, settings }: { product: Product; settings: Bu
 
 export function EditProductScreen(): ReactNode {
   const t = useStrings(productStrings);
-  const { productId } = useLocalSearchParams<{ productId: string }>();
-  const product = useRecord('product', productId);
-  if (product === undefined) return null;
-  if (product === null) return <MissingRecordScreen title={t('editProduct')} />;
-
   return (
-    <SetupGate title={t('editProduct')}>
-      {(settings) => <EditProductForm product={product} settings={settings} />}
-    </SetupGate>
+    <RecordRoute
+      type="product"
+      title={t('editProduct')}
+      renderScreen={(product) => (
+        <SetupGate title={t('editProduct')}>
+          {(settings) => <EditProductForm product={product} settings={settings} />}
+        </SetupGate>
+      )}
+    />
   );
 }

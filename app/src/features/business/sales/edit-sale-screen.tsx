@@ -1,16 +1,14 @@
 import type { Sale } from '@triada/domain/business/records';
 import { listSellableProducts } from '@triada/domain/business/sale-lines';
 import { buildEdit } from '@triada/domain/sync/changes';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DiscardGuard } from '../../../forms/discard-guard';
 import { useValidatedForm } from '../../../forms/use-validated-form';
 import { useStrings } from '../../../i18n/strings';
-import { useRecord } from '../../../sync/record-queries';
+import { RecordRoute } from '../../../sync/record-route';
 import { useSession } from '../../../sync/session-context';
 import { navigateBack } from '../../../ui/navigation';
-import { MissingRecordScreen } from '../fallback-screens';
 import { useCustomerDirectory, useProducts } from '../queries';
 import { SetupGate } from '../setup-screen';
 import { SaleForm, type SaleFormSources } from './sale-form';
@@ -39,14 +37,11 @@ function EditSaleForm({ sale, ...sources }: SaleFormSources & { sale: Sale }): R
   );
 }
 
-export function EditSaleScreen(): ReactNode {
+function EditSaleLoader({ sale }: { sale: Sale }): ReactNode {
   const t = useStrings(saleStrings);
-  const { saleId } = useLocalSearchParams<{ saleId: string }>();
-  const sale = useRecord('sale', saleId);
-  const products = useProducts()?.filter((product) => product.currency === sale?.currency);
+  const products = useProducts()?.filter((product) => product.currency === sale.currency);
   const directory = useCustomerDirectory();
-  if (sale === null) return <MissingRecordScreen title={t('editSale')} />;
-  if (!sale || !products || !directory) return null;
+  if (!products || !directory) return null;
 
   return (
     <SetupGate title={t('editSale')}>
@@ -59,5 +54,12 @@ export function EditSaleScreen(): ReactNode {
         />
       )}
     </SetupGate>
+  );
+}
+
+export function EditSaleScreen(): ReactNode {
+  const t = useStrings(saleStrings);
+  return (
+    <RecordRoute type="sale" title={t('editSale')} renderScreen={(sale) => <EditSaleLoader sale={sale} />} />
   );
 }

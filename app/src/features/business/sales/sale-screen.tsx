@@ -2,23 +2,21 @@ import { getUnpaidCents } from '@triada/domain/business/balances';
 import type { Customer } from '@triada/domain/business/customers';
 import type { Sale } from '@triada/domain/business/records';
 import { getSaleTotals } from '@triada/domain/business/sale-figures';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../../i18n/formatters';
 import { useStrings } from '../../../i18n/strings';
 import { DeleteRecordButton } from '../../../sync/delete-record-button';
-import { useRecord } from '../../../sync/record-queries';
+import { RecordRoute } from '../../../sync/record-route';
 import { Avatar } from '../../../ui/avatar';
 import { Button } from '../../../ui/button';
 import { Card, ListCard } from '../../../ui/card';
 import { Header } from '../../../ui/header';
 import { ListRow } from '../../../ui/list-row';
-import { navigateBack } from '../../../ui/navigation';
 import { Screen } from '../../../ui/screen';
 import { AmountRow } from '../amount-row';
 import { customerStrings } from '../customers/strings';
-import { MissingRecordScreen } from '../fallback-screens';
 import { openCustomer, openNewPayment } from '../navigation';
 import { productStrings } from '../products/strings';
 import { useCanEditBusiness, useCustomerDirectory } from '../queries';
@@ -56,20 +54,15 @@ function PaymentCard({ sale, customer }: { sale: Sale; customer: Customer }): Re
   );
 }
 
-export function SaleScreen(): ReactNode {
+function SaleDetails({ sale }: { sale: Sale }): ReactNode {
   const t = useStrings(saleStrings);
   const tProducts = useStrings(productStrings);
   const { formatDate, formatMoney } = useFormatters();
-  const { saleId } = useLocalSearchParams<{ saleId: string }>();
-  const sale = useRecord('sale', saleId);
-  const customer = useCustomerDirectory()?.customersByCardId.get(sale?.customerId ?? '');
+  const customer = useCustomerDirectory()?.customersByCardId.get(sale.customerId);
   const canEdit = useCanEditBusiness();
-  if (sale === null) return <MissingRecordScreen title={t('sale')} />;
-  if (!sale || !customer) return null;
+  if (!customer) return null;
 
-  const deleteButton = (
-    <DeleteRecordButton type="sale" id={sale.id} name={t('thisSale')} onDeleted={navigateBack} />
-  );
+  const deleteButton = <DeleteRecordButton type="sale" id={sale.id} name={t('thisSale')} />;
   return (
     <Screen
       header={<Header title={t('sale')} trailing={canEdit && deleteButton} />}
@@ -104,4 +97,9 @@ export function SaleScreen(): ReactNode {
       <PaymentCard sale={sale} customer={customer} />
     </Screen>
   );
+}
+
+export function SaleScreen(): ReactNode {
+  const t = useStrings(saleStrings);
+  return <RecordRoute type="sale" title={t('sale')} renderScreen={(sale) => <SaleDetails sale={sale} />} />;
 }

@@ -1,21 +1,18 @@
 import { customFoodSchema } from '@triada/domain/meals/records';
 import { buildEdit, pickKnownFields } from '@triada/domain/sync/changes';
 import type { RecordOf } from '@triada/domain/sync/record-registry';
-import { useLocalSearchParams } from 'expo-router';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactNode } from 'react';
 import { DiscardGuard } from '../../../forms/discard-guard';
 import { useValidatedForm } from '../../../forms/use-validated-form';
 import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { DeleteRecordButton } from '../../../sync/delete-record-button';
-import { useRecord } from '../../../sync/record-queries';
+import { RecordRoute } from '../../../sync/record-route';
 import { useSession } from '../../../sync/session-context';
 import { Button } from '../../../ui/button';
 import { Header } from '../../../ui/header';
 import { navigateBack } from '../../../ui/navigation';
 import { Screen } from '../../../ui/screen';
-import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { mealStrings } from '../strings';
 import { CustomFoodFields } from './custom-food-fields';
@@ -32,9 +29,7 @@ function EditCustomFoodForm({ food }: { food: RecordOf<'customFood'> }): ReactNo
     navigateBack();
   });
 
-  const deleteButton = (
-    <DeleteRecordButton type="customFood" id={food.id} name={food.name} onDeleted={navigateBack} />
-  );
+  const deleteButton = <DeleteRecordButton type="customFood" id={food.id} name={food.name} />;
   return (
     <Screen
       header={<Header title={t('editFood')} trailing={deleteButton} />}
@@ -49,13 +44,11 @@ function EditCustomFoodForm({ food }: { food: RecordOf<'customFood'> }): ReactNo
 
 export function EditCustomFoodScreen(): ReactNode {
   const t = useStrings(mealStrings);
-  const { customFoodId } = useLocalSearchParams<{ customFoodId: string }>();
-  const food = useRecord('customFood', customFoodId);
-  if (food) return <EditCustomFoodForm food={food} />;
-
   return (
-    <Screen header={<Header title={t('editFood')} />}>
-      {food === null && <EmptyState icon={Bookmark} title={t('foodNotFound')} />}
-    </Screen>
+    <RecordRoute
+      type="customFood"
+      title={t('editFood')}
+      renderScreen={(food) => <EditCustomFoodForm food={food} />}
+    />
   );
 }

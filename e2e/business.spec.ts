@@ -3,7 +3,7 @@ import { openPath } from '@triada/dev/preview/browser';
 import { insertClients } from '@triada/dev/server/bulk-users';
 import { sendStoreEvent } from '@triada/dev/store/plans';
 import { buildCreate } from '@triada/domain/sync/changes';
-import { buildProduct, buildSale } from '@triada/domain/testing/business-fixtures';
+import { buildPayment, buildProduct, buildSale } from '@triada/domain/testing/business-fixtures';
 import {
   blockApi,
   clickButton,
@@ -150,6 +150,22 @@ test('a balance follows an edit of its sale, a later payment and a deletion', as
 
   await clickButton(page, 'Delete this sale');
   await expectText(page, 'Paid in advance$500.00');
+});
+
+test('a credit sale edited to Paid counts its later payment once', async ({ page, createSeller }) => {
+  const payment = buildCreate('payment', 'first', buildPayment({ date: getDate(-1) }));
+  const changes = [...buildBusinessWithSale({ downPaymentCents: 0 }), payment];
+  await openBusiness(page, await createSeller({ changes }));
+  await selectOption(page, 'Clients');
+  await clickButton(page, /^Ana López/);
+  await clickButton(page, /^Vanilla shake/);
+  await clickButton(page, 'Edit sale');
+  await selectOption(page, 'Paid');
+  await clickButton(page, 'Save sale');
+
+  await expectText(page, 'Paid at the sale$660.00');
+  await expectText(page, 'Paid later$500.00');
+  await expectText(page, 'Still owed$0.00');
 });
 
 test('a pasted list saves its valid lines and keeps the others to correct', async ({

@@ -75,6 +75,13 @@ export function getUnpaidCents(balances: readonly Balance[], saleId: string): nu
   return balances.flatMap(({ debts }) => debts).find((debt) => debt.saleId === saleId)?.amountCents ?? 0;
 }
 
+/** The part of `sale` that its customer's later payments have settled. */
+export function getPaidLaterCents(balances: readonly Balance[], sale: Sale): number {
+  if (sale.downPaymentCents === undefined) return 0;
+  const debtCents = getSaleTotals(sale).totalCents - sale.downPaymentCents;
+  return Math.max(debtCents - getUnpaidCents(balances, sale.id), 0);
+}
+
 /** What remains to be paid of the sales dated in `range`. All of `balances` must be in one currency. */
 export function sumUnpaidSales(balances: readonly Balance[], { from, to }: DateRange): number {
   const debts = balances

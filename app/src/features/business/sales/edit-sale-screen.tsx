@@ -1,3 +1,4 @@
+import { getPaidLaterCents } from '@triada/domain/business/balances';
 import type { Sale } from '@triada/domain/business/records';
 import { listSellableProducts } from '@triada/domain/business/sale-lines';
 import { buildEdit } from '@triada/domain/sync/changes';
@@ -20,18 +21,31 @@ function EditSaleForm({ sale, ...sources }: SaleFormSources & { sale: Sale }): R
   const { store } = useSession();
   const [initialValues] = useState(() => convertToFormValues(sale));
   const form = useValidatedForm(saleFormSchema, initialValues);
-  const lines = useWatch({ control: form.control, name: 'lines' });
+  const [lines, customerId] = useWatch({ control: form.control, name: ['lines', 'customerId'] });
+
+  // Payments stay with their customer if the sale moves to another.
+  const { customersByCardId } = sources.directory;
+  const customer = customersByCardId.get(sale.customerId);
+  const isSameCustomer = customer !== undefined && customer === customersByCardId.get(customerId);
+  const paidLaterCents = isSameCustomer ? getPaidLaterCents(customer.balances, sale) : 0;
 
   const saveSale = form.handleSubmit(async (values) => {
-    await store.saveChanges([
-      buildEdit('sale', sale.id, convertToSale(initialValues, sale.date), convertToSale(values, sale.date)),
-    ]);
+    const initialSale = convertToSale(initialValues, sale.date);
+    const editedSale = convertToSale(values, sale.date, paidLaterCents);
+    await store.saveChanges([buildEdit('sale', sale.id, initialSale, editedSale)]);
     navigateBack();
   });
 
   return (
     <>
-      <SaleForm {...sources} title={t('editSale')} form={form} lines={lines} onSave={saveSale} />
+      <SaleForm
+        {...sources}
+        title={t('editSale')}
+        form={form}
+        lines={lines}
+        paidLaterCents={paidLaterCents}
+        onSave={saveSale}
+      />
       <DiscardGuard control={form.control} />
     </>
   );

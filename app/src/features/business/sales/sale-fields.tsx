@@ -79,10 +79,11 @@ export function CustomerAndDateFields({ form, customer, onChangeCustomer }: Cust
 interface CheckoutFieldsProps {
   form: UseFormReturn<SaleFormValues>;
   lines: SaleLine[];
+  paidLaterCents: number;
 }
 
 /** The live figures of `lines`, what remains owed, and when its first product runs out. */
-export function CheckoutFields({ form, lines }: CheckoutFieldsProps): ReactNode {
+export function CheckoutFields({ form, lines, paidLaterCents }: CheckoutFieldsProps): ReactNode {
   const t = useStrings(saleStrings);
   const { formatDate, formatMoney } = useFormatters();
   const today = useToday();
@@ -93,7 +94,7 @@ export function CheckoutFields({ form, lines }: CheckoutFieldsProps): ReactNode 
 
   const pricedLines = lines.filter(hasValidPrice);
   const hasLoss = pricedLines.some((line) => getLineTotals(line, currency).profitCents < 0);
-  const paidCents = typeof downPaymentCents === 'number' ? downPaymentCents : 0;
+  const paidCents = (typeof downPaymentCents === 'number' ? downPaymentCents : 0) + paidLaterCents;
   const remainingCents = getSaleTotals({ lines: pricedLines, currency }).totalCents - paidCents;
   const [firstSupply] = listSupplies([{ date, currency, lines }]);
 
@@ -101,6 +102,9 @@ export function CheckoutFields({ form, lines }: CheckoutFieldsProps): ReactNode 
     <>
       <FiguresCard lines={pricedLines} currency={currency} />
       {hasLoss && <Notice icon={TriangleAlert} message={t('lossWarning')} />}
+      {paidLaterCents > 0 && (
+        <Text align="center">{t('paidLaterNote', { amount: formatMoney(paidLaterCents) })}</Text>
+      )}
       {paymentKind !== 'paid' && remainingCents > 0 && (
         <Text variant="strong" color="streak" align="center">
           {t('remainder', { amount: formatMoney(remainingCents) })}

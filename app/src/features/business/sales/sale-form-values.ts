@@ -49,10 +49,20 @@ export function convertToFormValues({
   };
 }
 
+function getDownPaymentCents(values: SaleFormValues, paidLaterCents: number): number | undefined {
+  if (values.paymentKind === 'credit') return 0;
+  if (values.paymentKind === 'partial') return values.downPaymentCents;
+  if (paidLaterCents === 0) return undefined;
+  // Storing the sale as paid in full would count `paidLaterCents` twice.
+  return Math.max(getSaleTotals(values).totalCents - paidLaterCents, 0);
+}
+
+/** `paidLaterCents` is the part of an edited sale that later payments have already settled. */
 export function convertToSale(
-  { paymentKind, ...values }: SaleFormValues,
+  values: SaleFormValues,
   defaultDate: string,
+  paidLaterCents = 0,
 ): Omit<Sale, 'id' | 'recordedAt'> {
-  const downPayments = { paid: undefined, partial: values.downPaymentCents, credit: 0 };
-  return { ...values, date: values.date ?? defaultDate, downPaymentCents: downPayments[paymentKind] };
+  const { customerId, date = defaultDate, currency, lines } = values;
+  return { customerId, date, currency, lines, downPaymentCents: getDownPaymentCents(values, paidLaterCents) };
 }

@@ -61,6 +61,8 @@ interface SaleFormProps extends SaleFormSources {
   form: UseFormReturn<SaleFormValues>;
   /** The form's current lines, on the terms that they will be saved with. */
   lines: SaleLine[];
+  /** The part of an edited sale that later payments have already settled. */
+  paidLaterCents?: number;
   onSave: Action;
 }
 
@@ -70,6 +72,7 @@ export function SaleForm({
   headerAction,
   form,
   lines,
+  paidLaterCents = 0,
   onSave,
   directory,
   ...sources
@@ -104,7 +107,7 @@ export function SaleForm({
         onChangeCustomer={() => setIsChangingCustomer(true)}
       />
       <SaleLinesField form={form} lines={lines} customer={customer} {...sources} />
-      {lines.length > 0 && <CheckoutFields form={form} lines={lines} />}
+      {lines.length > 0 && <CheckoutFields form={form} lines={lines} paidLaterCents={paidLaterCents} />}
       {needsConfirmation(customer) && (
         <CardSheet
           clientCardId={customer.id}

@@ -1,4 +1,4 @@
-import { getUnpaidCents } from '@triada/domain/business/balances';
+import { getPaidLaterCents, getUnpaidCents } from '@triada/domain/business/balances';
 import type { Customer } from '@triada/domain/business/customers';
 import type { Sale } from '@triada/domain/business/records';
 import { getSaleTotals } from '@triada/domain/business/sale-figures';
@@ -33,7 +33,7 @@ function PaymentCard({ sale, customer }: { sale: Sale; customer: Customer }): Re
   const { totalCents } = getSaleTotals(sale);
   const { currency, downPaymentCents = totalCents } = sale;
   const unpaidCents = getUnpaidCents(customer.balances, sale.id);
-  const paidLaterCents = totalCents - downPaymentCents - unpaidCents;
+  const paidLaterCents = getPaidLaterCents(customer.balances, sale);
 
   return (
     <Card tone={unpaidCents > 0 ? 'streak' : undefined}>

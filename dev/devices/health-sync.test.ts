@@ -5,6 +5,7 @@ import { buildWorkout } from '@triada/domain/testing/fixtures';
 import { addDays, getInstant, getLocalDate } from '@triada/domain/time/calendar';
 import { buildExercise } from '@triada/domain/workouts/testing/fixtures';
 import { describe, expect, test, vi } from 'vitest';
+import { syncInOrder } from '../testing/devices';
 import { startTestServer } from '../testing/test-server';
 import { openHeadlessDevice } from './headless-device';
 import { createMemoryDatabases } from './memory-databases';
@@ -237,6 +238,76 @@ describe('double counting', () => {
     health.putSample('sample', { ...SCALE_READING, weightKg: 80.04 });
     await healthSync.synchronize();
     expect(await store.listRecords('bodyEntry')).toMatchObject([{ id: 'log' }]);
+  });
+});
+
+describe.each(['phone', 'tablet'])('an edit on an offline tablet, when the %s syncs first', (firstDevice) => {
+  const SETS = { exercises: [buildExercise()] };
+  const WALK_LOG = buildWorkout({ date: DATE, startedAt: WATCH_WALK.startedAt });
+
+  async function editOnTablet(phone, change) {
+    const tablet = await openPhone({ user: phone.user });
+    await syncInOrder(phone.session, tablet.session);
+    await tablet.store.saveChanges([change]);
+    return tablet;
+  }
+
+  async function syncDevices(phone, tablet) {
+    const sessions =
+      firstDevice === 'phone' ? [phone.session, tablet.session] : [tablet.session, phone.session];
+    await syncInOrder(...sessions, ...sessions);
+  }
+
+  test.each([
+    ['sets', 'workout', WATCH_WEIGHTS, SETS, LIFTING_LOG],
+    ['a corrected distance', 'workout', WATCH_WALK, { distanceKm: 3 }, WALK_LOG],
+    ['a waist measurement', 'bodyEntry', SCALE_READING, { waistCm: 90 }, BODY_ENTRY],
+  ])('a merge into a log keeps %s', async (_description, type, measurement, editedFields, log) => {
+    const phone = await openPhoneWithImport(measurement);
+    const tablet = await editOnTablet(phone, buildPatch(type, IMPORT_ID, editedFields));
+    await phone.store.saveChanges([buildCreate(type, 'log', log)]);
+    await syncDevices(phone, tablet);
+    expect(await phone.store.getRecord(type, IMPORT_ID)).toMatchObject(editedFields);
+  });
+
+  test('a merge into a longer import leaves one workout, with the sets', async () => {
+    const phone = await openPhoneWithImport(WATCH_WEIGHTS);
+    const tablet = await editOnTablet(phone, buildPatch('workout', IMPORT_ID, SETS));
+    phone.health.putSample('longer', { ...WATCH_WEIGHTS, minutes: 50 });
+    await phone.healthSync.synchronize();
+    await syncDevices(phone, tablet);
+    expect(await phone.store.listRecords('workout')).toMatchObject([SETS]);
+    expect(await tablet.store.listRecords('workout')).toMatchObject([SETS]);
+  });
+
+  test.each([
+    ['sets', 'workout', WATCH_WEIGHTS, SETS],
+    ['a waist measurement', 'bodyEntry', SCALE_READING, { waistCm: 90 }],
+  ])('a deletion on the platform keeps %s', async (_description, type, measurement, editedFields) => {
+    const phone = await openPhoneWithImport(measurement);
+    const tablet = await editOnTablet(phone, buildPatch(type, IMPORT_ID, editedFields));
+    phone.health.removeSample('sample');
+    await phone.healthSync.synchronize();
+    await syncDevices(phone, tablet);
+    expect(await phone.store.listRecords(type)).toMatchObject([editedFields]);
+  });
+
+  test("the watch's distance doesn't replace one typed into the log", async () => {
+    const phone = await openPhoneWithExport('workout', WALK_LOG);
+    const tablet = await editOnTablet(phone, buildPatch('workout', 'log', { distanceKm: 3 }));
+    phone.health.putSample('sample', WATCH_WALK);
+    await phone.healthSync.synchronize();
+    await syncDevices(phone, tablet);
+    expect(await phone.store.listRecords('workout')).toMatchObject([{ id: 'log', distanceKm: 3 }]);
+  });
+
+  test("a second import of the sample doesn't revert the edit", async () => {
+    const phone = await openPhoneWithImport(SCALE_READING);
+    const tablet = await openPhone({ user: phone.user, health: phone.health });
+    await tablet.healthSync.turnOn();
+    await tablet.store.saveChanges([buildPatch('bodyEntry', IMPORT_ID, { weightKg: 79 })]);
+    await syncDevices(phone, tablet);
+    expect(await phone.store.listRecords('bodyEntry')).toMatchObject([{ weightKg: 79 }]);
   });
 });
 

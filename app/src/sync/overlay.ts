@@ -1,9 +1,10 @@
 import { applyChange } from '@triada/domain/sync/changes';
 import { formatRecordKey, type Fields, type RecordKey } from '@triada/domain/sync/protocol';
+import { isSoftDeleted } from '@triada/domain/sync/soft-deletion';
 import { selectJsonRows } from '../db/local-database';
 import type { SqlConnection } from '../ports/sql-databases';
 
-/** A record as screens see it. `data` is null if it was deleted or doesn't exist. */
+/** A record as screens see it. `data` is null if it was deleted or soft-deleted, or doesn't exist. */
 export interface VisibleRecord extends RecordKey {
   data: Fields | null;
 }
@@ -40,7 +41,7 @@ export async function refreshOverlay(connection: SqlConnection, keys: RecordKey[
   const records = rows.map(({ type, id, isConfirmed, confirmedData, unsentFields }) => {
     let data = isConfirmed ? confirmedData : undefined;
     for (const fields of unsentFields) data = applyChange(data, { type, id, fields });
-    return { type, id, data: data ?? null };
+    return { type, id, data: data && !isSoftDeleted(data) ? data : null };
   });
 
   await connection.executeStatement(

@@ -23,7 +23,7 @@ const workoutsArbitrary = fc
 
 function listDeletedIds(workouts) {
   return buildWorkoutMerges(workouts)
-    .filter((change) => change.fields === null)
+    .filter((change) => change.fields.softDeletedData)
     .map((change) => change.id);
 }
 

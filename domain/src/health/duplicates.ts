@@ -1,7 +1,8 @@
 import { orderBy, partition } from 'es-toolkit/array';
-import { buildDelete, buildPatch } from '../sync/changes';
+import { buildPatch } from '../sync/changes';
 import type { Change } from '../sync/protocol';
 import type { RecordOf } from '../sync/record-registry';
+import { buildSoftDelete } from '../sync/soft-deletion';
 import { isSameSession } from '../workouts/workout-interval';
 import { isPlainImport } from './imports';
 import type { HealthRecord } from './measurements';
@@ -9,15 +10,23 @@ import type { HealthRecord } from './measurements';
 /** Covers the rounding of a scale's reading to one decimal, in kilograms or pounds. */
 const WEIGHT_TOLERANCE_KG = 0.06;
 
+/** Written to the original, so that two devices that merge in opposite directions can't hide both records. */
+const RESTORE_PATCH = { softDeletedData: null };
+
+/** A visible record with `softDeletedData` was restored by an edit, which a second merge would hide again. */
+function isMergeable(record: HealthRecord): boolean {
+  return isPlainImport(record) && record.softDeletedData === undefined;
+}
+
 /**
- * Pairs each redundant import with the record that it repeats. Only plain imports can be redundant, and of two
- * imports the earlier in `records` is kept.
+ * Pairs each redundant import with the record that it repeats. Of two imports, the earlier in `records`
+ * is kept.
  */
 function findDuplicates<Item extends HealthRecord>(
   records: Item[],
   isSame: (first: Item, second: Item) => boolean,
 ): { original: Item; duplicate: Item }[] {
-  const [imports, keptRecords] = partition(records, (record) => isPlainImport(record));
+  const [imports, keptRecords] = partition(records, (record) => isMergeable(record));
   const pairs = [];
   for (const record of imports) {
     const original = keptRecords.find((keptRecord) => isSame(keptRecord, record));
@@ -31,10 +40,11 @@ function findDuplicates<Item extends HealthRecord>(
 export function buildWorkoutMerges(workouts: RecordOf<'workout'>[]): Change[] {
   return findDuplicates(orderBy(workouts, ['minutes', 'id'], ['desc']), isSameSession).flatMap(
     ({ original, duplicate }) => [
-      buildDelete('workout', duplicate.id),
+      buildSoftDelete('workout', duplicate),
       buildPatch('workout', original.id, {
+        ...RESTORE_PATCH,
         hasExternalSample: true,
-        ...(original.distanceKm === undefined && { distanceKm: duplicate.distanceKm }),
+        ...(duplicate.distanceKm !== undefined && { distanceKm: duplicate.distanceKm }),
       }),
     ],
   );
@@ -45,9 +55,12 @@ function isSameWeighing(first: RecordOf<'bodyEntry'>, second: RecordOf<'bodyEntr
   return first.date === second.date && Math.abs(first.weightKg - second.weightKg) <= WEIGHT_TOLERANCE_KG;
 }
 
-/** Deletes each imported weight that repeats another entry of the same date. */
+/** Soft-deletes each imported weight that repeats another entry of the same date. */
 export function buildWeightMerges(entries: RecordOf<'bodyEntry'>[]): Change[] {
-  return findDuplicates(orderBy(entries, ['id'], ['asc']), isSameWeighing).map(({ duplicate }) =>
-    buildDelete('bodyEntry', duplicate.id),
+  return findDuplicates(orderBy(entries, ['id'], ['asc']), isSameWeighing).flatMap(
+    ({ original, duplicate }) => [
+      buildSoftDelete('bodyEntry', duplicate),
+      buildPatch('bodyEntry', original.id, RESTORE_PATCH),
+    ],
   );
 }

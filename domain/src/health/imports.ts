@@ -1,5 +1,6 @@
-import { buildCreate, buildDelete, buildEdit, buildPatch } from '../sync/changes';
+import { buildCreate, buildEdit, buildPatch } from '../sync/changes';
 import type { Change } from '../sync/protocol';
+import { buildSoftDelete } from '../sync/soft-deletion';
 import {
   convertToRecordData,
   RECORD_TYPES_BY_KIND,
@@ -11,7 +12,7 @@ import {
 } from './measurements';
 import type { HealthSource } from './source';
 
-const IMPORTED_WEIGHT_FIELDS = new Set(['id', 'date', 'measuredAt', 'weightKg', 'source']);
+const IMPORTED_WEIGHT_FIELDS = new Set(['id', 'date', 'measuredAt', 'weightKg', 'source', 'softDeletedData']);
 
 interface ImportContext extends ImportOptions {
   recordsById: ReadonlyMap<string, HealthRecord>;
@@ -34,9 +35,9 @@ export function isPlainImport(record: HealthRecord): boolean {
 function buildRemoval(record: HealthRecord): Change[] {
   if ('activity' in record) {
     // With `hasExternalSample`, the workout also stands for a second sample that was merged into it.
-    return isPlainImport(record) && !record.hasExternalSample ? [buildDelete('workout', record.id)] : [];
+    return isPlainImport(record) && !record.hasExternalSample ? [buildSoftDelete('workout', record)] : [];
   }
-  if (isPlainImport(record)) return [buildDelete('bodyEntry', record.id)];
+  if (isPlainImport(record)) return [buildSoftDelete('bodyEntry', record)];
   return [buildPatch('bodyEntry', record.id, { weightKg: null, source: null })];
 }
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { healthSourceSchema } from '../health/source';
 import { photoIdSchema } from '../photos/photo';
-import { defineRecord } from '../sync/record-definition';
+import { defineRecord, ignoreRepeatedImport } from '../sync/record-definition';
+import { softDeletionShape } from '../sync/soft-deletion';
 import { dateSchema, instantSchema } from '../time/calendar';
 
 export const WEIGHT_LIMITS_KG = { min: 25, max: 350 };
@@ -40,7 +41,12 @@ export const bodyEntrySchema = z.strictObject({
   pose: z.enum(POSES).optional(),
   /** The health platform that the entry was imported from. Absent if it was entered in the app. */
   source: healthSourceSchema.optional(),
+  ...softDeletionShape,
 });
 export type BodyEntry = z.infer<typeof bodyEntrySchema>;
 
-export const bodyEntryRecord = defineRecord({ schema: bodyEntrySchema, photoDirectory: 'progress' });
+export const bodyEntryRecord = defineRecord({
+  schema: bodyEntrySchema,
+  photoDirectory: 'progress',
+  filterFields: ignoreRepeatedImport,
+});

@@ -59,8 +59,9 @@ function diffFields(initialFields: Fields, editedFields: Fields): Fields {
 export function applyChange(data: Fields | null | undefined, change: Change): Fields | null {
   if (data === null || change.fields === null) return null;
 
-  const mergedFields = findRecordDefinition(change.type)?.isWriteOnce
-    ? { ...change.fields, ...data }
-    : { ...data, ...change.fields };
+  const definition = findRecordDefinition(change.type);
+  const fields =
+    data && definition?.filterFields ? definition.filterFields(change.fields, data) : change.fields;
+  const mergedFields = definition?.isWriteOnce ? { ...fields, ...data } : { ...data, ...fields };
   return Object.fromEntries(Object.entries(mergedFields).filter(([, value]) => value !== null));
 }

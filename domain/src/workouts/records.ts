@@ -1,9 +1,11 @@
+import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 import { logDatesShape } from '../habits/records';
 import { healthSourceSchema } from '../health/source';
 import { createTextSchema } from '../input/text';
-import { recordIdSchema } from '../sync/protocol';
-import { defineRecord } from '../sync/record-definition';
+import { recordIdSchema, type Fields } from '../sync/protocol';
+import { defineRecord, ignoreRepeatedImport } from '../sync/record-definition';
+import { softDeletionShape } from '../sync/soft-deletion';
 import { instantSchema } from '../time/calendar';
 
 // prettier-ignore
@@ -65,10 +67,19 @@ export const workoutSchema = z.strictObject({
   source: healthSourceSchema.optional(),
   /** True if another app already recorded this session on a health platform, so it must not be exported. */
   hasExternalSample: z.boolean().optional(),
+  ...softDeletionShape,
 });
 export type Workout = z.infer<typeof workoutSchema>;
 
-export const workoutRecord = defineRecord({ schema: workoutSchema });
+/** A merge, which sets `hasExternalSample`, only fills in a distance that is still missing when it arrives. */
+function filterWorkoutFields(fields: Fields, data: Fields): Fields {
+  const isMerge = fields.hasExternalSample === true;
+  return isMerge && data.distanceKm !== undefined
+    ? omit(fields, ['distanceKm'])
+    : ignoreRepeatedImport(fields);
+}
+
+export const workoutRecord = defineRecord({ schema: workoutSchema, filterFields: filterWorkoutFields });
 
 export const customExerciseSchema = z.strictObject({
   name: exerciseNameSchema,

@@ -60,6 +60,16 @@ export class RecordStore {
     );
   }
 
+  /** Lists every id of `type` that this device knows, including those of deleted records. */
+  listUsedIds(type: RecordType): Promise<string[]> {
+    return selectJsonRows(
+      this.database,
+      `select json_quote(id) as json from confirmed_records where type = ?1
+      union select json_quote(id) from outbox_changes where type = ?1`,
+      [type],
+    );
+  }
+
   /** Applies `changes` at once, and queues them to be accepted or refused together. */
   async saveChanges(changes: Change[]): Promise<void> {
     await this.enqueueSave(changes, 'pending');

@@ -3,7 +3,7 @@ import { localeSchema } from '../i18n/locale';
 import { roundToDecimals } from '../input/numbers';
 import { countrySchema, currencySchema } from '../profile/country';
 import { nameSchema } from '../profile/records';
-import { defineRecord } from '../sync/record-definition';
+import { defineRecord, ignoreRepeatedImport } from '../sync/record-definition';
 import { dateSchema, instantSchema } from '../time/calendar';
 
 export const BUSINESS_SETTINGS_ID = 'business';
@@ -66,10 +66,12 @@ export const customerSchema = z.strictObject({
   /** The linked client's card that this typed card was joined to. */
   joinedToId: referenceSchema.optional(),
   isArchived: z.boolean().optional(),
+  /** Absent for a card that was entered in a form. */
+  source: z.enum(['pastedList']).optional(),
 });
 export type CustomerCard = z.infer<typeof customerSchema> & { id: string };
 
-export const customerRecord = defineRecord({ schema: customerSchema });
+export const customerRecord = defineRecord({ schema: customerSchema, filterFields: ignoreRepeatedImport });
 
 /** A line copies the terms that it was sold with, so that later edits of a product never change past profit. */
 export const saleLineSchema = z.strictObject({

@@ -5,8 +5,7 @@ import {
   parseCustomerList,
   type ListedLine,
 } from '@triada/domain/business/customer-list';
-import { buildCreate } from '@triada/domain/sync/changes';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { TextField } from '../../../forms/text-field';
@@ -26,6 +25,7 @@ import { useBusinessCountry } from '../queries';
 import { buildOpeningBalance } from './customer-form';
 import { ImportReview } from './import-review';
 import { importStrings } from './import-strings';
+import { savePastedCards } from './save-pasted-cards';
 
 const listFormSchema = z.object({ text: z.string().regex(/\p{L}/u) });
 
@@ -46,14 +46,11 @@ export function ImportCustomersScreen(): ReactNode {
   });
 
   async function saveCustomers(customers: ParsedCustomer[]): Promise<void> {
-    await store.saveChanges(
-      customers.map(({ owedCents, ...contact }) =>
-        buildCreate('customer', randomUUID(), {
-          ...contact,
-          openingBalance: buildOpeningBalance(owedCents, country),
-        }),
-      ),
-    );
+    const cards = customers.map(({ owedCents, ...contact }) => ({
+      ...contact,
+      openingBalance: buildOpeningBalance(owedCents, country),
+    }));
+    await savePastedCards(store, cards, (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text));
     showToast({ message: t('saved', { count: customers.length }) });
 
     const remainingText = formatInvalidLines(lines ?? []);

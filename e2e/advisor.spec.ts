@@ -51,10 +51,10 @@ test("a question about a customer is answered without sending the customer's nam
 }) => {
   await openAdvisor({ page, stack, createUser }, [DEBTOR]);
   const adviceRequest = page.waitForRequest((request) => request.postData()?.includes('"question"'));
-  await askQuestion(page, 'how much does marco owe');
+  await askQuestion(page, 'how much does marko owe, he is with ximena');
 
   await expectText(page, 'Marco Peña owes you $450.00.');
-  expect((await adviceRequest).postData()).not.toMatch(/marco/i);
+  expect((await adviceRequest).postData()).not.toMatch(/mar[ck]o|ximena/i);
 });
 
 test('a suggested question is answered offline', async ({ page, stack, createUser }) => {

@@ -12,6 +12,10 @@ const MAX_BODY_BYTES = 4 * 1024 * 1024;
 
 /** Replaces each word of a customer's name in a question. */
 export const CUSTOMER_PLACEHOLDER = '[customer]';
+/** Replaces a year or the name of a month, which can also be a person's. */
+export const DATE_PLACEHOLDER = '[date]';
+/** Replaces any other number, and any word outside the vocabulary. */
+export const UNKNOWN_PLACEHOLDER = '[unknown]';
 
 const countSchema = z.int().min(0);
 const moneyShape = { amountCents: z.int(), currency: currencySchema };
@@ -71,8 +75,8 @@ export type AdvisorAnswer = z.infer<typeof answerSchema>;
 const adviceRequestSchema = z.object({
   locale: localeSchema,
   stats: businessStatsSchema,
-  // Placeholders can be longer than the names that they replace.
-  question: createTextSchema(1, MAX_QUESTION_LENGTH * 4).optional(),
+  // At worst, each typed character becomes a placeholder and a space.
+  question: createTextSchema(1, MAX_QUESTION_LENGTH * (CUSTOMER_PLACEHOLDER.length + 1)).optional(),
 });
 export type AdviceRequest = z.infer<typeof adviceRequestSchema>;
 

@@ -1,5 +1,5 @@
 import { adviseSalesEndpoint, type AdvisorAnswer } from '@triada/domain/advisor/contract';
-import { maskCustomerNames } from '@triada/domain/advisor/mask-names';
+import { redactQuestion } from '@triada/domain/advisor/redact-question';
 import type { Customer } from '@triada/domain/business/customers';
 import { useState } from 'react';
 import { useCancellableCall, type CancellableCall } from '../../api/use-cancellable-call';
@@ -75,7 +75,7 @@ export function useChat({ stats, customers, alerts }: BusinessFigures): Chat {
   }
 
   async function requestReply(question: string, signal: AbortSignal): Promise<Reply> {
-    const { text, mentionedCustomers } = maskCustomerNames(question, customers);
+    const { text, mentionedCustomers } = redactQuestion(question, customers);
     const input = { locale: getLocale(), stats, question: text };
     const { answer } = await callAiEndpoint(session, adviseSalesEndpoint, { input, signal });
     return buildReply(answer ?? { topic: 'unknown' }, mentionedCustomers);

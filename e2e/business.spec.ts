@@ -248,6 +248,16 @@ test('a product saved untouched in the other language keeps its price', async ({
   await expectText(page, 'Lista $11,160.50');
 });
 
+test('deleting a product with unsaved edits returns to the list', async ({ page, createSeller }) => {
+  await openBusiness(page, await createSeller({ changes: buildBusiness() }));
+  await clickButton(page, /^Products/);
+  await clickButton(page, /^Vanilla shake/);
+  await getField(page, 'Product name').fill('Mango shake');
+  await clickButton(page, 'Delete Vanilla shake');
+
+  await expect(page).toHaveURL(/\/business\/products$/);
+});
+
 test('an expired plan leaves the console readable and locks its forms', async ({
   page,
   stack,

@@ -1,23 +1,30 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 import brand from '../domain/src/i18n/brand.json';
 import permissionTexts from './permission-texts.json';
 
-const REQUIRED_VARIABLES = [
-  'APP_STORE_BUNDLE_ID',
-  'PLAY_PACKAGE_NAME',
-  'PUBLIC_URL',
-  'EXPO_PUBLIC_API_URL',
-  'EXPO_PUBLIC_OPERATOR_NAME',
-  'EXPO_PUBLIC_OPERATOR_ADDRESS',
-  'EXPO_PUBLIC_SUPPORT_EMAIL',
-];
-
 const environment = process.env as Record<string, string | undefined>;
 
+// Both platforms block plain HTTP in a release build.
+const urlSchema =
+  environment.EAS_BUILD_PROFILE === 'development'
+    ? z.url({ protocol: /^https?$/ })
+    : z.url({ protocol: /^https$/, error: 'Expected an https:// URL' });
+
+const buildSettingsSchema = z.object({
+  APP_STORE_BUNDLE_ID: z.string().min(1),
+  PLAY_PACKAGE_NAME: z.string().min(1),
+  PUBLIC_URL: urlSchema,
+  EXPO_PUBLIC_API_URL: urlSchema.regex(/[^/]$/, 'Expected no trailing slash'),
+  EXPO_PUBLIC_OPERATOR_NAME: z.string().min(1),
+  EXPO_PUBLIC_OPERATOR_ADDRESS: z.string().min(1),
+  EXPO_PUBLIC_SUPPORT_EMAIL: z.email(),
+});
+
 // Only a build needs them all. Other tools, including the EAS CLI, read this file before they are set.
-const missingVariables = REQUIRED_VARIABLES.filter((name) => !environment[name]);
-if (environment.EAS_BUILD && missingVariables.length > 0) {
-  throw new Error(`Missing environment variables: ${missingVariables.join(', ')}`);
+if (environment.EAS_BUILD) {
+  const { error } = buildSettingsSchema.safeParse(environment);
+  if (error) throw new Error(`Invalid build settings:\n${z.prettifyError(error)}`);
 }
 
 const SCHEME = 'triada';

@@ -2,7 +2,7 @@ import type { CustomerAction } from '@triada/domain/advisor/contract';
 import { getLastProfitCents, getLastSaleDate } from '@triada/domain/advisor/customer-stats';
 import type { RepurchaseAlert } from '@triada/domain/business/alerts';
 import { listOwedBalances, type Customer } from '@triada/domain/business/customers';
-import { getGreetingName } from '@triada/domain/business/greeting-name';
+import { getGreetingName } from '@triada/domain/profile/greeting-name';
 import Flame from 'lucide-react-native/icons/flame';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';

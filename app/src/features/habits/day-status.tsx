@@ -5,8 +5,13 @@ import { MODULE_STYLES } from './module-styles';
 import { habitStrings } from './strings';
 import type { HabitDay } from './use-habit-day';
 
+interface DayStatusProps {
+  day: HabitDay;
+  align?: 'center';
+}
+
 /** One sentence about what is left today, with each module's name in its colour. */
-export function DayStatus({ day: { missingModules, streak } }: { day: HabitDay }): ReactNode {
+export function DayStatus({ day: { missingModules, streak }, align }: DayStatusProps): ReactNode {
   const t = useStrings(habitStrings);
   const tonesByName = new Map(
     missingModules.map((module) => [t(`module.${module}`), MODULE_STYLES[module].tone]),
@@ -23,7 +28,7 @@ export function DayStatus({ day: { missingModules, streak } }: { day: HabitDay }
 
   const words = getSentence().split(/( )/);
   return (
-    <Text align="center">
+    <Text align={align}>
       {words.map((word) =>
         tonesByName.has(word) ? (
           <Text key={word} variant="strong" color={tonesByName.get(word)}>

@@ -13,7 +13,7 @@ import { habitStrings } from './strings';
 import type { HabitDay } from './use-habit-day';
 import { usePhysicalSummary } from './use-physical-summary';
 
-export function ModuleCards({ day }: { day: HabitDay }): ReactNode {
+export function ModuleCards({ day, isCompact }: { day: HabitDay; isCompact: boolean }): ReactNode {
   const t = useStrings(habitStrings);
   const physicalSummary = usePhysicalSummary(day);
   const lessons = { mental: useDailyLesson('mental', day), financial: useDailyLesson('financial', day) };
@@ -34,7 +34,7 @@ export function ModuleCards({ day }: { day: HabitDay }): ReactNode {
         accessibilityLabel={`${name}. ${t(isDone ? 'done' : 'notDone')}. ${summary}`}
         onPress={() => router.navigate(`/${module}`)}
       >
-        <Row>
+        <Row style={isCompact && { marginVertical: -6 }}>
           <IconTile {...MODULE_STYLES[module]} />
           <Column fill gap={0}>
             <Text variant="strong">{name}</Text>

@@ -15,9 +15,11 @@ import { habitStrings } from './strings';
 import type { HabitDay } from './use-habit-day';
 
 const RING_SIZE = 168;
+const COMPACT_RING_SIZE = 100;
 const MAX_FONT_SCALE = 1.6;
 
-export function StreakRing({ day }: { day: HabitDay }): ReactNode {
+/** A compact ring has no room for the streak's unit, and keeps it only in its accessibility label. */
+export function StreakRing({ day, isCompact = false }: { day: HabitDay; isCompact?: boolean }): ReactNode {
   const t = useStrings(habitStrings);
   const { fontScale } = useWindowDimensions();
   const isFocused = useIsFocused();
@@ -39,17 +41,20 @@ export function StreakRing({ day }: { day: HabitDay }): ReactNode {
     tone: MODULE_STYLES[module].tone,
     isFilled: !missingModules.includes(module),
   }));
+  const baseSize = isCompact ? COMPACT_RING_SIZE : RING_SIZE;
 
   return (
     <Column align="center" accessible role="img" aria-label={`${streak.current} ${streakUnit}`}>
-      <Ring arcs={arcs} size={RING_SIZE * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)}>
+      <Ring arcs={arcs} size={baseSize * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)}>
         <Icon icon={Flame} color="streak" />
-        <Text variant="figure" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant={isCompact ? 'title' : 'figure'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {streak.current}
         </Text>
-        <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {streakUnit}
-        </Text>
+        {!isCompact && (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {streakUnit}
+          </Text>
+        )}
       </Ring>
       {shown.hasProgressed && isComplete && <Confetti />}
     </Column>

@@ -11,12 +11,17 @@ export function StreakStats(): ReactNode {
   const day = useHabitDay();
   if (!day) return null;
 
+  const completeDayCount = day.completeDates.length;
   return (
     <StatTiles
       stats={[
         { value: formatNumber(day.streak.current), label: t('currentStreak'), color: 'streak' },
         { value: formatNumber(day.streak.best), label: t('bestStreak'), color: 'mind' },
-        { value: formatNumber(day.completeDates.length), label: t('completeDays'), color: 'money' },
+        {
+          value: formatNumber(completeDayCount),
+          label: t('completeDays', { count: completeDayCount }),
+          color: 'money',
+        },
       ]}
     />
   );

@@ -1,3 +1,4 @@
+import { getGreetingName } from '@triada/domain/profile/greeting-name';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/formatters';
 import { useStrings } from '../../i18n/strings';
@@ -9,17 +10,14 @@ import { ReminderNotice } from '../reminders/reminder-notice';
 import { ReminderOffer } from '../reminders/reminder-offer';
 import { SubscriptionPrompt } from '../subscriptions/subscription-prompt';
 import { SyncNotices, UnsentWorkButton } from '../sync-status/sync-indicators';
-import { DayStatus } from './day-status';
-import { ModuleCards } from './module-cards';
-import { StreakRing } from './streak-ring';
+import { DayOverview } from './day-overview';
 import { habitStrings } from './strings';
 import { useHabitDay } from './use-habit-day';
-import { WeekStrip } from './week-strip';
 
 export function TodayScreen(): ReactNode {
   const t = useStrings(habitStrings);
   const date = useFormatters().formatDate(useToday(), 'weekdayAndDate');
-  const [name = ''] = useProfile().name.split(' ');
+  const name = getGreetingName(useProfile().name);
   const day = useHabitDay();
 
   return (
@@ -30,10 +28,7 @@ export function TodayScreen(): ReactNode {
       {day && (
         <>
           <ReminderNotice day={day} />
-          <StreakRing day={day} />
-          <DayStatus day={day} />
-          <WeekStrip day={day} />
-          <ModuleCards day={day} />
+          <DayOverview day={day} />
           <ReminderOffer day={day} />
           <SubscriptionPrompt />
         </>

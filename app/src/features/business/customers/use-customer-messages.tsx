@@ -1,7 +1,7 @@
 import type { Balance } from '@triada/domain/business/balances';
 import type { Customer } from '@triada/domain/business/customers';
-import { getGreetingName } from '@triada/domain/business/greeting-name';
 import type { Supply } from '@triada/domain/business/supplies';
+import { getGreetingName } from '@triada/domain/profile/greeting-name';
 import { useState, type ReactNode } from 'react';
 import { getTranslator } from '../../../i18n/strings';
 import { usePorts } from '../../../ports/ports';

@@ -5,7 +5,8 @@ test.each([
   ['Rosa Medina', 'Rosa'],
   ['Ana (vecina)', 'Ana'],
   ['Doña Rosa Medina', 'Doña Rosa'],
+  ['Ma. Guadalupe Hernández', 'Ma. Guadalupe'],
   ['Mrs. Walker', 'Mrs. Walker'],
-])('a message greets %j as %j', (fullName, expected) => {
+])('the greeting name of %j is %j', (fullName, expected) => {
   expect(getGreetingName(fullName)).toBe(expected);
 });

@@ -43,6 +43,13 @@ test('a journal entry can be edited and deleted', async ({ page, createUser }) =
   await expectText(page, 'Nothing written yet');
 });
 
+test('Me opens the journal', async ({ page, createUser }) => {
+  await signIn(page, (await createUser({ changes: [buildJournalEntry(getDate(-3), 1)] })).email);
+  await openTab(page, 'Me');
+  await clickButton(page, /^Journal/);
+  await expectText(page, JOURNAL_TEXT);
+});
+
 test("crisis help lists the line of the user's country first", async ({ page, createUser }) => {
   await signIn(page, (await createUser({ profile: { country: 'US', usState: 'TX' } })).email);
   await clickButton(page, /^Mind\./);

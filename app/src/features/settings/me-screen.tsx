@@ -54,10 +54,10 @@ export function MeScreen(): ReactNode {
         <ListRow
           leading={<Icon icon={Settings} />}
           title={t('settings')}
-          subtitle={t('settingsDetail')}
+          subtitle={t(profile ? 'settingsDetail' : 'moderatorSettingsDetail')}
           onPress={() => router.navigate('/settings')}
         />
-        <SyncStatusRow />
+        {profile && <SyncStatusRow />}
       </ListCard>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { openSession, type Session } from '../../sync/session';
 import { createAccountFiles, isAccountDeleted } from '../deletion/account-files';
 import { RECORD_RULES } from '../record-rules';
 import { cleanUpSession, deleteAccountStorage } from '../session-cleanup';
+import { clearAccountDrafts } from './account-drafts';
 
 const REFRESH_TOKEN_KEY = 'refreshToken';
 const ACCESS_TOKEN_KEY = 'accessToken';
@@ -118,6 +119,7 @@ export async function createAuth(ports: Ports, deviceStorage: KeyValueStore): Pr
       await secrets.setSecret(REFRESH_TOKEN_KEY, credentials.refreshToken);
       await secrets.setSecret(ACCESS_TOKEN_KEY, credentials.accessToken);
       await storedAccount.set(credentials.account);
+      await clearAccountDrafts(deviceStorage);
       await startSession(credentials);
     },
     async signOut(options) {

@@ -4,6 +4,7 @@ import {
   type CodePurpose,
 } from '@triada/domain/accounts/endpoints';
 import { hasErrorCode } from '@triada/domain/api/api-error';
+import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { TextField } from '../../forms/text-field';
@@ -73,6 +74,13 @@ export function CodeStep({ purpose, email, onSubmit, onBack }: CodeStepProps): R
         autoComplete="new-password"
       />
       <Button variant="text" label={t('resendCode')} onPress={resendCode} />
+      {isSignUp && (
+        <Button
+          variant="text"
+          label={t('haveAccount')}
+          onPress={() => router.navigate({ pathname: '/sign-in', params: { email } })}
+        />
+      )}
     </Screen>
   );
 }

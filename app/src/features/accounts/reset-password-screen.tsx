@@ -1,13 +1,14 @@
 import { resetPasswordEndpoint } from '@triada/domain/accounts/endpoints';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { sendRequest } from '../../api/send-request';
-import { useDeviceStorage } from '../../db/device-storage';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { useStrings } from '../../i18n/strings';
 import { usePorts } from '../../ports/ports';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
+import { usePasswordResetEmail } from './account-drafts';
 import { useAuth } from './auth-context';
 import { CodeStep } from './code-step';
 import { EmailField } from './credential-fields';
@@ -17,15 +18,16 @@ import { useSendCode } from './use-send-code';
 
 const emailFormSchema = resetPasswordEndpoint.input.pick({ email: true });
 
+/** The `email` search parameter prefills the form. */
 export function ResetPasswordScreen(): ReactNode {
   const t = useStrings(accountStrings);
   const { apiConnection } = usePorts();
   const auth = useAuth();
   const sendCode = useSendCode('password_reset');
-  // Stored, so that the code can still be entered if the app ends while the user reads their mail.
-  const storedEmail = useDeviceStorage().getEntry<string>('passwordResetEmail');
+  const params = useLocalSearchParams<{ email?: string }>();
+  const storedEmail = usePasswordResetEmail();
   const [email, setEmail] = useState(storedEmail.get);
-  const form = useValidatedForm(emailFormSchema, { email: email ?? '' });
+  const form = useValidatedForm(emailFormSchema, { email: email ?? params.email ?? '' });
 
   const submitEmail = form.handleSubmit(async (values) => {
     await sendCode(values.email);
@@ -58,7 +60,6 @@ export function ResetPasswordScreen(): ReactNode {
         const input = { ...values, email };
         const redemption = sendRequest(apiConnection, resetPasswordEndpoint, { input });
         await auth.signIn(await redeemCodeOrSignIn(apiConnection, redemption, input));
-        await storedEmail.clear();
       }}
     />
   );

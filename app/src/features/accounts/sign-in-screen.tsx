@@ -1,6 +1,6 @@
 import { signInEndpoint } from '@triada/domain/accounts/endpoints';
 import { ApiError } from '@triada/domain/api/api-error';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { describeError } from '../../api/describe-error';
 import { sendRequest } from '../../api/send-request';
@@ -16,12 +16,15 @@ import { useAuth, useAuthState } from './auth-context';
 import { EmailField, PasswordField } from './credential-fields';
 import { accountStrings } from './strings';
 
+/** The `email` search parameter prefills the form. */
 export function SignInScreen(): ReactNode {
   const t = useStrings(accountStrings);
   const { apiConnection } = usePorts();
   const auth = useAuth();
+  const { expiredEmail } = useAuthState();
+  const params = useLocalSearchParams<{ email?: string }>();
   const form = useValidatedForm(signInEndpoint.input, {
-    email: useAuthState().expiredEmail ?? '',
+    email: params.email ?? expiredEmail ?? '',
     password: '',
   });
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -39,6 +42,10 @@ export function SignInScreen(): ReactNode {
     }),
   );
 
+  function openPasswordReset(): void {
+    router.navigate({ pathname: '/reset-password', params: { email: form.getValues('email') } });
+  }
+
   return (
     <Screen
       header={<Header title={t('signInTitle')} />}
@@ -55,7 +62,7 @@ export function SignInScreen(): ReactNode {
         onSubmitEditing={signIn}
       />
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
-      <Button variant="text" label={t('forgotPassword')} onPress={() => router.navigate('/reset-password')} />
+      <Button variant="text" label={t('forgotPassword')} onPress={openPasswordReset} />
     </Screen>
   );
 }

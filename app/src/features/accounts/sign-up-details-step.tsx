@@ -13,8 +13,8 @@ import { takeInstallReferrerCode } from '../invites/install-referrer';
 import { findInviteCodeError, InviteCodeField } from '../invites/invite-code-field';
 import { joinStrings } from '../invites/join-strings';
 import { usePendingInviteCode } from '../invites/pending-invite-code';
+import { usePendingSignUp } from './account-drafts';
 import { EmailField, NameField } from './credential-fields';
-import { usePendingSignUp } from './pending-sign-up';
 import { accountStrings } from './strings';
 
 const detailsSchema = signUpEndpoint.input

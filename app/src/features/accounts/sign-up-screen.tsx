@@ -2,9 +2,9 @@ import { signUpEndpoint } from '@triada/domain/accounts/endpoints';
 import { useState, type ReactNode } from 'react';
 import { sendRequest } from '../../api/send-request';
 import { usePorts } from '../../ports/ports';
+import { usePendingSignUp, type PendingSignUp } from './account-drafts';
 import { useAuth } from './auth-context';
 import { CodeStep } from './code-step';
-import { usePendingSignUp, type PendingSignUp } from './pending-sign-up';
 import { redeemCodeOrSignIn } from './redeem-code';
 import { SignUpDetailsStep } from './sign-up-details-step';
 import { useSendCode } from './use-send-code';
@@ -41,9 +41,7 @@ export function SignUpScreen(): ReactNode {
       onSubmit={async (values) => {
         const input = { ...values, name, email };
         const redemption = sendRequest(apiConnection, signUpEndpoint, { input });
-        const credentials = await redeemCodeOrSignIn(apiConnection, redemption, input);
-        await storedSignUp.clear();
-        await auth.signIn(credentials);
+        await auth.signIn(await redeemCodeOrSignIn(apiConnection, redemption, input));
       }}
     />
   );

@@ -15,8 +15,8 @@ import { MODULE_STYLES } from '../habits/module-styles';
 import { habitStrings } from '../habits/strings';
 import { LegalLinks } from '../legal/legal-links';
 import { LanguageControl } from '../profile/language-control';
+import { usePasswordResetEmail, usePendingSignUp } from './account-drafts';
 import { useAuthState } from './auth-context';
-import { usePendingSignUp } from './pending-sign-up';
 import { accountStrings } from './strings';
 
 const LOGO_ARCS = HABIT_MODULES.map((module) => ({ tone: MODULE_STYLES[module].tone, isFilled: true }));
@@ -27,11 +27,13 @@ export function WelcomeScreen(): ReactNode {
   const tDeletion = useStrings(deletionStrings);
   const { expiredEmail, wasAccountDeleted } = useAuthState();
   const pendingSignUp = usePendingSignUp();
+  const passwordResetEmail = usePasswordResetEmail();
 
   // Android may end the app while the user reads the code in their mail app.
   useEffect(() => {
-    if (pendingSignUp.get()?.isCodeSent) router.navigate('/sign-up');
-  }, [pendingSignUp]);
+    if (passwordResetEmail.get() !== undefined) router.navigate('/reset-password');
+    else if (pendingSignUp.get()?.isCodeSent) router.navigate('/sign-up');
+  }, [passwordResetEmail, pendingSignUp]);
 
   return (
     <Screen

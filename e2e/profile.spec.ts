@@ -58,6 +58,25 @@ test('onboarding resumes after a restart', async ({ page, stack }) => {
   await expect(page.getByRole('radio', { name: 'Mexico' })).toBeChecked();
 });
 
+test('a user can sign out of an unfinished onboarding', async ({ page, stack }) => {
+  await startOnboarding(page, stack.server);
+  await acceptConsents(page);
+  await expectText(page, 'Step 1 of 5');
+  await clickButton(page, 'Sign out');
+  await expectText(page, 'I already have an account');
+});
+
+test('onboarding shows a missing goal without scrolling on a small phone', async ({ page, stack }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await startOnboarding(page, stack.server);
+  await acceptConsents(page);
+  await selectOption(page, 'Mexico');
+  await continueToStep(page, 2);
+  await selectOption(page, 'Female');
+  await clickButton(page, 'Continue');
+  await expect(page.getByText('Choose one.')).toBeInViewport();
+});
+
 test('onboarding in the US requires a state', async ({ page, stack }) => {
   await startOnboarding(page, stack.server);
   await acceptConsents(page);

@@ -19,6 +19,8 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { dismissToast, showToast } from '../../ui/toast-store';
 import { useHardwareBack } from '../../ui/use-hardware-back';
+import { SignOutButton } from '../accounts/sign-out-button';
+import { DeleteAccountButton } from '../deletion/delete-account-screen';
 import { ConsentStep } from './consent-step';
 import { ONBOARDING_STEPS } from './onboarding-steps';
 import { onboardingFormSchema, type OnboardingFormValues } from './profile-form';
@@ -113,6 +115,12 @@ function ProfileSteps(): ReactNode {
       <FormProvider {...form}>
         <step.Fields />
       </FormProvider>
+      {stepIndex === 0 && (
+        <Column gap={0} justify="flex-end" style={{ flexGrow: 1 }}>
+          <SignOutButton />
+          <DeleteAccountButton />
+        </Column>
+      )}
     </Screen>
   );
 }

@@ -8,12 +8,20 @@ import type { ProfileFormValues } from '../profile-form';
 import { profileStrings } from '../strings';
 import { HeightField } from './height-field';
 
+/** The choices come first, because the form scrolls to an invalid text input but not to an invalid choice. */
 export function BodyFields({ weightField }: { weightField?: ReactNode }): ReactNode {
   const t = useStrings(profileStrings);
   const { control } = useFormContext<ProfileFormValues>();
 
   return (
     <>
+      <ChoiceField
+        control={control}
+        name="goal"
+        label={t('goal')}
+        errorText={t('choiceError')}
+        options={profileSchema.shape.goal.options.map((value) => ({ value, label: t(`goal.${value}`) }))}
+      />
       <ChoiceField
         control={control}
         name="sex"
@@ -32,13 +40,6 @@ export function BodyFields({ weightField }: { weightField?: ReactNode }): ReactN
       />
       <HeightField />
       {weightField}
-      <ChoiceField
-        control={control}
-        name="goal"
-        label={t('goal')}
-        errorText={t('choiceError')}
-        options={profileSchema.shape.goal.options.map((value) => ({ value, label: t(`goal.${value}`) }))}
-      />
     </>
   );
 }

@@ -54,7 +54,9 @@ function expectTotal(page, expectedText) {
   return expect(page.getByRole('status').filter({ hasText: 'kcal' })).toHaveText(expectedText);
 }
 
-test('with the camera denied, opening Plate Photo shows an explanation and the gallery', async ({ page }) => {
+test('check 10: with the camera denied, opening Plate Photo shows an explanation and the gallery', async ({
+  page,
+}) => {
   await denyCamera(page);
   await clickButton(page, 'Plate photo');
 

@@ -51,7 +51,16 @@ test('Google Play settings create only that store', async () => {
 });
 
 test('incomplete settings are an error that names the missing variables', async () => {
-  await expect(createConfiguredStores({ PLAY_PACKAGE_NAME: 'com.example.triada' })).rejects.toThrow(
+  await expect(createConfiguredStores({ PLAY_PUSH_AUDIENCE: 'triada' })).rejects.toThrow(
     'PLAY_SERVICE_ACCOUNT_FILE',
   );
+});
+
+test('the app identifiers that invite links need create no store', async () => {
+  const stores = await createConfiguredStores({
+    APP_STORE_BUNDLE_ID: 'com.example.triada',
+    APP_STORE_APP_ID: '1234',
+    PLAY_PACKAGE_NAME: 'com.example.triada',
+  });
+  expect(stores).toEqual({ apple: undefined, google: undefined });
 });

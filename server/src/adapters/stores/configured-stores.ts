@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { difference } from 'es-toolkit';
 import { createRemoteJWKSet } from 'jose';
 import { z } from 'zod';
 import { parseEnvironment, type Environment } from '../../config';
@@ -24,12 +25,16 @@ const googleSettingsSchema = z.object({
 
 const serviceAccountSchema = z.object({ client_email: z.string(), private_key: z.string() });
 
-/** Returns undefined if none of the schema's variables is set. Setting only some of them is an error. */
+/** Invite links use these too, so they alone don't enable a store. */
+const APP_IDENTIFIER_NAMES = ['APP_STORE_BUNDLE_ID', 'APP_STORE_APP_ID', 'PLAY_PACKAGE_NAME'];
+
+/** Returns undefined if none of the store's credentials is set. Otherwise all of `schema` is required. */
 function parseOptionalSettings<Schema extends z.ZodObject>(
   schema: Schema & z.ZodType<z.output<Schema>>,
   environment: Environment,
 ): z.output<Schema> | undefined {
-  const isConfigured = Object.keys(schema.shape).some((name) => environment[name]);
+  const credentialNames = difference(Object.keys(schema.shape), APP_IDENTIFIER_NAMES);
+  const isConfigured = credentialNames.some((name) => environment[name]);
   return isConfigured ? parseEnvironment<z.output<Schema>>(schema, environment) : undefined;
 }
 

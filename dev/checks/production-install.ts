@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -89,7 +89,9 @@ await runWithCleanup(async (addCleanup) => {
   addCleanup(() => aiProcess.kill() && aiProcess);
   await waitUntilListening(AI_URL, aiProcess);
 
-  const environment = buildDevEnvironment(database.url, join(releaseDirectory, 'data'), inbox);
+  const dataDirectory = join(releaseDirectory, 'data');
+  await mkdir(dataDirectory);
+  const environment = buildDevEnvironment(database.url, dataDirectory, inbox);
   const server = await startServerProcess(
     { ...environment, AI_URL },
     { command: ['npm', 'start'], workingDirectory: releaseDirectory },

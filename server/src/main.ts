@@ -1,3 +1,4 @@
+import { access, constants } from 'node:fs/promises';
 import { createHttpAiService } from './adapters/http-ai-service';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createConfiguredStores } from './adapters/stores/configured-stores';
@@ -7,8 +8,18 @@ import { buildServer } from './server';
 import { registerShutdownHandlers } from './shutdown';
 import { scheduleSweep } from './sweep';
 
+/** Creating a mistyped `DATA_DIRECTORY` instead would start the server without its photos and ledgers. */
+async function checkDataDirectory(dataDirectory: string): Promise<void> {
+  try {
+    await access(dataDirectory, constants.W_OK);
+  } catch (error) {
+    throw new Error('DATA_DIRECTORY must exist and be writable', { cause: error });
+  }
+}
+
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
+  await checkDataDirectory(config.DATA_DIRECTORY);
   const server = await buildServer(config, {
     aiService: createHttpAiService(config),
     getNow: () => new Date(),

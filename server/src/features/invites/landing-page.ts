@@ -1,5 +1,6 @@
 import type { Locale } from '@triada/domain/i18n/locale';
 import { formatInstallReferrer, getInvitePath, inviteCodeSchema } from '@triada/domain/invites/invite-code';
+import { getLegalPath, LEGAL_DOCUMENTS } from '@triada/domain/legal/documents';
 import type { Config } from '../../config';
 import type { ServerContext } from '../../feature';
 import { html, type Html } from '../../http/html';
@@ -59,6 +60,9 @@ function renderInvitation(config: Config, locale: Locale, code: string, title: s
     <a class="button secondary" href="${APP_SCHEME}://${getInvitePath(code)}">${strings.openApp}</a>
     <h2>${strings.privacyTitle}</h2>
     <p class="muted">${strings.privacy}</p>
+    <nav>
+      <a href="${getLegalPath('privacy')}?lang=${locale}">${LEGAL_DOCUMENTS.privacy[locale].title}</a>
+    </nav>
   `;
 }
 

@@ -64,11 +64,13 @@ export function SeriesChart({ points, unit, label, selectedPoint, ...props }: Se
           style={styles.plot}
         >
           <LineChart.Path
+            // Remounts when the dots move. Otherwise the library morphs the line, which then lags behind them.
+            key={dotsPath}
             color={colors.body}
             width={points.length === 1 ? 10 : 3}
             // The library follows the cursor with a 0 ms animation, which can divide by zero.
             animationProps={{ reduceMotion: ReduceMotion.Always }}
-            pathProps={{ isTransitionEnabled: false, strokeLinecap: 'round' }}
+            pathProps={{ strokeLinecap: 'round' }}
           />
           <LineChart.Cursor
             type="line"

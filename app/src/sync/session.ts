@@ -55,7 +55,6 @@ export async function openSession(options: SessionOptions): Promise<Session> {
   await store.releaseAllSaves();
   for (const rule of options.recordRules) {
     store.subscribe(({ records }) => runRecordRule(rule, store, records));
-    await runRecordRule(rule, store, null);
   }
 
   const hasPulledEntry = keyValues.getEntry<boolean>('hasPulled');
@@ -74,6 +73,11 @@ export async function openSession(options: SessionOptions): Promise<Session> {
 
   const syncMutex = new Mutex();
   let queuedSync: Promise<void> | null = null;
+
+  // The first sync and `close` wait for the rules' startup run, but the first screen doesn't.
+  void syncMutex.runExclusive(async () => {
+    for (const rule of options.recordRules) await runRecordRule(rule, store, null);
+  });
 
   async function runQueuedSync(): Promise<void> {
     queuedSync = null;

@@ -92,6 +92,14 @@ describe('the workbook', () => {
     expect(readSheet('Sets').map((row) => row.at(-1))).toEqual(['Load (lb)', 135]);
   });
 
+  test('leaves out a soft-deleted import', async () => {
+    const workout = buildWorkout({ source: 'healthKit' });
+    const { readSheet } = await exportChanges([
+      buildCreate('workout', 'a', { ...workout, softDeletedData: workout }),
+    ]);
+    expect(readSheet('Workouts').slice(1)).toEqual([]);
+  });
+
   test('lists rows by date', async () => {
     const { readSheet } = await exportChanges([
       buildCreate('workout', 'a', buildWorkout({ date: '2027-03-10', activity: 'yoga' })),

@@ -5,6 +5,7 @@ import type { Locale } from '@triada/domain/i18n/locale';
 import { getMealUnitLabel } from '@triada/domain/meals/units';
 import { getPhotoFileName } from '@triada/domain/photos/photo';
 import type { RecordOf, RecordType } from '@triada/domain/sync/record-registry';
+import { isSoftDeleted } from '@triada/domain/sync/soft-deletion';
 import type { UserSession } from '../../http/router';
 import type { ColumnName, StoredValue } from './columns';
 import { readRecords } from './read-records';
@@ -35,7 +36,9 @@ function defineSheet<Type extends RecordType, Name extends ColumnName>(definitio
     name,
     columnNames,
     async *readRows(session, context) {
-      for await (const record of readRecords(session, recordType)) yield* buildRows(record, context);
+      for await (const record of readRecords(session, recordType)) {
+        if (!isSoftDeleted(record)) yield* buildRows(record, context);
+      }
     },
   };
 }

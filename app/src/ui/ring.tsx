@@ -24,6 +24,8 @@ interface ArcState {
   isFilled: boolean;
 }
 
+const FILLED_ARCS = (['body', 'mind', 'money'] as const).map((tone) => ({ tone, isFilled: true }));
+
 function Arc({ tone, isFilled, index }: ArcState & { index: number }): ReactNode {
   const colors = useColors();
   const progress = useSharedValue(isFilled ? 1 : 0);
@@ -53,11 +55,11 @@ function Arc({ tone, isFilled, index }: ArcState & { index: number }): ReactNode
 
 /** The app's emblem: three arcs, clockwise from the top, around `children`. */
 export function Ring({
-  arcs,
+  arcs = FILLED_ARCS,
   size,
   children,
 }: {
-  arcs: ArcState[];
+  arcs?: ArcState[];
   size: number;
   children?: ReactNode;
 }): ReactNode {

@@ -14,14 +14,11 @@ import { Footnote } from '../../ui/notice';
 import { Ring } from '../../ui/ring';
 import { Screen } from '../../ui/screen';
 import { accountStrings } from '../accounts/strings';
-import { MODULE_STYLES } from '../habits/module-styles';
 import { LanguageControl } from '../profile/language-control';
 import { INVITE_CHECK_OPTIONS, InviteFallback } from './invite-fallback';
 import { InviteHeading } from './invite-heading';
 import { joinStrings } from './join-strings';
 import { usePendingInviteCode } from './pending-invite-code';
-
-const RING_ARCS = Object.values(MODULE_STYLES).map(({ tone }) => ({ tone, isFilled: true }));
 
 /** An invitation opened while signed out. It stores the code, which sign-up then fills in. */
 export function VisitorInvite({ code }: { code: string }): ReactNode {
@@ -75,7 +72,7 @@ export function VisitorInvite({ code }: { code: string }): ReactNode {
       <Column justify="center" style={{ flexGrow: 1 }}>
         <InviteHeading
           image={
-            <Ring arcs={RING_ARCS} size={144}>
+            <Ring size={144}>
               <Avatar name={name} size={80} />
             </Ring>
           }

@@ -112,7 +112,7 @@ export function PhotoSection({ control }: SectionProps): ReactNode {
           options={POSES.map((value) => ({ value, label: t(`pose.${value}`) }))}
         />
       )}
-      <LockedFeature capability="newProgressPhoto">
+      <LockedFeature variant="card" capability="newProgressPhoto">
         <PhotoSourceButtons onPicked={onChange} />
       </LockedFeature>
     </>

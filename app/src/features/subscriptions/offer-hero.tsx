@@ -4,8 +4,6 @@ import { Column, Row } from '../../ui/layout';
 import { Ring } from '../../ui/ring';
 import { Text } from '../../ui/text';
 
-const FILLED_ARCS = (['body', 'mind', 'money'] as const).map((tone) => ({ tone, isFilled: true }));
-
 export function OfferHero({ title, icon }: { title: string; icon: IconSource }): ReactNode {
   return (
     <Row gap={16} style={{ paddingVertical: 4 }}>
@@ -14,7 +12,7 @@ export function OfferHero({ title, icon }: { title: string; icon: IconSource }):
           {title}
         </Text>
       </Column>
-      <Ring arcs={FILLED_ARCS} size={80}>
+      <Ring size={80}>
         <Icon icon={icon} color="streak" size={30} />
       </Ring>
     </Row>

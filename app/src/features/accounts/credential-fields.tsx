@@ -8,7 +8,7 @@ import { TextField } from '../../forms/text-field';
 import type { FormFieldProps } from '../../forms/use-form-field';
 import { useStrings } from '../../i18n/strings';
 import { IconButton } from '../../ui/button';
-import type { InputProps } from '../../ui/input';
+import { InputAccessory, type InputProps } from '../../ui/input';
 import { accountStrings } from './strings';
 
 export function NameField<Values extends FieldValues>(
@@ -49,12 +49,14 @@ export function PasswordField<Values extends FieldValues>(
       autoCapitalize="none"
       autoCorrect={false}
       trailing={
-        <IconButton
-          icon={isVisible ? EyeOff : Eye}
-          color="muted"
-          label={t(isVisible ? 'hidePassword' : 'showPassword')}
-          onPress={() => setIsVisible(!isVisible)}
-        />
+        <InputAccessory>
+          <IconButton
+            icon={isVisible ? EyeOff : Eye}
+            color="muted"
+            label={t(isVisible ? 'hidePassword' : 'showPassword')}
+            onPress={() => setIsVisible(!isVisible)}
+          />
+        </InputAccessory>
       }
     />
   );

@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { usePasswordResetEmail } from './account-drafts';
+import { AccountIntro } from './account-intro';
 import { useAuth } from './auth-context';
 import { CodeStep } from './code-step';
 import { EmailField } from './credential-fields';
@@ -46,6 +47,7 @@ export function ResetPasswordScreen(): ReactNode {
         header={<Header title={t('resetTitle')} />}
         footer={<Button label={t('sendCode')} onPress={submitEmail} />}
       >
+        <AccountIntro formName="reset" />
         <EmailField control={form.control} name="email" hint={t('emailHint')} />
       </Screen>
     );

@@ -12,6 +12,7 @@ import { Header } from '../../ui/header';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useAction } from '../../ui/use-action';
+import { AccountIntro } from './account-intro';
 import { useAuth, useAuthState } from './auth-context';
 import { EmailField, PasswordField } from './credential-fields';
 import { accountStrings } from './strings';
@@ -51,6 +52,7 @@ export function SignInScreen(): ReactNode {
       header={<Header title={t('signInTitle')} />}
       footer={<Button label={t('signIn')} onPress={signIn} isBusy={isPending} />}
     >
+      <AccountIntro formName="signIn" />
       <EmailField control={form.control} name="email" />
       <PasswordField
         control={form.control}

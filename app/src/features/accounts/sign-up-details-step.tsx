@@ -14,6 +14,7 @@ import { findInviteCodeError, InviteCodeField } from '../invites/invite-code-fie
 import { joinStrings } from '../invites/join-strings';
 import { usePendingInviteCode } from '../invites/pending-invite-code';
 import { usePendingSignUp } from './account-drafts';
+import { AccountIntro } from './account-intro';
 import { EmailField, NameField } from './credential-fields';
 import { accountStrings } from './strings';
 
@@ -75,6 +76,7 @@ export function SignUpDetailsStep({ onSubmit }: SignUpDetailsStepProps): ReactNo
       header={<Header title={t('signUpTitle')} />}
       footer={<Button label={t('sendCode')} onPress={submitDetails} />}
     >
+      <AccountIntro formName="signUp" />
       <NameField control={form.control} name="name" />
       <EmailField control={form.control} name="email" hint={t('emailHint')} />
       <InviteCodeField

@@ -19,8 +19,6 @@ import { usePasswordResetEmail, usePendingSignUp } from './account-drafts';
 import { useAuthState } from './auth-context';
 import { accountStrings } from './strings';
 
-const LOGO_ARCS = HABIT_MODULES.map((module) => ({ tone: MODULE_STYLES[module].tone, isFilled: true }));
-
 export function WelcomeScreen(): ReactNode {
   const t = useStrings(accountStrings);
   const tHabits = useStrings(habitStrings);
@@ -55,7 +53,7 @@ export function WelcomeScreen(): ReactNode {
       )}
       {wasAccountDeleted && <Notice tone="neutral" message={tDeletion('deleted')} />}
       <Column gap={24} align="center" justify="center" style={{ flexGrow: 1 }}>
-        <Ring arcs={LOGO_ARCS} size={200}>
+        <Ring size={200}>
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
             {APP_NAME}
           </Text>

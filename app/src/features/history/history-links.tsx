@@ -17,7 +17,7 @@ export function RecapRow({ date }: { date: string }): ReactNode {
   const t = useStrings(historyStrings);
   return (
     <ListRow
-      leading={<Icon icon={ChartNoAxesColumn} />}
+      leading={<Icon icon={ChartNoAxesColumn} color="money" />}
       title={t('recap')}
       subtitle={t('recapDetail')}
       onPress={() => router.navigate(`/recap?date=${date}`)}
@@ -33,13 +33,13 @@ export function HistoryLinks(): ReactNode {
     <ListCard>
       <MedalsRow />
       <ListRow
-        leading={<Icon icon={NotebookPen} />}
+        leading={<Icon icon={NotebookPen} color="mind" />}
         title={tJournal('title.mental')}
         subtitle={tJournal('listDetail')}
         onPress={() => router.navigate('/journal')}
       />
       <ListRow
-        leading={<Icon icon={CalendarDays} />}
+        leading={<Icon icon={CalendarDays} color="body" />}
         title={t('calendar')}
         subtitle={t('calendarDetail')}
         onPress={() => router.navigate('/calendar')}

@@ -13,7 +13,7 @@ export function MedalsRow(): ReactNode {
   const medals = useMedals();
   return (
     <ListRow
-      leading={<Icon icon={Award} />}
+      leading={<Icon icon={Award} color="streak" />}
       title={t('title')}
       subtitle={medals && t('earnedCount', { earned: listEarnedCodes(medals).length, total: medals.length })}
       onPress={() => router.navigate('/medals')}

@@ -14,6 +14,7 @@ import { useAccount, useSession } from '../../sync/session-context';
 import { getDeviceTime } from '../../time/clock';
 import { Button } from '../../ui/button';
 import { TabHeader } from '../../ui/header';
+import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
@@ -92,8 +93,18 @@ function ProfileSteps(): ReactNode {
     <Screen
       key={step.section}
       header={
-        <TabHeader overline={stepCount} title={t(`section.${step.section}`)}>
-          <ProgressBar label={stepCount} fraction={(stepIndex + 1) / ONBOARDING_STEPS.length} />
+        <TabHeader
+          overline={stepCount}
+          title={t(`section.${step.section}`)}
+          trailing={<IconTile icon={step.icon} tone={step.tone} size={48} />}
+        >
+          <Column style={{ marginBottom: 8 }}>
+            <ProgressBar
+              label={stepCount}
+              color={step.tone}
+              fraction={(stepIndex + 1) / ONBOARDING_STEPS.length}
+            />
+          </Column>
         </TabHeader>
       }
       footer={

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { listRouteVisits } from '@triada/dev/demo/route-visits';
-import { openPath, signIn } from '@triada/dev/preview/browser';
+import { signIn, waitForScreen } from '@triada/dev/preview/browser';
 import { expectText, openSettings, selectOption } from './support/app';
 import { loadEnglishDetector } from './support/english-text';
 import { test } from './support/fixtures';
@@ -17,10 +17,17 @@ async function listEnglishText(page) {
 }
 
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('aside').analyze();
+  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode().exclude('aside').analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+/** Waits for the URL first, so that the previous screen can't be checked in place of this one. */
+async function replaceScreen(page, path) {
+  await page.evaluate((href) => window.router.replace(href), path);
+  await expect(page).toHaveURL(({ pathname }) => decodeURIComponent(pathname) === path);
+  await waitForScreen(page);
 }
 
 async function switchFromEnglishToSpanish(page) {
@@ -48,7 +55,7 @@ for (const role of [null, 'ambassador', 'client', 'moderator']) {
 
     const visits = await listRouteVisits(stack.server.url, demoAccounts);
     for (const { path } of visits.filter((visit) => visit.role === role)) {
-      await openPath(page, path);
+      await replaceScreen(page, path);
       expect.soft(await listEnglishText(page), `English text on ${path}`).toEqual([]);
       expect.soft(await listSeriousViolations(page), `axe violations on ${path}`).toEqual([]);
     }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Locale } from '@triada/domain/i18n/locale';
 import { parseMeal } from '@triada/domain/meals/parser/parse-meal';
 import type { CustomFood, MealItem } from '@triada/domain/meals/records';
@@ -133,9 +132,15 @@ export function buildMealChanges({ persona, date, dayIndex, random }: HistoryDay
     .map(({ hour, sentences }) => {
       const time = [hour, random.nextInteger(0, 45)].map((part) => String(part).padStart(2, '0')).join(':');
       const items = parseItems(random.pickItem(sentences), locale);
-      return buildCreate('mealLog', randomUUID(), { date, loggedOn: date, time, source: 'manual', items });
+      return buildCreate('mealLog', random.nextUuid(), {
+        date,
+        loggedOn: date,
+        time,
+        source: 'manual',
+        items,
+      });
     });
   if (dayIndex === 0)
-    changes.push(buildCreate('customFood', randomUUID(), buildCustomFood(menu.customFood, locale)));
+    changes.push(buildCreate('customFood', random.nextUuid(), buildCustomFood(menu.customFood, locale)));
   return changes;
 }

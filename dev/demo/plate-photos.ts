@@ -33,6 +33,6 @@ export async function seedPlatePhoto(apiUrl: string, user: Credentials, persona:
   const photoId = randomUUID();
   const meal: MealLog = { date, loggedOn: date, time: '10:45', source: 'photo', items, photoId };
 
-  await uploadChanges(apiUrl, user, [buildCreate('mealLog', randomUUID(), meal)]);
+  await uploadChanges(apiUrl, user, [buildCreate('mealLog', `photo-${date}`, meal)]);
   await uploadPhoto(apiUrl, user, photoId, await drawPlate());
 }

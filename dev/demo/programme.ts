@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { buildMark } from '@triada/domain/habits/marks';
 import { COUNTRY_CURRENCIES } from '@triada/domain/profile/country';
 import { buildCreate } from '@triada/domain/sync/changes';
@@ -50,7 +49,7 @@ const ACTION_NOTE_INTERVAL_DAYS = 5;
 
 function buildActionNote({ persona, date, dayIndex, random }: HistoryDay): Change {
   const text = random.pickItem(ACTION_NOTES)[persona.profile.locale];
-  return buildCreate('actionNote', randomUUID(), { date, programmeDay: dayIndex + 1, text });
+  return buildCreate('actionNote', random.nextUuid(), { date, programmeDay: dayIndex + 1, text });
 }
 
 function buildSavingsTarget({ persona: { profile } }: HistoryDay): Change {
@@ -63,7 +62,7 @@ function buildSavingsTarget({ persona: { profile } }: HistoryDay): Change {
 
 function buildMoneyEntry({ persona: { profile }, date, random }: HistoryDay): Change {
   const isSaving = random.nextBoolean(0.25);
-  return buildCreate('moneyEntry', randomUUID(), {
+  return buildCreate('moneyEntry', random.nextUuid(), {
     date,
     kind: isSaving ? 'saving' : 'expense',
     amountCents: random.nextInteger(8, 45) * (profile.country === 'MX' ? 1000 : 150),
@@ -76,7 +75,7 @@ export function buildProgrammeChanges(day: HistoryDay): Change[] {
   const { persona, date, dayIndex, random, getInstantAt } = day;
   const text = random.pickItem(JOURNAL_TEXTS)[persona.profile.locale];
   return [
-    buildCreate('journalEntry', randomUUID(), { date, programmeDay: dayIndex + 1, text }),
+    buildCreate('journalEntry', random.nextUuid(), { date, programmeDay: dayIndex + 1, text }),
     buildMark('mental', { date, instant: getInstantAt('20:30') }),
     buildMark('financial', { date, instant: getInstantAt('20:40') }),
     ...(random.nextBoolean(0.6) ? [buildMoneyEntry(day)] : []),

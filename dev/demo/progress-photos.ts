@@ -35,7 +35,7 @@ export async function seedProgressPhotos(apiUrl: string, user: Credentials, pers
   await uploadChanges(
     apiUrl,
     user,
-    photos.map(({ entry }) => buildCreate('bodyEntry', randomUUID(), entry)),
+    photos.map(({ entry }) => buildCreate('bodyEntry', `photo-${entry.date}-${entry.pose}`, entry)),
   );
   await Promise.all(
     photos.map(async ({ entry, figure }) =>

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { roundToDecimals } from '@triada/domain/input/numbers';
 import { buildCreate } from '@triada/domain/sync/changes';
 import type { Change } from '@triada/domain/sync/protocol';
@@ -20,7 +19,7 @@ export function buildProgressChanges(day: HistoryDay): Change[] {
     armCm: roundToDecimals(13 + weightKg * 0.25, 1),
   };
   return [
-    buildCreate('bodyEntry', randomUUID(), {
+    buildCreate('bodyEntry', random.nextUuid(), {
       date,
       measuredAt: getInstantAt('07:00'),
       weightKg,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { SeededRandom } from '../random';
 import { insertAmbassadors, insertClients, type BulkAmbassador } from '../server/bulk-users';
 import type { DevServer } from '../server/dev-server';
 import { getInviteCode, redeemCode } from '../server/relationships';
@@ -63,7 +64,9 @@ export async function seedRelationships(
 
   const coachId = ambassador.account.id;
   const members = flattenTeam(TEAM, coachId);
+  const random = new SeededRandom(CLIENTS.length);
   const ownClients = CLIENTS.map(([name, daysSinceLastOpen, streak]) => ({
+    id: random.nextUuid(),
     name,
     coachId,
     daysSinceLastOpen,

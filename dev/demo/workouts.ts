@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { roundToDecimals } from '@triada/domain/input/numbers';
 import { convertToMetric, DISPLAY_UNITS } from '@triada/domain/profile/units';
 import { buildCreate } from '@triada/domain/sync/changes';
@@ -73,5 +72,5 @@ export function buildWorkoutChanges(day: HistoryDay): Change[] {
   const session = buildSession(day);
   if (!session) return [];
   const dates = { date: day.date, loggedOn: day.date, startedAt: day.getInstantAt('18:00') };
-  return [buildCreate('workout', randomUUID(), { ...session, ...dates })];
+  return [buildCreate('workout', day.random.nextUuid(), { ...session, ...dates })];
 }

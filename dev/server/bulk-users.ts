@@ -5,6 +5,8 @@ import type { DevServer } from './dev-server';
 // These write rows directly, because signing up hashes a password. The users have no records and never sign in.
 
 export interface BulkClient {
+  /** Defaults to a random id. */
+  id?: string;
   name: string;
   coachId: string;
   daysSinceLastOpen: number;

@@ -1,5 +1,6 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { Environment } from '@triada/server/config';
 import { delay } from 'es-toolkit';
@@ -26,10 +27,18 @@ export interface ServerProcess {
   stop: (signal?: NodeJS.Signals) => Promise<{ exitCode: number | undefined; output: string }>;
 }
 
+// Below the ephemeral range, so that the kernel gives the port to no other socket while the server starts.
+let nextPort = randomInt(11_000, 32_000);
+
 export async function findFreePort(): Promise<string> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
+  const port = nextPort++;
+  const listener = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(listener, 'listening');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') return findFreePort();
+    throw error;
+  }
   await once(listener.close(), 'close');
   return String(port);
 }

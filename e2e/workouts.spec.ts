@@ -4,7 +4,16 @@ import { buildCreate } from '@triada/domain/sync/changes';
 import { buildWorkout } from '@triada/domain/testing/fixtures';
 import { getInstant } from '@triada/domain/time/calendar';
 import { buildExercise } from '@triada/domain/workouts/testing/fixtures';
-import { blockApi, clickButton, expectText, getButton, getDate, getField, selectOption } from './support/app';
+import {
+  blockApi,
+  clickButton,
+  expectText,
+  getButton,
+  getDate,
+  getField,
+  navigateTo,
+  selectOption,
+} from './support/app';
 import { test } from './support/fixtures';
 import { addExercise, openWorkoutForm, saveNewWorkout } from './support/workouts';
 import { restartApp } from './support/restart';
@@ -52,7 +61,7 @@ for (const locale of ['en', 'es']) {
       time: getInstant({ date: '2027-01-03', time: '23:55' }, PHONE_CONTEXT_OPTIONS.timezoneId),
     });
     await signIn(page, user.email);
-    await page.goto('/workouts/muscles');
+    await navigateTo(page, '/workouts/muscles');
     await expectBand(page, 'chest', 'high');
 
     await page.clock.fastForward('06:00');
@@ -122,7 +131,7 @@ test('a load in pounds keeps its value through an edit in kilograms and a repeat
     page,
     (await createUser({ changes: [buildBenchWorkout(date, { loadKg: 187.4 * 0.45359237 })] })).email,
   );
-  await page.goto(`/workouts/${date}`);
+  await navigateTo(page, `/workouts/${date}`);
   await clickButton(page, 'Edit workout');
   await expect(getField(page, 'Set 2 load in kg')).toHaveValue('85');
   await getField(page, 'Set 2 reps').fill('5');
@@ -130,10 +139,10 @@ test('a load in pounds keeps its value through an edit in kilograms and a repeat
   await clickButton(page, 'Save');
   await expectText(page, '85 kg × 5');
 
-  await restartApp(page, '/settings');
+  await navigateTo(page, '/settings');
   await selectOption(page, /^Pounds/);
   await expect(page.getByRole('radio', { name: /^Pounds/ })).toBeChecked();
-  await page.goto(`/workouts/${date}`);
+  await restartApp(page, `/workouts/${date}`);
   await clickButton(page, 'Repeat this workout');
   await expect(getField(page, 'Set 1 load in lb')).toHaveValue('187.4');
   await expect(getField(page, 'Set 1 reps')).toHaveValue('5');

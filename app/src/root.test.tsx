@@ -58,9 +58,8 @@ test('every onboarding step renders', async () => {
   const pressControl = async (role, name) =>
     user.press(await screen.findByRole(role, { name }, WAIT_OPTIONS));
   render(<Root ports={await getDevicePorts('newUser')} />);
-  await waitForScreen();
 
-  for (const checkbox of screen.getAllByRole('checkbox')) await user.press(checkbox);
+  for (const checkbox of await screen.findAllByRole('checkbox', {}, WAIT_OPTIONS)) await user.press(checkbox);
   await pressControl('button', 'Aceptar y continuar');
   await pressControl('button', 'Continuar');
   await pressControl('radio', 'Mujer');

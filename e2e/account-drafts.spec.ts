@@ -3,6 +3,7 @@ import { DEV_PASSWORD } from '@triada/dev/server/create-account';
 import { requestSignUpCode } from './support/accounts';
 import { clickButton, expectText, getField, openSettings } from './support/app';
 import { test } from './support/fixtures';
+import { restartApp } from './support/restart';
 
 /** Starts a sign-up with an address that has an account, and signs in from its code step. */
 async function signInFromSignUp(page, email) {
@@ -41,6 +42,6 @@ test('a half-finished password reset survives a restart', async ({ page, createU
   await clickButton(page, 'Send me the code');
   await getField(page, 'Six-digit code').waitFor();
 
-  await page.goto('/');
+  await restartApp(page, '/');
   await expectText(page, `We wrote to ${email}`);
 });

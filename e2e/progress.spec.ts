@@ -15,6 +15,7 @@ import {
   openSettings,
   openTab,
   selectOption,
+  signalReconnection,
   waitForSync,
 } from './support/app';
 import { test } from './support/fixtures';
@@ -166,6 +167,7 @@ test.describe('adding a photo', () => {
     await expectImageSize(page, 'Front photo', '300×400');
 
     await restoreApi();
+    await signalReconnection(page);
     await waitForSync(page);
     const secondPage = await openDevice();
     await openProgress(secondPage, user, 'Photos');

@@ -63,6 +63,15 @@ test('a planned meal is logged offline in two actions from Today', async ({ page
   await expect(getVisibleText(page, 'Logged')).toHaveCount(1);
 });
 
+test('a food in unclear words is listed as left out', async ({ page, createUser }) => {
+  const profile = { routineText: 'Waffles for breakfast. I hate kiwi. Shrimp is my kryptonite.' };
+  await signIn(page, (await createUser({ profile, changes: buildPlanChanges() })).email);
+  await openPlan(page);
+
+  await expectText(page, "Left out because I wasn't sure you eat it");
+  await expectText(page, 'Shrimp · Shellfish');
+});
+
 test('a food is swapped for an equivalent', async ({ page, createUser }) => {
   await signIn(page, (await createUser({ changes: buildPlanChanges() })).email);
   await openPlan(page);

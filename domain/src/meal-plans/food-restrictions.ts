@@ -13,6 +13,7 @@ export interface FoodRestrictions {
   /** Only the flags that are set. */
   diet: Diet;
   avoidances: Avoidance[];
+  precautions: Avoidance[];
   allowsFood: (food: Food) => boolean;
   allowsItem: (item: MealItem) => boolean;
 }
@@ -27,19 +28,18 @@ export function buildFoodRestrictions(
 
   // No exception in the text lifts these.
   const strictTags = getForbiddenTags({ ...profileDiet, gluten, pregnant, breastfeeding });
+  const exclusions = [...stated.avoidances, ...stated.precautions];
   const allergies = stated.avoidances.filter(({ isAllergy }) => isAllergy);
 
   const dietTags = getForbiddenTags(stated.diet);
   for (const tag of stated.allowedTags) dietTags.delete(tag);
-  const allTags = new Set([...strictTags, ...dietTags, ...stated.avoidances.flatMap(({ tags }) => tags)]);
+  const allTags = new Set([...strictTags, ...dietTags, ...exclusions.flatMap(({ tags }) => tags)]);
 
   function allowsFood(food: Food): boolean {
     if (!isFoodAllowed(food, strictTags)) return false;
     if (stated.allowedFoodIds.includes(food.id))
       return !allergies.some((allergy) => isAvoided(food, allergy));
-    return (
-      isFoodAllowed(food, dietTags) && !stated.avoidances.some((avoidance) => isAvoided(food, avoidance))
-    );
+    return isFoodAllowed(food, dietTags) && !exclusions.some((exclusion) => isAvoided(food, exclusion));
   }
 
   function allowsItem(item: MealItem): boolean {
@@ -56,5 +56,5 @@ export function buildFoodRestrictions(
     );
   }
 
-  return { diet, avoidances: stated.avoidances, allowsFood, allowsItem };
+  return { diet, avoidances: stated.avoidances, precautions: stated.precautions, allowsFood, allowsItem };
 }

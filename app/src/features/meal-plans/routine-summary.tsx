@@ -78,6 +78,10 @@ export function RoutineSummary({
         />
         <SummaryLine label={t('restrictions')} values={dietLabels} />
         <SummaryLine label={t('avoided')} values={avoidedNames} />
+        <SummaryLine
+          label={t('precautions')}
+          values={restrictions.precautions.map(({ label }) => label[locale])}
+        />
         <SummaryLine label={t('conflicts')} values={conflictingFoods.map((food) => food.name[locale])} />
         {usualMeals.length === 0 && <Text color="muted">{t('noFoods')}</Text>}
       </Card>

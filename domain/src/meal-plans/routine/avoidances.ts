@@ -1,13 +1,14 @@
 import { difference, uniq } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
 import type { Food, FoodGroup, FoodTag } from '../../foods/food';
-import { getFoods, getIngredientFoods } from '../../foods/foods';
+import { findFood, getFoods, getIngredientFoods } from '../../foods/foods';
 import { DISHES_BY_INGREDIENT, MIXTURES_BY_GROUP } from '../../foods/implied-ingredients';
 import type { Locale, Localized } from '../../i18n/locale';
 import { findFoodsNaming, getNameTerms } from '../../meals/parser/food-names';
 import type { FoodMention } from '../../meals/parser/mentions';
 import { ALLERGIES } from '../../profile/records';
 import type { FoodCue } from './cues';
+import { listAcceptedTags } from './eaten-foods';
 import type { FoodCategory } from './words/food-categories';
 
 /** Something that the routine says the user doesn't eat. */
@@ -17,6 +18,8 @@ export interface Avoidance {
   tags: FoodTag[];
   /** The foods that are it or name it. */
   foodIds: string[];
+  /** Foods that the user clearly eats, which a doubt or an omission from one dish doesn't rule out. */
+  exemptFoodIds?: string[];
   isAllowedAsIngredient?: boolean;
 }
 
@@ -32,9 +35,18 @@ const ALLERGEN_GROUPS: readonly FoodGroup[] = [
   'supplement',
 ];
 
-export function isAvoided(food: Food, { tags, foodIds, isAllowedAsIngredient }: Avoidance): boolean {
+export function isAvoided(
+  food: Food,
+  { tags, foodIds, exemptFoodIds, isAllowedAsIngredient }: Avoidance,
+): boolean {
+  if (exemptFoodIds?.includes(food.id)) return false;
   if (foodIds.includes(food.id) || food.tags.some((tag) => tags.includes(tag))) return true;
   return !isAllowedAsIngredient && getIngredientFoods(food).some(({ id }) => foodIds.includes(id));
+}
+
+/** Returns the allergens that `food` is itself, as opposed to those that a dish contains. */
+export function listOwnAllergens(food: Food): FoodTag[] {
+  return ALLERGEN_GROUPS.includes(food.group) ? ALLERGIES.filter((tag) => food.tags.includes(tag)) : [];
 }
 
 function findFoodIds(nameLists: readonly (string | undefined)[]): string[] {
@@ -42,6 +54,18 @@ function findFoodIds(nameLists: readonly (string | undefined)[]): string[] {
     .flatMap((names) => names?.split(',') ?? [])
     .flatMap(findFoodsNaming)
     .map(({ id }) => id);
+}
+
+/** Finds `food` in all its forms: the foods that share one of its names, and the dishes that usually contain it. */
+function findFormIds({ id, name, aliases, group }: Food): string[] {
+  return findFoodIds([
+    name.es,
+    name.en,
+    ...aliases.es,
+    ...aliases.en,
+    DISHES_BY_INGREDIENT[id],
+    MIXTURES_BY_GROUP[group],
+  ]);
 }
 
 function avoidCategory(category: FoodCategory, isAllergy: boolean, eatenFoods: readonly Food[]): Avoidance {
@@ -55,7 +79,12 @@ function avoidCategory(category: FoodCategory, isAllergy: boolean, eatenFoods: r
     isAllowedAsIngredient,
   } = category;
   const groupFoods = getFoods().filter((food) => groups.includes(food.group));
-  const foodIds = uniq([...groupFoods.map(({ id }) => id), ...findFoodIds([names])]);
+  const memberFoods = category.foodIds?.flatMap((id) => findFood(id) ?? []) ?? [];
+  const foodIds = uniq([
+    ...groupFoods.map(({ id }) => id),
+    ...memberFoods.flatMap(findFormIds),
+    ...findFoodIds([names]),
+  ]);
   const avoidance = {
     label,
     isAllergy,
@@ -64,10 +93,7 @@ function avoidCategory(category: FoodCategory, isAllergy: boolean, eatenFoods: r
     isAllowedAsIngredient,
   };
 
-  // Rice or soup that may be cooked in chicken broth doesn't show that the user eats chicken.
-  const eatenTags = eatenFoods
-    .filter((food) => !['starch', 'soup'].includes(food.group) && !isAvoided(food, avoidance))
-    .flatMap((food) => food.tags);
+  const eatenTags = eatenFoods.filter((food) => !isAvoided(food, avoidance)).flatMap(listAcceptedTags);
   return {
     ...avoidance,
     tags: [...avoidance.tags, ...presumedTags.filter((tag) => !eatenTags.includes(tag))],
@@ -82,26 +108,20 @@ function avoidFood(typedName: string, { food, isApproximate }: FoodMention, isAl
 
   // "Arroz" stands for every rice, and "arroz blanco" for one, although both are names of the same food.
   const isOneWord = (name: string): boolean => getNameTerms(name).length === 1;
-  const isGeneric = isAllergy || isOneWord(typedName);
-  const listNames = (locale: Locale): string[] => [
-    food.name[locale],
-    ...food.aliases[locale].filter((alias) => isGeneric || !isOneWord(alias)),
-  ];
+  const listNames = (locale: Locale): string[] => [food.name[locale], ...food.aliases[locale]];
   const getLabel = (locale: Locale): string =>
     upperFirst((isOneWord(typedName) ? listNames(locale).find(isOneWord) : undefined) ?? food.name[locale]);
-  const impliedNames = isGeneric ? [DISHES_BY_INGREDIENT[food.id], MIXTURES_BY_GROUP[food.group]] : [];
+  const specificAliases = [...food.aliases.es, ...food.aliases.en].filter((alias) => !isOneWord(alias));
+  const formIds =
+    isAllergy || isOneWord(typedName)
+      ? findFormIds(food)
+      : findFoodIds([food.name.es, food.name.en, ...specificAliases, DISHES_BY_INGREDIENT[food.id]]);
 
   return {
     label: { es: getLabel('es'), en: getLabel('en') },
     isAllergy,
-    tags:
-      isAllergy && ALLERGEN_GROUPS.includes(food.group)
-        ? ALLERGIES.filter((tag) => food.tags.includes(tag))
-        : [],
-    foodIds: uniq([
-      food.id,
-      ...findFoodIds([typedName, ...listNames('es'), ...listNames('en'), ...impliedNames]),
-    ]),
+    tags: isAllergy ? listOwnAllergens(food) : [],
+    foodIds: uniq([food.id, ...findFoodIds([typedName]), ...formIds]),
   };
 }
 

@@ -10,12 +10,14 @@ import { CUE_WORDS, TRANSPARENT_WORDS } from './words/cue-words';
 import { DIET_WORDS } from './words/diet-words';
 import { FOOD_CATEGORIES, type FoodCategory } from './words/food-categories';
 import { MEAL_WORDS, OCCASIONAL_WORDS, type MealMarker } from './words/meal-words';
+import { ROUTINE_PHRASES, UNKNOWN_PHRASES } from './words/routine-words';
 
-type PlainKind = keyof typeof CUE_WORDS | 'sentenceEnd' | 'comma' | 'unknownWord';
+type PlainKind = keyof typeof CUE_WORDS | 'sentenceEnd' | 'comma';
 
 type CueMeaning =
   | { kind: PlainKind }
   | { kind: 'food'; mention?: FoodMention; category?: FoodCategory; isDietName?: boolean }
+  | { kind: 'word'; isRoutinePhrase?: boolean }
   | { kind: 'diet'; flags: DietFlag[] }
   | { kind: 'time'; clockTime: ClockTime }
   | { kind: 'occasional'; dayIndex?: number }
@@ -33,7 +35,7 @@ const PUNCTUATION_PATTERNS: [RegExp, PlainKind][] = [
     'comma',
   ],
   [/[!?;\n]+|\.+(?!\d)|(?<!\d)\./g, 'sentenceEnd'],
-  [/🤮|🤢|👎|❌|🚫|⛔/g, 'complaint'],
+  [/🤮|🤢|👎|❌|🚫|⛔|🛑|🙅|💀|☠|🚑|🏥|💩|🚽|😖|😫|😭|😬|😷|🤧|🥴|:\(|\b0\/10/g, 'complaint'],
   [/[+&]/g, 'and'],
   [/(?<!\b[wc])\//g, 'or'],
 ];
@@ -54,6 +56,8 @@ export function matchesAny(text: string, patterns: readonly RegExp[]): boolean {
 const getVocabulary = once(() => {
   const entries: (readonly [string, CueMeaning])[] = [
     ...Object.entries(CUE_WORDS).map(([kind, words]) => [words, { kind: kind as PlainKind }] as const),
+    [UNKNOWN_PHRASES, { kind: 'word' }],
+    [ROUTINE_PHRASES, { kind: 'word', isRoutinePhrase: true }],
     ...DIET_WORDS.map(([words, flags]) => [words, { kind: 'diet', flags }] as const),
     ...MEAL_WORDS.map(([words, position, meals]) => [words, { kind: 'meal', position, meals }] as const),
     ...OCCASIONAL_WORDS.map(([words, dayIndex]) => [words, { kind: 'occasional', dayIndex }] as const),
@@ -80,6 +84,7 @@ export function normalizeRoutine(text: string): string {
     .replace(/([a-z])\1{2,}/g, '$1')
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n[ •*-]*/g, '\n')
+    .replace(/^([a-z]+(?: [a-z]+){0,3}) [-–—] /gm, '$1: ')
     .replace(/:(?:\n[^\n:]+(?=\n|$))+/g, (list) => `: ${list.slice(2).replaceAll('\n', ', ')}`)
     .replace(/\bentre (?:las )?([\d:]+) y (?:las )?/g, 'a las $1 o ');
 }
@@ -92,9 +97,9 @@ export function isFoodCue(cue: Cue | undefined): cue is FoodCue {
   return cue?.kind === 'food';
 }
 
-/** True for an unknown word, and for a homograph of a cue: "tried it once" (Spanish for 11), "ended up". */
+/** True for a plain word, and for a homograph of a cue: "tried it once" (Spanish for 11), "ended up". */
 export function isFillerCue(cue: Cue): boolean {
-  return cue.kind === 'unknownWord' || ['once', 'one', 'una', 'up'].includes(cue.text);
+  return cue.kind === 'word' || ['once', 'one', 'una', 'up'].includes(cue.text);
 }
 
 function getSpan(match: RegExpExecArray): TextSpan & { text: string } {
@@ -110,7 +115,7 @@ export function scanCues(text: string): Cue[] {
   for (const { pattern, meaning } of patterns)
     for (const match of text.matchAll(pattern)) candidates.push({ ...getSpan(match), ...meaning });
   for (const match of text.matchAll(/[a-z]+/g))
-    if (!transparentWords.has(match[0])) candidates.push({ ...getSpan(match), kind: 'unknownWord' });
+    if (!transparentWords.has(match[0])) candidates.push({ ...getSpan(match), kind: 'word' });
 
   const cues: Cue[] = [];
   for (const cue of sortBy(candidates, ['start', ({ end }) => -end]))

@@ -81,7 +81,7 @@ export function findMarkers(originalCues: readonly Cue[]): Map<number, Marker> {
       'alarm',
       'sleep',
       'activity',
-      'unknownWord',
+      'word',
       'workdays',
     );
     const isWakeTime =

@@ -26,6 +26,9 @@ test.each([
   ['I get up for work at 4', '04:00'],
   ['alarm at 5:30 but I get up at 6', '06:00'],
   ['Wake up 8 at night', '20:00'],
+  ['Swim coach, 5:20. Banana, then a bagel', '05:20'],
+  ['welder. 530. coffee, burger', '05:30'],
+  ['desayuno a las 9 huevo', '07:07'],
   ['pick up the kids at 3', '07:07'],
   ['', '07:07'],
 ])('the wake time of "%s" is %s', (text, expected) => {
@@ -112,3 +115,7 @@ test.each(['9', 'a', ' ', '1:', 'no ', 'y ', 'a las ', 'alergia al ', 'huevo, ']
     expect(readText(`${padding}. Me levanto a las 5:30`).wakeTime).toBe('05:30');
   },
 );
+
+test('"roll out of bed" names no bread', () => {
+  expect(listMeals('I roll out of bed at 8')).toEqual([]);
+});

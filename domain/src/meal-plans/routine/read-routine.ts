@@ -5,7 +5,7 @@ import type { MealName } from '../plan-shape';
 import { normalizeRoutine, scanCues, type Cue } from './cues';
 import { addFoodCues } from './food-cues';
 import { findMarkers, findSkippedMeals } from './meal-markers';
-import { assignStances } from './stances';
+import { assignStances } from './assign-stances';
 import { collectRestrictions, type StatedRestrictions } from './stated-restrictions';
 import { removeOtherPeople } from './subjects';
 import { readMealHabits, type MealHabits } from './usual-meals';
@@ -45,5 +45,5 @@ export function readRoutine(profile: Pick<Profile, 'routineText' | 'locale' | 'w
 export function readRestrictions(profile: Pick<Profile, 'routineText' | 'locale'>): StatedRestrictions {
   const text = normalizeRoutine(profile.routineText);
   const cues = listCues(text, profile.locale);
-  return collectRestrictions(cues, assignStances(text, cues), profile.locale);
+  return collectRestrictions(text, cues, assignStances(text, cues), profile.locale);
 }

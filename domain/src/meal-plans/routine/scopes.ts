@@ -1,8 +1,8 @@
 import { findCueIndex, getCuesBefore, getCuesFrom } from './cue-ranges';
 import { isFoodCue, isKind, type Cue, type FoodCue } from './cues';
 
-/** A longer run of unknown words is another subject. */
-const MAX_UNKNOWN_WORD_COUNT = 3;
+/** A longer run of plain words is another subject. */
+const MAX_WORD_RUN_LENGTH = 3;
 
 const DEFINITE_ARTICLE_PATTERN = /\b(el|al|la|los|las) $/;
 
@@ -18,17 +18,17 @@ export function isTopic(text: string, cues: readonly Cue[], food: FoodCue | unde
 
 function isListMember(cue: Cue): boolean {
   if (cue.kind === 'time') return !cue.clockTime.isExplicit;
-  return isKind(cue, 'food', 'unknownWord', 'and', 'or', 'with', 'comma');
+  return isKind(cue, 'food', 'word', 'and', 'or', 'with', 'comma');
 }
 
 /** Returns the comma-separated parts of the list that starts at `startIndex`, and the index of the cue that ends it. */
 function readList(cues: readonly Cue[], startIndex: number): { parts: Cue[][]; endIndex: number } {
   const parts: Cue[][] = [[]];
-  let unknownWordCount = 0;
+  let wordRunLength = 0;
   let endIndex = startIndex;
   for (const cue of getCuesFrom(cues, startIndex)) {
-    unknownWordCount = cue.kind === 'unknownWord' ? unknownWordCount + 1 : 0;
-    if (!isListMember(cue) || unknownWordCount > MAX_UNKNOWN_WORD_COUNT) break;
+    wordRunLength = cue.kind === 'word' ? wordRunLength + 1 : 0;
+    if (!isListMember(cue) || wordRunLength > MAX_WORD_RUN_LENGTH) break;
     if (cue.kind === 'comma') parts.push([]);
     else parts.at(-1)?.push(cue);
     endIndex += 1;
@@ -43,7 +43,7 @@ function isTrailingMarker(cues: readonly Cue[], index: number): boolean {
   if (cue?.kind === 'meal' && cue.position !== 'before') return cue.position === 'after';
   return (
     isKind(cue, 'meal', 'time') &&
-    !isKind(cues[index + 1], 'food', 'eating', 'meal', 'time', 'wake', 'unknownWord', 'contrast')
+    !isKind(cues[index + 1], 'food', 'eating', 'meal', 'time', 'wake', 'word', 'contrast')
   );
 }
 
@@ -92,8 +92,7 @@ export function findFollowingFoods(cues: readonly Cue[], startIndex: number): Sc
 export function findPrecedingFoods(allCues: readonly Cue[], endIndex: number): FoodCue[] {
   const cues = getCuesBefore(allCues, endIndex);
   let lastIndex = cues.length - 1;
-  while (isKind(cues[lastIndex], 'unknownWord') && cues.length - lastIndex <= MAX_UNKNOWN_WORD_COUNT)
-    lastIndex -= 1;
+  while (isKind(cues[lastIndex], 'word') && cues.length - lastIndex <= MAX_WORD_RUN_LENGTH) lastIndex -= 1;
   if (!isFoodCue(cues[lastIndex])) return [];
 
   let firstIndex = lastIndex;

@@ -1,16 +1,20 @@
-import { uniq, uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array';
 import type { FoodGroup, FoodTag } from '../../foods/food';
 import type { Locale } from '../../i18n/locale';
 import type { Diet } from '../../profile/records';
-import { buildAvoidance, isAvoided, type Avoidance } from './avoidances';
-import { isFoodCue, isKind, scanCues, type Cue, type FoodCue } from './cues';
-import { addFoodCues } from './food-cues';
-import type { Stances } from './stances';
+import { buildAvoidance, type Avoidance } from './avoidances';
+import { isFoodCue, isKind, type Cue, type FoodCue } from './cues';
+import { listEatenFoods } from './eaten-foods';
+import { splitIntoWords } from './food-cues';
+import { listPrecautions } from './precautions';
+import type { Stances } from './stance';
 
 /** The restrictions that a routine states. */
 export interface StatedRestrictions {
   diet: Diet;
   avoidances: Avoidance[];
+  /** What is left out because the text may refuse it. */
+  precautions: Avoidance[];
   /** True also for an allergy to something that the table lacks. */
   hasAllergy: boolean;
   /** Exceptions, as in "vegetarian but I eat fish" and "no dairy except yogurt". They never lift an allergy. */
@@ -33,16 +37,6 @@ const EXCEPTION_GROUPS: readonly FoodGroup[] = [
   'vegetable',
 ];
 
-/** A list without commas can read as one dish ("fresa chocolate"), so each word also counts by itself. */
-function splitIntoWords(cue: FoodCue, locale: Locale): FoodCue[] {
-  const words = cue.text.split(' ');
-  if (cue.category || words.length === 1) return [];
-  return words
-    .flatMap((word) => addFoodCues(word, scanCues(word), locale))
-    .filter(isFoodCue)
-    .filter(({ mention }) => !mention?.isApproximate);
-}
-
 function readDietFlags(cues: readonly Cue[]): Diet {
   const flags = cues.flatMap((cue) => {
     if (cue.kind === 'diet') return cue.flags;
@@ -52,6 +46,7 @@ function readDietFlags(cues: readonly Cue[]): Diet {
 }
 
 export function collectRestrictions(
+  text: string,
   cues: readonly Cue[],
   stances: Stances,
   locale: Locale,
@@ -61,14 +56,18 @@ export function collectRestrictions(
     .filter(({ mention }) => !UBIQUITOUS_FOOD_IDS.includes(mention?.food.id ?? ''));
   const allowedCues = foodCues.filter((cue) => stances.get(cue) === 'allows');
   const eatenCues = [...allowedCues, ...foodCues.filter((cue) => !stances.has(cue))];
-  const eatenFoods = uniq(
-    eatenCues.flatMap(({ mention }) => (mention && !mention.isApproximate ? mention.food : [])),
-  );
+  const eatenFoods = listEatenFoods(eatenCues, locale);
+
+  const isEatenElsewhere = ({ mention }: FoodCue): boolean =>
+    eatenFoods.some((food) => food === mention?.food);
 
   function listAvoidances(stance: 'allergic' | 'avoids' | 'omits'): Avoidance[] {
     const isAllergy = stance === 'allergic';
-    const stanceCues = foodCues.filter((cue) => stances.get(cue) === stance);
-    return uniqBy(stanceCues, ({ text }) => text)
+    const stanceCues = foodCues.filter(
+      (cue) => stances.get(cue) === stance && !(stance === 'omits' && isEatenElsewhere(cue)),
+    );
+    // A list without commas can read as one dish ("fresa chocolate"), so each word also counts by itself.
+    return uniqBy(stanceCues, (cue) => cue.text)
       .flatMap((cue) =>
         isAllergy || cue.mention?.isApproximate ? [cue, ...splitIntoWords(cue, locale)] : cue,
       )
@@ -76,14 +75,18 @@ export function collectRestrictions(
   }
 
   // "Tacos sin cebolla" must not rule out the tacos.
-  const omissions = listAvoidances('omits').filter(
-    (omission) => omission.foodIds.length === 0 || !eatenFoods.some((food) => isAvoided(food, omission)),
+  const exemptFoodIds = eatenFoods.map(({ id }) => id);
+  const omissions = listAvoidances('omits').map((omission) => ({ ...omission, exemptFoodIds }));
+  const avoidances = uniqBy(
+    [...listAvoidances('allergic'), ...listAvoidances('avoids'), ...omissions],
+    ({ label }) => label.en,
   );
   return {
     diet: readDietFlags(cues),
-    avoidances: uniqBy(
-      [...listAvoidances('allergic'), ...listAvoidances('avoids'), ...omissions],
-      ({ label }) => label.en,
+    avoidances,
+    precautions: listPrecautions(
+      { text, cues, foodCues, eatenCues, eatenFoods, stances, locale },
+      avoidances,
     ),
     hasAllergy:
       [...stances.values()].includes('allergic') ||

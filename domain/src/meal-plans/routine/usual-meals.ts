@@ -5,7 +5,7 @@ import type { MealName } from '../plan-shape';
 import { getCuesBefore, getCuesFrom } from './cue-ranges';
 import { isFoodCue, isKind, type Cue } from './cues';
 import { resolveMealTime, type Marker } from './meal-markers';
-import type { Stances } from './stances';
+import type { Stances } from './stance';
 
 /** Foods that the user eats together. */
 export interface UsualMeal {
@@ -41,14 +41,12 @@ function findMarkedFoods(
   const last = sentence.at(-1);
   if (!last || marker.position === 'verb') return [];
   if (
-    !cues
-      .slice(last.cueIndex + 1, index)
-      .every((cue) => isKind(cue, 'unknownWord', 'without', 'food', 'activity'))
+    !cues.slice(last.cueIndex + 1, index).every((cue) => isKind(cue, 'word', 'without', 'food', 'activity'))
   )
     return [];
 
   const nextCue = getCuesFrom(cues, index + 1).find(
-    (cue) => !isKind(cue, 'eating', 'unknownWord', 'time', 'contrast'),
+    (cue) => !isKind(cue, 'eating', 'word', 'time', 'contrast'),
   );
   if (isFoodCue(nextCue) && (marker.position === 'before' || last.marker)) return [];
 
@@ -101,8 +99,7 @@ function assignMarkers(
 }
 
 function findOccasion(cues: readonly Cue[], index: number): UsualMeal['occasion'] {
-  const isInPhrase = (cue: Cue): boolean =>
-    isKind(cue, 'food', 'with', 'unknownWord', 'eating', 'meal', 'time');
+  const isInPhrase = (cue: Cue): boolean => isKind(cue, 'food', 'with', 'word', 'eating', 'meal', 'time');
   const before =
     cues[
       index -

@@ -16,3 +16,8 @@ test('every name in the word lists matches a food', () => {
 test('every implied ingredient is in the table', () => {
   expect(Object.keys(DISHES_BY_INGREDIENT).filter((foodId) => !findFood(foodId))).toEqual([]);
 });
+
+test('every member of a category is in the table', () => {
+  const foodIds = FOOD_CATEGORIES.flatMap((category) => category.foodIds ?? []);
+  expect(foodIds.filter((foodId) => !findFood(foodId))).toEqual([]);
+});

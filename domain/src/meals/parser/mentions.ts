@@ -18,14 +18,20 @@ export interface FoodMention extends TextSpan {
   food: Food;
   /** True if the words are only part of the food's name, as "cochinita" is. */
   isApproximate: boolean;
+  /** True if a word was corrected to one that is spelled and pronounced differently. */
+  isGuess: boolean;
   /** Set if the text states an amount. */
   portion?: Portion;
 }
 
 /** Finds the foods of the table in a free text, in order. Negated foods are included. */
-export function findFoodMentions(text: string, locale: Locale): FoodMention[] {
+export function findFoodMentions(
+  text: string,
+  locale: Locale,
+  tolerance = FREE_TEXT_TYPO_TOLERANCE,
+): FoodMention[] {
   const context = { index: getTableIndex(), locale, isFreeText: true };
-  return splitPhrases(analyzeText(text, context, FREE_TEXT_TYPO_TOLERANCE)).flatMap((phrase) => {
+  return splitPhrases(analyzeText(text, context, tolerance)).flatMap((phrase) => {
     const segments = splitSegments(phrase.terms, context);
     const measuredSegment = segments.at(phrase.isAmountTrailing ? -1 : 0);
 
@@ -34,7 +40,8 @@ export function findFoodMentions(text: string, locale: Locale): FoodMention[] {
       if (!food) return [];
       const hasAmount = segment === measuredSegment && phrase.amount.quantity !== undefined;
       const portion = hasAmount ? resolvePortion(food, phrase.amount) : undefined;
-      return [{ ...mergeSpans(segment.words), food, isApproximate: segment.isApproximate, portion }];
+      const isGuess = segment.words.some((word) => word.isGuess);
+      return [{ ...mergeSpans(segment.words), food, isApproximate: segment.isApproximate, isGuess, portion }];
     });
   });
 }

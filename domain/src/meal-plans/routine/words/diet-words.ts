@@ -9,10 +9,14 @@ function buildDietAdjective(adjective: string): string {
 export const DIET_WORDS: [words: string, flags: DietFlag[]][] = [
   [buildDietAdjective('(?:[vb]egan[oa]?s?|plant[ -]based|(?:a base de|basada en) plantas)'), ['vegan']],
   [buildDietAdjective('(?:ovo|lacto)*[vb]e[gj][ei]t[ae]r[ie]an[oa]?s?'), ['vegetarian']],
+  [
+    'meatless(?! mondays?), herbivor[eoa], (?:im|am|soy|went|been) veg(?:gie)?, veg(?:gie)? (?:since|desde), jain',
+    ['vegetarian'],
+  ],
   ['pesc[aeio]\\w*arian[oa]?s?', ['pescatarian']],
-  ['halal, muslim, musulmana?', ['noPork']],
-  ['kosher, adventista?', ['noPork', 'shellfish']],
-  ['co?elia[cq]\\w*, (?:im|am|eat|strictly) gf', ['gluten']],
+  ['halal, haram, muslim, musulmana?', ['noPork']],
+  ['[kc][oa]sher, kashrut, adventista?s?, jewish, soy judi[oa]', ['noPork', 'shellfish']],
+  ['[csz]o?el+ia[cqk]\\w*, (?<!\\b(?:my|the|his|her|w|with) )gf', ['gluten']],
   [
     `e[mn][bv]ara[zs]ada, (?:de|mi|el) embarazo, encinta, gestacion\\w*, gestante, esperando (?:un )?bebe, trimestre,
     pregnan\\w+, pregg?o, preggers, expecting, trimester, gestational, weeks along`,

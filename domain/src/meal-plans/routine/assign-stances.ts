@@ -1,20 +1,11 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit/array';
-import { findAntecedentFoods, isBackReference } from './back-references';
+import { findAntecedentFoods } from './back-references';
 import { findCueIndex, getCuesBefore, getCuesFrom } from './cue-ranges';
-import { isFoodCue, isKind, type Cue, type CueKind, type FoodCue } from './cues';
-import { readRemark } from './remarks';
+import { isFoodCue, isKind, type Cue, type FoodCue } from './cues';
+import { findDoubts } from './doubts/find-doubts';
 import { findFollowingFoods, findPrecedingFoods, isTopic } from './scopes';
-
-/**
- * What the user says of a food, weakest first. `omits` leaves it out of one dish or meal, and `allows` is a
- * stated exception. A food with no stance is eaten.
- */
-const STANCES = ['allows', 'omits', 'avoids', 'allergic'] as const;
-export type Stance = (typeof STANCES)[number];
-export type Stances = ReadonlyMap<FoodCue, Stance>;
-
-// prettier-ignore
-const NEGATIVE_KINDS: CueKind[] = ['allergy', 'aversion', 'allergicReaction', 'complaint', 'negator', 'without', 'except'];
+import { STANCES, type Stance, type Stances } from './stance';
+import { NEGATIVE_KINDS } from './word-classes';
 
 /** English nouns and adjectives that follow their food: "peanut allergy", "lactose intolerant". */
 const POSTPOSED_PATTERN = /^(al+erg(y|ies)|intoleran(t|ce)|sensitiv\w+|aversions?)$/;
@@ -48,12 +39,12 @@ function findSubjectFoods({ text, cues, index }: Position): FoodCue[] {
   const hasObject =
     followingFoods.length > 0 &&
     !isKind(cues[index + 1], 'and') &&
-    (!isReaction || !isKind(cues[index + 1], 'unknownWord'));
+    (!isReaction || !isKind(cues[index + 1], 'word'));
   if (hasObject)
     return isTopic(text, cues, precedingFoods[0]) ? [...precedingFoods, ...followingFoods] : followingFoods;
 
   // "Odio madrugar" and "alérgica a la penicilina" are about something else.
-  const hasOtherObject = !isReaction && isKind(cues[index + 1], 'unknownWord', 'meal', 'activity', 'wake');
+  const hasOtherObject = !isReaction && isKind(cues[index + 1], 'word', 'meal', 'activity', 'wake');
   if (hasOtherObject && !isTopic(text, cues, precedingFoods[0])) return [];
   // "Shrimp (allergic)", "me encanta el queso pero me cae mal", "camarón no, porque soy alérgica"
   return findAntecedentFoods(cues, index);
@@ -84,12 +75,8 @@ function readNegation({ text, cues, index }: Position): Statement {
   if (foods[0] && (hasVerb || firstPart.includes(foods[0])) && !isKind(cues[objectIndex], 'and'))
     return { foods, stance: isLimitedToMeal ? 'omits' : 'avoids' };
 
-  // "Me gustaba el huevo pero ya no"
-  if (isBackReference(text, cues, index))
-    return { foods: findAntecedentFoods(cues, index), stance: 'avoids' };
-
   // "Pescado no como", "el queso tampoco"
-  const hasOtherObject = isKind(cues[objectIndex], 'unknownWord', 'meal', 'activity', 'sleep', 'time');
+  const hasOtherObject = isKind(cues[objectIndex], 'word', 'meal', 'activity', 'sleep', 'time');
   return {
     foods: hasOtherObject && !isTopic(text, cues, precedingFoods[0]) ? [] : precedingFoods,
     stance: 'avoids',
@@ -121,9 +108,7 @@ function readStatement(position: Position, stances: Stances): Statement {
 /** Finds the foods of "el pescado sí lo como", "peanuts are OK" or "sí como pollo". */
 function findPermittedFoods({ cues, index }: Position, stances: Stances): FoodCue[] {
   // In "si como fresas me enroncho", "si" means "if".
-  const clause = takeWhile(getCuesFrom(cues, index + 1), (cue) =>
-    isKind(cue, 'food', 'and', 'or', 'unknownWord'),
-  );
+  const clause = takeWhile(getCuesFrom(cues, index + 1), (cue) => isKind(cue, 'food', 'and', 'or', 'word'));
   if (isKind(cues[index + 1 + clause.length], 'complaint', 'allergicReaction')) return [];
 
   const canPrecede = !/^(is|are|ok|fine)|^si$|^si l/.test(cues[index]?.text ?? '');
@@ -145,7 +130,7 @@ function findPermittedFoods({ cues, index }: Position, stances: Stances): FoodCu
 
 function isAvoidedByDefault({ isDietName = false, category }: FoodCue, earlierCues: readonly Cue[]): boolean {
   if (!category?.isUsuallyAvoided) return isDietName;
-  const list = takeRightWhile(earlierCues, (cue) => isKind(cue, 'food', 'and', 'or', 'comma', 'unknownWord'));
+  const list = takeRightWhile(earlierCues, (cue) => isKind(cue, 'food', 'and', 'or', 'comma', 'word'));
   const verb = earlierCues.at(-list.length - 1);
   // "I have" also introduces a condition: "I have a dairy thing".
   return !isKind(verb, 'eating', 'permission') || verb?.text === 'i have';
@@ -178,10 +163,11 @@ export function assignStances(text: string, cues: readonly Cue[]): Stances {
     if (cue.kind !== 'permission') continue;
     for (const food of findPermittedFoods({ text, cues, index }, stances)) stances.set(food, 'allows');
   }
-  // Last, because the "si como" of "si como nuez termino en urgencias" looks like a permission.
+  // After the permissions, because the "si como" of "si como nuez termino en urgencias" looks like one.
+  for (const { foods, hasAllergySign } of findDoubts(text, cues, stances))
+    applyStatement({ foods, stance: hasAllergySign ? 'allergic' : 'unclear' });
   for (const [index, cue] of cues.entries()) {
-    if (!isFoodCue(cue)) continue;
-    const statement = readRemark(text, cues, cue) ?? readEcho({ text, cues, index }, cue, stances);
+    const statement = isFoodCue(cue) && readEcho({ text, cues, index }, cue, stances);
     if (statement) applyStatement(statement);
   }
   return stances;

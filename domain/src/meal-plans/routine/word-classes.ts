@@ -1,0 +1,55 @@
+import { once } from 'es-toolkit/function';
+import { getLexicon, splitWordList } from '../../meals/parser/lexicon';
+import { getPhoneticKey, listDiminutiveBases } from '../../meals/parser/word-forms';
+import { isKind, type Cue, type CueKind } from './cues';
+import { ROUTINE_WORDS } from './words/routine-words';
+import { ALLERGY_SYMPTOM_WORDS, WARNING_WORDS } from './words/warning-words';
+
+// prettier-ignore
+export const NEGATIVE_KINDS: CueKind[] = ['allergy', 'aversion', 'allergicReaction', 'complaint', 'negator', 'without', 'except'];
+
+const DESCRIPTIVE_ROLES = ['number', 'unit', 'modifier', 'smallAmount'];
+/** Shorter words that sound alike are usually different words. */
+const MIN_HOMOPHONE_LENGTH = 5;
+
+function compileWordSet(words: string): RegExp {
+  return new RegExp(`^(?:${words.split(/,\s+/).join('|')})$`);
+}
+
+const getVocabulary = once(() => {
+  const routineWords = Object.values(ROUTINE_WORDS).flatMap(splitWordList);
+  return {
+    routineWords: new Set(routineWords),
+    phoneticKeys: new Set(routineWords.map(getPhoneticKey)),
+    symptomPattern: compileWordSet(ALLERGY_SYMPTOM_WORDS),
+    warningPattern: compileWordSet(WARNING_WORDS),
+  };
+});
+
+function isRoutineWord(word: string): boolean {
+  const { routineWords, phoneticKeys } = getVocabulary();
+  if (word.length === 1) return true;
+  if (word.length >= MIN_HOMOPHONE_LENGTH && phoneticKeys.has(getPhoneticKey(word))) return true;
+
+  const baseForms = [word, word.replace(/s$/, ''), word.replace(/as?$/, 'o'), ...listDiminutiveBases(word)];
+  return baseForms.some(
+    (form) =>
+      routineWords.has(form) || DESCRIPTIVE_ROLES.includes(getLexicon().meaningsByWord.get(form)?.role ?? ''),
+  );
+}
+
+export function isAllergySign(cue: Cue): boolean {
+  if (cue.kind === 'word') return getVocabulary().symptomPattern.test(cue.text);
+  return isKind(cue, 'allergy', 'allergicReaction');
+}
+
+/** True for a cue that suggests a restriction. */
+export function isWarning(cue: Cue): boolean {
+  if (cue.kind === 'word') return getVocabulary().warningPattern.test(cue.text);
+  return isKind(cue, 'otherPerson', ...NEGATIVE_KINDS);
+}
+
+/** True for a word that may mean anything, a refusal included. */
+export function isUnknownWord(cue: Cue): boolean {
+  return cue.kind === 'word' && !cue.isRoutinePhrase && !isRoutineWord(cue.text);
+}

@@ -8,6 +8,7 @@ import {
   hasRole,
   includesRole,
   isDryCereal,
+  isLowProteinDish,
   providesStarch,
 } from './food-roles';
 import type { SideKind } from './menus';
@@ -31,6 +32,7 @@ function chooseStyle(foods: readonly Food[], { name }: MealSlot, { country }: Fo
   );
   const isLight = name === 'breakfast' || (!isCookedMeal && name === 'dinner' && country === 'MX');
   const vegetable = isCookedMeal ? 'cookedVegetable' : 'rawVegetable';
+  const savoryExtra = foods.some(({ group }) => group === 'dish') ? 'dishExtra' : 'savoryExtra';
   return {
     protein: isLight ? 'lightProtein' : 'mainProtein',
     starch:
@@ -38,7 +40,7 @@ function chooseStyle(foods: readonly Food[], { name }: MealSlot, { country }: Fo
         ? 'lightStarch'
         : 'mainStarch',
     produce: name === 'breakfast' ? 'fruit' : vegetable,
-    extra: name === 'snack' || (name === 'breakfast' && country === 'US') ? 'sweetExtra' : 'savoryExtra',
+    extra: name === 'snack' || (name === 'breakfast' && country === 'US') ? 'sweetExtra' : savoryExtra,
   };
 }
 
@@ -55,10 +57,11 @@ function addMenu(ownFoods: readonly Food[], slot: MealSlot, selector: FoodSelect
   return [...menu, ...ownFoods];
 }
 
-/** Rules out beans beside lentil soup, tortillas beside a torta, and a second starch. */
+/** Rules out avocado beside avocado toast, beans beside lentil soup, tortillas beside a torta, and a second starch. */
 function complementsFoods(extra: Food, foods: readonly Food[]): boolean {
-  if (extra.group === 'legume')
-    return !foods.flatMap(getIngredientFoods).some(({ group }) => group === 'legume');
+  const ingredients = foods.flatMap(getIngredientFoods);
+  if (ingredients.includes(extra)) return false;
+  if (extra.group === 'legume') return !ingredients.some(({ group }) => group === 'legume');
   if (extra.group === 'tortilla') return !foods.some(({ group }) => group === 'dish' || group === 'bread');
   return !(providesStarch(extra) && foods.some(providesStarch));
 }
@@ -80,8 +83,12 @@ export function completeMeal(ownFoods: readonly Food[], slot: MealSlot, selector
     if (foods.some(isDryCereal) && !foods.some(({ group }) => group === 'yogurt'))
       addSide('milk', isNewGroup);
     const proteinG = sumBy(foods, (food) => getServingNutrients(food).proteinG);
-    if (!includesRole(foods, 'main', 'protein') && proteinG < MIN_PROTEIN_G)
-      addSide(style.protein, isNewGroup);
+    const hasProteinFood = includesRole(
+      foods.filter((food) => !isLowProteinDish(food)),
+      'main',
+      'protein',
+    );
+    if (!hasProteinFood && proteinG < MIN_PROTEIN_G) addSide(style.protein, isNewGroup);
     if (!foods.some(providesStarch)) addSide(style.starch);
     const hasProduce =
       style.produce === 'fruit'
@@ -90,10 +97,14 @@ export function completeMeal(ownFoods: readonly Food[], slot: MealSlot, selector
     if (!hasProduce) addSide(style.produce);
   }
 
-  const isSuitableExtra = (food: Food): boolean =>
-    isNewGroup(food) && food.meals.includes(slot.name) && complementsFoods(food, foods);
+  const isComplement = (food: Food): boolean => isNewGroup(food) && complementsFoods(food, foods);
+  const isUsualComplement = (food: Food): boolean => isComplement(food) && food.meals.includes(slot.name);
   while (sumBy(foods, ({ serving }) => serving.kcal) * MAX_PREFERRED_SERVINGS < slot.kcal) {
-    if (!addSide(style.extra, isSuitableExtra) && !addSide(style.extra, isNewGroup) && !addSide(style.extra))
+    if (
+      !addSide(style.extra, isUsualComplement) &&
+      !addSide(style.extra, isComplement) &&
+      !addSide(style.extra)
+    )
       break;
   }
 

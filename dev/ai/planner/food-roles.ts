@@ -1,5 +1,5 @@
 import type { Food, FoodGroup, Nutrients } from '@triada/domain/foods/food';
-import { findFood } from '@triada/domain/foods/foods';
+import { findFood, getIngredientFoods } from '@triada/domain/foods/foods';
 import { getNutrients } from '@triada/domain/foods/nutrients';
 import { sumBy } from 'es-toolkit';
 
@@ -31,6 +31,7 @@ const ROLE_GROUPS = {
 type FoodRole = keyof typeof ROLE_GROUPS;
 
 const MIN_STARCHY_DISH_CARBS_G = 24;
+const MIN_DISH_PROTEIN_G = 7;
 const MIN_DRY_CEREAL_KCAL_PER_100G = 300;
 const MIN_SUGARY_DRINK_CARBS_G = 20;
 const MIN_NUTRITIOUS_DRINK_PROTEIN_G = 4;
@@ -50,10 +51,16 @@ export function getServingNutrients(food: Food): Nutrients {
 
 /** A dish with little carbohydrate, such as a caldo or a chicken salad, is eaten with tortillas or bread. */
 export function providesStarch(food: Food): boolean {
+  if (food.group !== 'dish') return hasRole(food, 'starch');
   return (
-    hasRole(food, 'starch') &&
-    (food.group !== 'dish' || getServingNutrients(food).carbsG >= MIN_STARCHY_DISH_CARBS_G)
+    getServingNutrients(food).carbsG >= MIN_STARCHY_DISH_CARBS_G ||
+    getIngredientFoods(food).some(({ group }) => group === 'tortilla' || group === 'bread')
   );
+}
+
+/** True for avocado toast, which needs an egg to be a meal. */
+export function isLowProteinDish(food: Food): boolean {
+  return food.group === 'dish' && getServingNutrients(food).proteinG < MIN_DISH_PROTEIN_G;
 }
 
 export function isDryCereal(food: Food): boolean {

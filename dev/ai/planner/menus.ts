@@ -186,7 +186,8 @@ export type SideKind =
   | 'mainProtein'
   | 'mainStarch'
   | 'cookedVegetable'
-  | 'savoryExtra';
+  | 'savoryExtra'
+  | 'dishExtra';
 
 const SHARED_SIDES = {
   milk: 'low-fat-milk',
@@ -211,6 +212,7 @@ export const SIDES: Record<Country, Record<SideKind, string>> = {
     cookedVegetable: 'cactus-paddles zucchini chayote green-beans broccoli green-salad | cooked-carrots',
     savoryExtra:
       'avocado pinto-beans black-beans white-rice corn-tortilla panela-cheese orange | olive-oil pumpkin-seeds',
+    dishExtra: 'avocado pinto-beans black-beans white-rice panela-cheese orange | pumpkin-seeds banana',
   },
   US: {
     ...SHARED_SIDES,
@@ -224,5 +226,7 @@ export const SIDES: Record<Country, Record<SideKind, string>> = {
     cookedVegetable: 'broccoli green-beans asparagus zucchini cooked-spinach green-salad | cooked-carrots',
     savoryExtra:
       'avocado olive-oil whole-wheat-bread brown-rice apple banana grapes low-fat-milk | black-beans sweet-potato almonds',
+    dishExtra:
+      'avocado apple banana grapes greek-yogurt almonds low-fat-milk | pumpkin-seeds sunflower-seeds soy-milk',
   },
 };

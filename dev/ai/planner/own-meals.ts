@@ -2,6 +2,7 @@ import type { Food, FoodGroup } from '@triada/domain/foods/food';
 import { getFoods } from '@triada/domain/foods/foods';
 import { MAIN_MEAL_NAMES, type MealName } from '@triada/domain/meal-plans/plan-shape';
 import { getNameTerms } from '@triada/domain/meals/parser/food-names';
+import { findFoodMentions } from '@triada/domain/meals/parser/mentions';
 import type { UsualMeal } from '@triada/domain/meal-plans/routine/usual-meals';
 import { maxBy, uniq } from 'es-toolkit';
 import { hasRole, includesRole } from './food-roles';
@@ -11,6 +12,7 @@ export type OwnMeal = UsualMeal & { name: MealName };
 const MAX_OWN_FOOD_COUNT = 5;
 const UNPLANNED_GROUPS: readonly FoodGroup[] = ['alcohol', 'ingredient'];
 const UNPLANNED_FOOD_IDS = ['water', 'salt'];
+const FILLING_GROUPS: readonly FoodGroup[] = ['meat', 'seafood', 'egg', 'plantProtein', 'legume'];
 const SUBSTITUTED_GROUPS: readonly FoodGroup[] = [
   'dish',
   'soup',
@@ -32,6 +34,17 @@ function findSubstitute(food: Food, isAllowed: (food: Food) => boolean): Food | 
     (other) => other.group === food.group && isAllowed(other) && listKeys(other)[0] === keys[0],
   );
   return maxBy(candidates, (other) => listKeys(other).filter((key) => keys.includes(key)).length);
+}
+
+/** Finds the allowed food that a dish is named after: the chickpeas of a chickpea curry. */
+function findFilling(food: Food, isAllowed: (food: Food) => boolean): Food | undefined {
+  if (food.group !== 'dish' && food.group !== 'stew') return undefined;
+  return getNameTerms(food.name.en)
+    .flatMap(({ text }) => findFoodMentions(text, 'en'))
+    .find(
+      (mention) =>
+        !mention.isApproximate && FILLING_GROUPS.includes(mention.food.group) && isAllowed(mention.food),
+    )?.food;
 }
 
 /** Splits a list of foods so that each part has one main food at most. */
@@ -91,7 +104,9 @@ export function listOwnMeals(
   const parts = usualMeals.flatMap((meal) => {
     const foods = meal.foods
       .filter((food) => !UNPLANNED_GROUPS.includes(food.group) && !UNPLANNED_FOOD_IDS.includes(food.id))
-      .flatMap((food) => (isAllowed(food) ? food : (findSubstitute(food, isAllowed) ?? [])));
+      .flatMap((food) =>
+        isAllowed(food) ? food : (findSubstitute(food, isAllowed) ?? findFilling(food, isAllowed) ?? []),
+      );
     return splitAtMainFoods({ ...meal, foods: uniq(foods) });
   });
 

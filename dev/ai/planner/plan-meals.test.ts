@@ -134,3 +134,31 @@ test('any body, diet and routine gets seven days within 5% of the target', { tim
     { numRuns: 50 },
   );
 });
+
+function listFoodIdsOfMealsWith(routineText, foodId) {
+  const meals = planDays({
+    routineText,
+    sex: 'male',
+    weightKg: 80,
+    goal: 'gain',
+    activityLevel: 4,
+    country: 'US',
+  }).flat();
+  return listFoodIds(meals.filter((meal) => listFoodIds([meal]).includes(foodId)));
+}
+
+test.each([
+  ['turkey sandwich for lunch', 'turkey-sandwich', 'olive-oil'],
+  ['sushi for lunch', 'sushi', 'black-beans'],
+  ['avocado toast for dinner', 'avocado-toast', 'avocado'],
+])('"%s" plans %s without a side of %s', (routineText, foodId, sideId) => {
+  const foodIds = listFoodIdsOfMealsWith(routineText, foodId);
+  expect(foodIds).toContain(foodId);
+  expect(foodIds).not.toContain(sideId);
+});
+
+test('a forbidden dish is replaced by the food that it is named after', () => {
+  expect(listFoodIds(planDays({ routineText: 'Lamb stew for dinner. I hate onion' }).flat())).toContain(
+    'lamb',
+  );
+});

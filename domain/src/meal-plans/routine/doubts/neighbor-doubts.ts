@@ -48,6 +48,9 @@ export function readNextSentenceDoubt(
     return buildDoubt(lastList, next?.cues ?? []);
 
   const isRemark =
-    next && lacksSubject(next) && next.cues.some(isUnexplained) && (isAside || PRONOUN_PATTERN.test(next.text));
+    next &&
+    lacksSubject(next) &&
+    next.cues.some(isUnexplained) &&
+    (isAside || PRONOUN_PATTERN.test(next.text));
   return isRemark ? buildDoubt(lastList, next.cues) : undefined;
 }

@@ -29,6 +29,15 @@ test('a restarted programme shows the latest entry for the same lesson', async (
   await expect(page.getByText(/^My answer/)).toHaveText('My answer in the second round.');
 });
 
+test("Mind's main button leads to the empty journal on a small phone", async ({ page, createUser }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signIn(page, (await createUser()).email);
+  await clickButton(page, /^Mind\./);
+  await clickButton(page, 'Write my reflection');
+  await expect(getField(page, 'Your journal')).toBeFocused();
+  await expect(getField(page, 'Your journal')).toBeInViewport();
+});
+
 test('a journal entry can be edited and deleted', async ({ page, createUser }) => {
   await signIn(page, (await createUser({ changes: [buildJournalEntry(getDate(-3), 1)] })).email);
   await clickButton(page, /^Mind\./);

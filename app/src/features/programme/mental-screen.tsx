@@ -3,6 +3,7 @@ import { journalEntrySchema } from '@triada/domain/programme/records';
 import { buildCreate } from '@triada/domain/sync/changes';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useDraftForm } from '../../forms/use-validated-form';
 import { useStrings } from '../../i18n/strings';
 import { useRecords } from '../../sync/record-queries';
@@ -28,6 +29,7 @@ function MentalLesson({ day }: { day: HabitDay }): ReactNode {
   const lesson = useDailyLesson('mental', day);
   const entries = useRecords('journalEntry', { dates: [day.today] });
   const { form, draft } = useDraftForm('journal', journalFormSchema, { text: '' });
+  const hasText = useWatch({ control: form.control, name: 'text', compute: (text) => text !== '' });
   const isDone = !day.missingModules.includes('mental');
   // Text in progress stays editable if another device finishes the module meanwhile.
   const isEditing = !isDone || entries?.length === 0 || Boolean(draft.get()?.text);
@@ -42,12 +44,19 @@ function MentalLesson({ day }: { day: HabitDay }): ReactNode {
     navigateBack();
   });
 
+  // On a small phone the lesson pushes the text field out of view, so the button leads to it first.
+  const mainButton = hasText ? (
+    <Button label={t('saveAndFinish')} onPress={saveEntry} />
+  ) : (
+    <Button label={t('startWriting')} onPress={() => form.setFocus('text')} />
+  );
+
   return (
     <LessonScreen
       module="mental"
       lesson={lesson}
       isDone={isDone}
-      footer={isEditing && <Button label={t('saveAndFinish')} onPress={saveEntry} />}
+      footer={isEditing && mainButton}
     >
       {isEditing ? (
         <JournalField control={form.control} />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/formatters';
 import { useStrings } from '../../i18n/strings';
 import { useRecords } from '../../sync/record-queries';
+import { useToday } from '../../time/clock';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
@@ -21,11 +22,12 @@ function LimitNote({ limit }: { limit: EnergyLimit }): ReactNode {
   return <Text variant="caption">{t(`limit.${limit}`)}</Text>;
 }
 
-function RemainderBadge({ remainingKcal }: { remainingKcal: number }): ReactNode {
+function RemainderBadge({ remainingKcal, date }: { remainingKcal: number; date: string }): ReactNode {
   const t = useStrings(mealStrings);
+  const isPastDay = date < useToday();
   const kcal = useFormatters().formatNumber(Math.abs(remainingKcal));
   return remainingKcal >= 0 ? (
-    <Badge tone="money" label={t('kcalLeft', { kcal })} />
+    <Badge tone="money" label={t(isPastDay ? 'kcalUnder' : 'kcalLeft', { kcal })} />
   ) : (
     <Badge tone="streak" label={t('kcalOver', { kcal })} />
   );
@@ -50,7 +52,7 @@ export function EnergyCard({ date }: { date: string }): ReactNode {
             {` ${target ? t('ofTarget', { kcal: formatNumber(target.kcal) }) : 'kcal'}`}
           </Text>
         </Text>
-        {target && <RemainderBadge remainingKcal={target.kcal - kcal} />}
+        {target && <RemainderBadge remainingKcal={target.kcal - kcal} date={date} />}
       </Row>
       <Column gap={16}>
         {target && <ProgressBar label={t('calories')} fraction={kcal / target.kcal} />}

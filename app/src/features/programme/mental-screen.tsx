@@ -52,12 +52,7 @@ function MentalLesson({ day }: { day: HabitDay }): ReactNode {
   );
 
   return (
-    <LessonScreen
-      module="mental"
-      lesson={lesson}
-      isDone={isDone}
-      footer={isEditing && mainButton}
-    >
+    <LessonScreen module="mental" lesson={lesson} isDone={isDone} footer={isEditing && mainButton}>
       {isEditing ? (
         <JournalField control={form.control} />
       ) : (

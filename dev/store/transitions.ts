@@ -39,6 +39,7 @@ export function createPurchase(
     billingGraceEnd: null,
     revokedAt: null,
     replacesId: null,
+    mayResume: false,
     isSandbox: false,
     needsAcknowledgement: false,
   };

@@ -7,7 +7,7 @@ export interface PurchaseReference {
   id: string;
   /** Selects Apple's sandbox API. Google has one API for both. */
   isSandbox?: boolean;
-  /** A refund that a notification reported, of `orderId` or else of the whole purchase. Google's API omits it. */
+  /** A refund that a notification reported, of `orderId` or else of the whole purchase. */
   refund?: { refundedAt: string; orderId?: string };
 }
 
@@ -20,6 +20,8 @@ export interface StorePurchase extends Subscription {
   replacesId: string | null;
   /** When the store granted the purchase, or last renewed it. */
   purchasedAt: string;
+  /** True if the store may charge again although `isRenewing` is false, as after a failed payment or a pause. */
+  mayResume: boolean;
   isSandbox: boolean;
   needsAcknowledgement: boolean;
 }

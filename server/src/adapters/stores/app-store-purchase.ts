@@ -46,6 +46,7 @@ export function convertAppStorePurchase({
       status === Status.BILLING_GRACE_PERIOD ? formatOptionalInstant(renewal.gracePeriodExpiresDate) : null,
     revokedAt: formatOptionalInstant(transaction.revocationDate),
     replacesId: null,
+    mayResume: status === Status.BILLING_GRACE_PERIOD || status === Status.BILLING_RETRY,
     isSandbox: transaction.environment === Environment.SANDBOX,
     needsAcknowledgement: false,
   };

@@ -2,10 +2,13 @@ import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
 import { planSchema } from '@triada/domain/subscriptions/plans';
 import { maxBy } from 'es-toolkit';
 import { StoreVerificationError, type PurchaseReference, type StorePurchase } from '../../ports/store';
-import { fetchUnpaidRenewalTime, type FetchOrder } from './google-play-period';
+import { findUnpaidRenewalTime } from './google-play-period';
 
 const UNPAID_STATES = ['PENDING', 'PENDING_PURCHASE_CANCELED'];
 const ENTITLED_STATES = ['ACTIVE', 'CANCELED', 'IN_GRACE_PERIOD'];
+const SUSPENDED_STATES = ['ON_HOLD', 'PAUSED'];
+
+export type FetchOrder = (orderId: string) => Promise<androidpublisher_v3.Schema$Order>;
 
 /** Returns null if the first payment has not completed. */
 export async function convertPlayPurchase(
@@ -25,15 +28,18 @@ export async function convertPlayPurchase(
     );
   }
 
+  const lastPaidOrder = item.latestSuccessfulOrderId ? await fetchOrder(item.latestSuccessfulOrderId) : {};
+
   // On hold, paused or expired, the expiry is in the past.
   const expiryTime = new Date(item.expiryTime);
-  const unpaidRenewalTime = await fetchUnpaidRenewalTime(purchase, item, fetchOrder);
+  const unpaidRenewalTime = findUnpaidRenewalTime(purchase, item, lastPaidOrder);
   const isExpiryExtended = unpaidRenewalTime !== null && unpaidRenewalTime < expiryTime;
   const isInBillingGrace = state === 'IN_GRACE_PERIOD' || (state === 'CANCELED' && isExpiryExtended);
   const isEarlierOrder = refund?.orderId !== undefined && refund.orderId !== item.latestSuccessfulOrderId;
-  const revokedAt = refund && !isEarlierOrder ? refund.refundedAt : null;
+  const refundTime = refund && !isEarlierOrder ? refund.refundedAt : lastPaidOrder.orderHistory?.refundEvent?.eventTime;
+  const revokedAt = refundTime ? new Date(refundTime).toISOString() : null;
   const nextPlan = planSchema.safeParse(item.deferredItemReplacement?.productId).data ?? null;
-  const hasRenewal = item.autoRenewingPlan?.autoRenewEnabled === true || nextPlan !== null;
+  const hasRenewal = state === 'ACTIVE' && (item.autoRenewingPlan?.autoRenewEnabled === true || nextPlan !== null);
   const resubscription = purchase.outOfAppPurchaseContext;
 
   return {
@@ -46,12 +52,13 @@ export async function convertPlayPurchase(
     plan,
     nextPlan,
     isTrial: Boolean(item.offerPhase?.freeTrial),
-    isRenewing: state === 'ACTIVE' && hasRenewal && revokedAt === null,
+    isRenewing: hasRenewal && revokedAt === null,
     purchasedAt: new Date(purchase.startTime).toISOString(),
     periodEnd: (isExpiryExtended ? unpaidRenewalTime : expiryTime).toISOString(),
     billingGraceEnd: isInBillingGrace ? expiryTime.toISOString() : null,
     revokedAt,
     replacesId: purchase.linkedPurchaseToken ?? resubscription?.expiredPurchaseToken ?? null,
+    mayResume: isInBillingGrace || SUSPENDED_STATES.includes(state) || (hasRenewal && revokedAt !== null),
     isSandbox: Boolean(purchase.testPurchase),
     needsAcknowledgement:
       ENTITLED_STATES.includes(state) && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',

@@ -2,8 +2,7 @@ import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { z } from 'zod';
 import { StoreVerificationError, type Store } from '../../ports/store';
 import { verifyPlayNotification, type PushIdentity } from './google-play-notification';
-import type { FetchOrder } from './google-play-period';
-import { convertPlayPurchase } from './google-play-purchase';
+import { convertPlayPurchase, type FetchOrder } from './google-play-purchase';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const API_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';

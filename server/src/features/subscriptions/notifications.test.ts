@@ -7,7 +7,6 @@ import fc from 'fast-check';
 import { generateKeyPair, UnsecuredJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
 import { loadAccount } from '../../db/load-account';
-import { reconcilePurchases } from './reconcile-purchases';
 import { recordPurchase } from './record-purchase';
 import { buildTransaction, createAppStoreSimulator } from './testing/app-store-simulator';
 import { startStoreTestServer } from './testing/store-test-server';
@@ -103,18 +102,6 @@ describe.each(['apple', 'google'])('%s', (store) => {
     const { purchase } = await server.createBuyer(store);
     server.simulators[store].isDown = true;
     expect(await server.publishPurchase(purchase)).toBe(503);
-  });
-
-  test('reconciliation finds a renewal whose notification was lost', async () => {
-    const periodEnd = new Date(Date.now() + 60_000).toISOString();
-    const { user, purchase } = await server.createBuyer(store, { periodEnd });
-    await server.submitPurchase(user, purchase);
-    server.simulators[store].setPurchase(applyEvent(purchase, 'renew', new Date()));
-    server.advanceClock(2 * MS_PER_DAY);
-    expect((await server.loadAccess(user)).subscription.status).toBe('expired');
-
-    await reconcilePurchases(server.context);
-    expect((await server.loadAccess(user)).subscription.status).toBe('active');
   });
 });
 

@@ -1,33 +1,38 @@
 import { storeNameSchema, type StoreName } from '@triada/domain/subscriptions/subscription';
 import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
 import type { ServerContext } from '../../feature';
 import { schedulePeriodicJob } from '../../periodic-job';
 import { StoreVerificationError, type PurchaseReference } from '../../ports/store';
+import { MIN_REFETCH_INTERVAL_MS } from './record-purchase';
 import { refreshPurchase } from './refresh-purchase';
 
 const RECONCILE_INTERVAL_MS = 15 * 60_000;
-const MIN_REFETCH_INTERVAL_MS = 60 * 60_000;
-const MAX_PURCHASES_PER_RUN = 500;
+export const MAX_PURCHASES_PER_RUN = 500;
 
-/** Lists the purchases whose period has ended with no report of a renewal or an expiry. */
-function listDuePurchases(
+/**
+ * Returns the purchases that are most overdue for a fetch, and reschedules them first. So one that fails goes to the
+ * back of the queue, and no two processes fetch the same one.
+ */
+async function claimDuePurchases(
   { ports, runAsSystem }: ServerContext,
   storeName: StoreName,
 ): Promise<PurchaseReference[]> {
   const now = ports.getNow();
-  return runAsSystem('reconcile-purchases', (tx) =>
-    tx
-      .selectFrom('purchases')
-      .select(['id', 'is_sandbox as isSandbox'])
-      .where('store', '=', storeName)
-      .where('is_replaced', '=', false)
-      .where((eb) => eb('is_renewing', '=', true).or('billing_grace_end', '>', now))
-      .where('period_end', '<=', now)
-      .where('fetched_at', '<', new Date(now.getTime() - MIN_REFETCH_INTERVAL_MS))
-      .orderBy('fetched_at')
-      .limit(MAX_PURCHASES_PER_RUN)
-      .execute(),
-  );
+  const claimQuery = sql<PurchaseReference>`
+    with due as (
+      select id from purchases
+      where store = ${storeName} and not is_replaced and reconcile_at <= ${now}
+      order by reconcile_at
+      limit ${MAX_PURCHASES_PER_RUN}
+      for update skip locked
+    )
+    update purchases set reconcile_at = ${new Date(now.getTime() + MIN_REFETCH_INTERVAL_MS)}
+    where store = ${storeName} and id in (select id from due)
+    returning id, is_sandbox as "isSandbox"
+  `;
+  const { rows } = await runAsSystem('reconcile-purchases', (tx) => claimQuery.execute(tx));
+  return rows;
 }
 
 async function reconcileStore(
@@ -38,7 +43,7 @@ async function reconcileStore(
   const store = context.ports.stores[storeName];
   if (!store) return;
 
-  for (const reference of await listDuePurchases(context, storeName)) {
+  for (const reference of await claimDuePurchases(context, storeName)) {
     if (signal?.aborted) return;
     try {
       await refreshPurchase(context, store, reference);
@@ -50,7 +55,7 @@ async function reconcileStore(
       await context.runAsSystem('reconcile-purchases', (tx) =>
         tx
           .updateTable('purchases')
-          .set({ is_renewing: false })
+          .set({ is_renewing: false, reconcile_at: null })
           .where('store', '=', storeName)
           .where('id', '=', reference.id)
           .execute(),

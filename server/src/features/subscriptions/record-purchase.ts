@@ -14,6 +14,8 @@ import { revokeInviteCode } from '../invites/invite-codes';
 import { loadAccess } from './access';
 import { promoteToAmbassador } from './relationships';
 
+export const MIN_REFETCH_INTERVAL_MS = 60 * 60_000;
+
 type PurchaseRow = Selectable<Tables['purchases']>;
 
 interface RecordOptions {
@@ -47,7 +49,7 @@ async function findBuyerId(tx: Transaction, { accountId }: StorePurchase): Promi
   return buyer?.id;
 }
 
-/** Google reports a refund only in notifications, so the earliest one holds until a later period is paid. */
+/** Google's API may omit a refund that a notification reported, so the earliest holds until a later period is paid. */
 function applyStoredRefund(purchase: StorePurchase, row: PurchaseRow | undefined): StorePurchase {
   if (purchase.store !== 'google' || row?.id !== purchase.id || !row.revoked_at) return purchase;
   if (new Date(purchase.periodEnd) > row.period_end) return purchase;
@@ -71,6 +73,12 @@ function getRowCoverageEnd(purchase: StorePurchase, previousRow: PurchaseRow | u
   if (isAmbassadorPlan(purchase.plan)) return getCoverageEnd(purchase);
   if (!previousRow?.coverage_end) return null;
   return shortenCoverage(previousRow.coverage_end, new Date(purchase.purchasedAt));
+}
+
+/** Returns null if the store will not charge for the purchase again. */
+function getReconcileTime(purchase: StorePurchase, fetchedAt: Date): Date | null {
+  if (!purchase.isRenewing && !purchase.mayResume) return null;
+  return new Date(Math.max(Date.parse(purchase.periodEnd), fetchedAt.getTime() + MIN_REFETCH_INTERVAL_MS));
 }
 
 /** Checks both directions, because a purchase may be recorded after the one that replaces it. */
@@ -123,6 +131,7 @@ export async function recordPurchase(
     coverage_end: getRowCoverageEnd(purchase, previousRow),
     is_sandbox: purchase.isSandbox,
     fetched_at: fetchedAt,
+    reconcile_at: getReconcileTime(purchase, fetchedAt),
   };
   await tx
     .insertInto('purchases')

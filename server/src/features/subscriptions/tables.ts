@@ -33,6 +33,8 @@ declare module '../../db/tables' {
       is_replaced: Generated<boolean>;
       /** When the request that read this state from the store began. */
       fetched_at: Date;
+      /** When reconciliation next fetches the purchase, or null for never. */
+      reconcile_at: Date | null;
     };
     coach_links: {
       id: Generated<string>;

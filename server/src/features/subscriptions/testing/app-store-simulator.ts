@@ -14,6 +14,7 @@ function parseEpochMs(instant) {
 function getStatus(purchase) {
   if (purchase.revokedAt) return Status.REVOKED;
   if (purchase.billingGraceEnd) return Status.BILLING_GRACE_PERIOD;
+  if (purchase.mayResume) return Status.BILLING_RETRY;
   return Date.parse(purchase.periodEnd) > Date.now() ? Status.ACTIVE : Status.EXPIRED;
 }
 

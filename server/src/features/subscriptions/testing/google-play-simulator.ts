@@ -17,6 +17,7 @@ const PUSH_CLAIMS = {
 
 function getState(purchase) {
   if (purchase.billingGraceEnd) return 'IN_GRACE_PERIOD';
+  if (purchase.mayResume) return 'ON_HOLD';
   if (Date.parse(purchase.periodEnd) <= Date.now()) return 'EXPIRED';
   return purchase.isRenewing ? 'ACTIVE' : 'CANCELED';
 }
@@ -25,8 +26,11 @@ function getOrderId(purchase) {
   return `GPA.${purchase.id}.${Date.parse(purchase.periodEnd)}`;
 }
 
-function buildOrder({ plan, periodEnd }) {
-  return { lineItems: [{ productId: plan, subscriptionDetails: { servicePeriodEndTime: periodEnd } }] };
+function buildOrder({ plan, periodEnd, revokedAt }) {
+  return {
+    lineItems: [{ productId: plan, subscriptionDetails: { servicePeriodEndTime: periodEnd } }],
+    orderHistory: revokedAt ? { refundEvent: { eventTime: revokedAt } } : {},
+  };
 }
 
 function buildResource(purchase) {

@@ -1,6 +1,8 @@
 import { startTestServer } from '@triada/dev/testing/test-server';
+import { buildCreate } from '@triada/domain/sync/changes';
 import { restoreEndpoint } from '@triada/domain/sync/protocol';
-import { buildProfile } from '@triada/domain/testing/fixtures';
+import { buildSoftDelete } from '@triada/domain/sync/soft-deletion';
+import { buildProfile, buildWorkout } from '@triada/domain/testing/fixtures';
 import { mapValues } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { listRecords } from './read-records';
@@ -19,3 +21,14 @@ test.each([{ activityLevel: 99 }, { birthYear: 9e15, newerField: true }])(
     });
   },
 );
+
+test('a soft-deleted record never reaches a feature', async () => {
+  const user = await server.createUser();
+  const workout = buildWorkout();
+  await server.pushChanges(user, [
+    buildCreate('workout', 'visible', workout),
+    buildCreate('workout', 'hidden', workout),
+    buildSoftDelete('workout', { ...workout, id: 'hidden' }),
+  ]);
+  expect(await listRecords(server.db, user.account.id, 'workout')).toMatchObject([{ id: 'visible' }]);
+});

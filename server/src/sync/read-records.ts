@@ -5,6 +5,7 @@ import {
   type RecordOf,
   type RecordType,
 } from '@triada/domain/sync/record-registry';
+import { isSoftDeleted } from '@triada/domain/sync/soft-deletion';
 import { sql } from 'kysely';
 import type { Transaction } from '../db/database';
 
@@ -25,5 +26,5 @@ export async function listRecords<Type extends RecordType>(
   `.execute(tx);
   const { schema } = RECORD_REGISTRY[type];
   if (rows.some(({ data }) => !schema.safeParse(data).success)) throw createCommonError('not_allowed');
-  return rows.map(({ id, data }) => ({ ...data, id }));
+  return rows.filter(({ data }) => !isSoftDeleted(data)).map(({ id, data }) => ({ ...data, id }));
 }

@@ -52,6 +52,13 @@ function diffFields(initialFields: Fields, editedFields: Fields): Fields {
   return Object.fromEntries(changedNames.map((name) => [name, editedFields[name] ?? null]));
 }
 
+/** Returns the fields of `change` that its type's `filterFields` lets through to a record with `data`. */
+export function getAppliedFields(data: Fields | null | undefined, change: Change): Fields {
+  const fields = change.fields ?? {};
+  const definition = findRecordDefinition(change.type);
+  return data && definition?.filterFields ? definition.filterFields(fields, data) : fields;
+}
+
 /**
  * Applies `change` to a record's data, identically on the device and the server.
  * `data` is undefined if the record doesn't exist, and null if it was deleted. A deletion is final.
@@ -59,9 +66,7 @@ function diffFields(initialFields: Fields, editedFields: Fields): Fields {
 export function applyChange(data: Fields | null | undefined, change: Change): Fields | null {
   if (data === null || change.fields === null) return null;
 
-  const definition = findRecordDefinition(change.type);
-  const fields =
-    data && definition?.filterFields ? definition.filterFields(change.fields, data) : change.fields;
-  const mergedFields = definition?.isWriteOnce ? { ...fields, ...data } : { ...data, ...fields };
+  const fields = getAppliedFields(data, change);
+  const mergedFields = findRecordDefinition(change.type)?.isWriteOnce ? { ...fields, ...data } : { ...data, ...fields };
   return Object.fromEntries(Object.entries(mergedFields).filter(([, value]) => value !== null));
 }

@@ -1,4 +1,4 @@
-import { applyChange } from '@triada/domain/sync/changes';
+import { applyChange, getAppliedFields } from '@triada/domain/sync/changes';
 import {
   formatRecordKey,
   type Change,
@@ -25,7 +25,7 @@ function applyTimedChange(record: ConfirmedRecord | undefined, change: Change, n
   if (data === null) return { type, id, data, fieldTimes: {} };
 
   const fieldTimes = new Map(Object.entries(record?.fieldTimes ?? {}));
-  for (const fieldName of Object.keys(change.fields ?? {})) {
+  for (const fieldName of Object.keys(getAppliedFields(record?.data, change))) {
     // A field's time always increases, even if the clocks of two server processes disagree.
     fieldTimes.set(fieldName, Math.max(now.getTime(), (fieldTimes.get(fieldName) ?? 0) + 1));
   }

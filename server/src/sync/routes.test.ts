@@ -61,6 +61,14 @@ test('a deletion keeps no data', async () => {
   expect(records).toEqual([{ type: 'workout', id: 'a', data: null, fieldTimes: {} }]);
 });
 
+test('an ignored import leaves the field times as they were', async () => {
+  const user = await server.createUser();
+  const importChange = buildWorkoutChange('a', { source: 'healthKit' });
+  const firstResponse = await server.pushChanges(user, [importChange]);
+  const secondResponse = await server.pushChanges(user, [importChange]);
+  expect(secondResponse.records[0].fieldTimes).toEqual(firstResponse.records[0].fieldTimes);
+});
+
 test('pages return every record exactly once', async () => {
   const user = await server.createUser();
   const ids = Array.from({ length: 1500 }, (_, index) => `workout-${index}`);

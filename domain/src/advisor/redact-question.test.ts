@@ -10,6 +10,9 @@ const cards = [
   'María López',
   'Guadalupe Vázquez',
   'Julio',
+  'Carlos Medina',
+  'Darío',
+  'Marcia',
   'Sam Best',
   'Lupe la que vende',
   'Paty mi mejor amiga',
@@ -38,6 +41,10 @@ test.each([
   ["what is Patty's balance", ['Paty mi mejor amiga']],
   ['cuanto debe Julio', ['Julio']],
   ['que producto se vende mas', []],
+  ['que marca se vende mas', []],
+  ['cuanto vendo diario', []],
+  ['hay cargos pendientes', []],
+  ['que medida se vende mas', []],
   ['Who is running out?', []],
 ])('%j mentions %j', (question, expectedNames) => {
   expect(redactQuestion(question, customers).mentionedCustomers.map(({ name }) => name)).toEqual(

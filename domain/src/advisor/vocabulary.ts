@@ -14,14 +14,14 @@ const SPANISH_WORDS = `
 
 /** Each also has a plural. */
 const SPANISH_NOUNS = `
-  abono adeudo ano anterior aplicacion app articulo ausente bote calle cliente clienta cobranza comprador compradora
-  consejo credito cuenta deuda deudor deudora dia diabetes dinero enfermedad equipo ganancia impuesto ingreso iva
-  mano manana mayor mejor negocio numero pago pedido pendiente peor persona peso plan precio principal prioridad
-  producto quincena racha rentable resumen sabor saldo semana suscripcion tarea tiempo total trimestre urgente utilidad
-  venta`;
+  abono adeudo ano anterior aplicacion app articulo ausente bote calle cargo cliente clienta cobranza comprador
+  compradora consejo credito cuenta deuda deudor deudora dia diabetes dinero enfermedad equipo ganancia impuesto
+  ingreso iva mano manana marca mayor medida mejor negocio numero pago pedido pendiente peor persona peso plan precio
+  principal prioridad producto quincena racha rentable resumen sabor saldo semana suscripcion tarea tiempo total
+  trimestre urgente utilidad venta`;
 
 const SPANISH_ADJECTIVE_STEMS = `
-  activ buen callad cuant diabetic enferm favorit inactiv moros much nuev otr pasad poc proxim tod ultim vencid`;
+  activ buen callad cuant diabetic diari enferm favorit inactiv moros much nuev otr pasad poc proxim tod ultim vencid`;
 
 const SPANISH_AR_STEMS = `
   abandon abon acab adelgaz adeud agot agreg anot atras baj borr busc cambi cancel cobr compar compr conect contact

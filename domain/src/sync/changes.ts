@@ -67,6 +67,8 @@ export function applyChange(data: Fields | null | undefined, change: Change): Fi
   if (data === null || change.fields === null) return null;
 
   const fields = getAppliedFields(data, change);
-  const mergedFields = findRecordDefinition(change.type)?.isWriteOnce ? { ...fields, ...data } : { ...data, ...fields };
+  const mergedFields = findRecordDefinition(change.type)?.isWriteOnce
+    ? { ...fields, ...data }
+    : { ...data, ...fields };
   return Object.fromEntries(Object.entries(mergedFields).filter(([, value]) => value !== null));
 }

@@ -36,10 +36,12 @@ export async function convertPlayPurchase(
   const isExpiryExtended = unpaidRenewalTime !== null && unpaidRenewalTime < expiryTime;
   const isInBillingGrace = state === 'IN_GRACE_PERIOD' || (state === 'CANCELED' && isExpiryExtended);
   const isEarlierOrder = refund?.orderId !== undefined && refund.orderId !== item.latestSuccessfulOrderId;
-  const refundTime = refund && !isEarlierOrder ? refund.refundedAt : lastPaidOrder.orderHistory?.refundEvent?.eventTime;
+  const refundTime =
+    refund && !isEarlierOrder ? refund.refundedAt : lastPaidOrder.orderHistory?.refundEvent?.eventTime;
   const revokedAt = refundTime ? new Date(refundTime).toISOString() : null;
   const nextPlan = planSchema.safeParse(item.deferredItemReplacement?.productId).data ?? null;
-  const hasRenewal = state === 'ACTIVE' && (item.autoRenewingPlan?.autoRenewEnabled === true || nextPlan !== null);
+  const hasRenewal =
+    state === 'ACTIVE' && (item.autoRenewingPlan?.autoRenewEnabled === true || nextPlan !== null);
   const resubscription = purchase.outOfAppPurchaseContext;
 
   return {

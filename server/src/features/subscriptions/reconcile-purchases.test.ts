@@ -29,7 +29,10 @@ function renewInStore(purchase) {
 
 function reconcileWithStore(store, fetchPurchase) {
   const { context } = server;
-  return reconcilePurchases({ ...context, ports: { ...context.ports, stores: { [store]: { fetchPurchase } } } });
+  return reconcilePurchases({
+    ...context,
+    ports: { ...context.ports, stores: { [store]: { fetchPurchase } } },
+  });
 }
 
 describe.each(['apple', 'google'])('%s', (store) => {

@@ -34,7 +34,7 @@ export function LessonScreen({ module, lesson, isDone, footer, children }: Lesso
 
   // The content waits for the previous entry, so that its card doesn't push the text field down on arrival.
   const previousEntry = usePreviousEntry(module, lesson.programmeDay);
-  if (previousEntry === undefined) return <Screen header={header} footer={footer} />;
+  if (previousEntry === undefined) return <Screen header={header} />;
 
   return (
     <Screen header={header} footer={footer}>

@@ -63,6 +63,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
         heading: 'How long we keep it',
         paragraphs: [
           'Until you delete it. Deleting your account erases your records, photos and posts from our server right away, and they leave our backups within 30 days. We keep only random identifiers of the account, its ended coach links, its deleted posts and its password changes, and for 30 days of sign-outs, invitations, blocks and moderation decisions, so that no backup can undo them.',
+          'An imported weight or workout that you delete in Apple Health or Health Connect, or that repeats another entry, is hidden in the app and kept until you delete your account, so that nothing you added to it on another phone is lost. To erase it right away, delete it in the app first.',
           'Files that you exported, and what the app wrote to Apple Health or Health Connect, stay with you.',
         ],
       },
@@ -137,6 +138,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
         heading: 'Cuánto tiempo lo guardamos',
         paragraphs: [
           'Hasta que tú lo elimines. Al eliminar tu cuenta, tus registros, fotos y publicaciones se borran de nuestro servidor en ese momento y salen de nuestros respaldos en un máximo de 30 días. Solo conservamos identificadores aleatorios de la cuenta, de sus vínculos terminados, de sus publicaciones eliminadas y de sus cambios de contraseña, y por 30 días los de cierres de sesión, invitaciones, bloqueos y decisiones de moderación, para que ningún respaldo los revierta.',
+          'Un peso o entrenamiento importado que borres en Apple Health o Health Connect, o que repita otro registro, deja de verse en la app y se conserva hasta que elimines tu cuenta, para no perder lo que le hayas agregado en otro teléfono. Para borrarlo de inmediato, elimínalo primero en la app.',
           'Los archivos que exportaste y lo que la app escribió en Salud de Apple o Health Connect se quedan contigo.',
         ],
       },

@@ -23,10 +23,11 @@ soy-sauce | Salsa de soya | Soy sauce | 2 LD | 1 tbsp=16 tsp=5.3 | wheat gluten 
 teriyaki-sauce | Salsa teriyaki | Teriyaki sauce | 3 LD | 1 tbsp=16 tsp=5.3 | wheat gluten soy sesame alcohol | fndds 41420400 89 5.93 15.56 0.02
 worcestershire-sauce | Salsa inglesa | Worcestershire sauce | 3 LD | 1 tsp=5.3 tbsp=16 | fish gluten soy | fndds 41420450 77 0 19.17 0
 sweet-and-sour-sauce | Salsa agridulce | Sweet and sour sauce | 3 LD | 1 tbsp=16 tsp=5.3 | wheat gluten soy | fndds 91361010 154 0.27 38.22 0.02
-marinara-sauce | Salsa de tomate; salsa para pasta | Marinara sauce; tomato sauce; pasta sauce; marinara | 2 LD | 0.5 cup=260 tbsp=16.2 | - | fndds 74404010 51 1.41 8.05 1.48
+marinara-sauce | Salsa de tomate; salsa para pasta | Marinara sauce; tomato sauce; pasta sauce; marinara; red sauce | 2 LD | 0.5 cup=260 tbsp=16.2 | - | fndds 74404010 51 1.41 8.05 1.48
 alfredo-sauce | Salsa Alfredo | Alfredo sauce | 3 LD | 0.25 cup=260 tbsp=16.2 | milk lactose egg wheat gluten | fndds 14650160 150 2.12 1.77 15
 pesto | Pesto | Pesto | 2 LD | 1 tbsp=16 tsp=5.3 | milk lactose treeNut | fndds 81302070 580 8.61 5.67 59.17
 tartar-sauce | Salsa tártara | Tartar sauce | 3 LD | 1 tbsp=14 tsp=4.7 | egg soy | fndds 81302050 211 1 13.3 16.7
+cocktail-sauce | Salsa coctelera | Cocktail sauce | 3 LD | 2 tbsp=17 | fish | fndds 74406500 128 1.36 28.22 1.05
 hollandaise-sauce | Salsa holandesa | Hollandaise sauce | 3 LD | 1 tbsp=16 tsp=5.3 | milk lactose egg raw | fndds 81302010 546 5.4 1.03 57.98
 gravy | Gravy | Gravy | 2 LD US | 0.25 cup=240 tbsp=15 | milk lactose wheat gluten soy beef redMeat poultry | fndds 28520010 53 3.75 4.81 2.36
 cranberry-sauce | Salsa de arándano | Cranberry sauce | 3 LD US | 2 tbsp=17.5 cup=280 | - | fndds 63207110 159 0.9 40.4 0.15
@@ -56,7 +57,7 @@ garlic | Ajo | Garlic | 2 LD | 1 piece=3 tsp=5 | - | fndds 75111500 143 6.62 28.
 ginger | Jengibre | Ginger | 3 LD | 1 tsp=2 | - | sr28 11216 80 1.82 17.77 0.75
 green-onions | Cebollitas; cebolla cambray | Green onions; scallions | 2 LD | 2 piece=15 tbsp=6.2 | - | fndds 75117010 32 1.83 7.34 0.19
 grilled-onions | Cebolla asada | Grilled onions | 3 LD | 2 tbsp=13.1 cup=210 | - | fndds 75221011 47 1.29 10.96 0.12
-pickles | Pepinillos | Pickles | 2 LD | 1 piece=80 slice=7 | - | fndds 75503010 14 0.48 1.99 0.43
+pickles | Pepinillos | Pickles; dill pickle | 2 LD | 1 piece=80 slice=7 | - | fndds 75503010 14 0.48 1.99 0.43
 relish | Pepinillo picado | Relish | 3 LD US | 1 tbsp=15 tsp=5 | - | fndds 75503020 130 0.37 35.06 0.47
 capers | Alcaparras | Capers | 3 LD | 1 tbsp=8.6 | - | sr28 02054 23 2.36 4.89 0.86
 croutons | Crutones | Croutons | 3 LD | 2 tbsp=2.5 cup=40 | milk lactose wheat gluten soy | fndds 51185000 465 10.8 63.5 18.3

@@ -6,12 +6,12 @@ export const DAIRY: FoodSection[] = [
     rows: `
 whole-milk | Leche entera; leche; leche de vaca | Whole milk; milk | 1 BDS | 1 glass=244 cup=244 tbsp=15.2 | milk lactose | fndds 11111000 61 3.27 4.63 3.2
 skim-milk | Leche descremada; leche light | Skim milk; nonfat milk; fat free milk | 1 BDS | 1 glass=244 cup=244 tbsp=15.2 | milk lactose | fndds 11113000 34 3.43 4.92 0.08
-lactose-free-milk | Leche deslactosada | Lactose-free milk | 1 BDS | 1 glass=244 cup=244 tbsp=15.2 | milk | fndds 11114330 50 3.36 4.9 1.9
+lactose-free-milk | Leche deslactosada; leche sin lactosa | Lactose-free milk | 1 BDS | 1 glass=244 cup=244 tbsp=15.2 | milk | fndds 11114330 50 3.36 4.9 1.9
 soy-milk | Leche de soya; bebida de soya | Soy milk; soymilk | 2 BDS | 1 glass=244 cup=244 tbsp=15.2 | soy | fndds 11320100 38 3.55 1.29 2.12
 almond-milk | Leche de almendra; bebida de almendra | Almond milk | 2 BDS | 1 glass=244 cup=244 tbsp=15.2 | treeNut | fndds 11350020 15 0.55 0.34 1.22
 oat-milk | Leche de avena; bebida de avena | Oat milk; oatmilk | 2 BDS | 1 glass=244 cup=244 tbsp=15.2 | gluten | fndds 11360200 45 0.66 5.37 2.33
-reduced-fat-milk | Leche semidescremada | Reduced-fat milk; 2% milk | 2 BDS | 1 glass=244 cup=244 tbsp=15.2 | milk lactose | fndds 11112110 50 3.36 4.9 1.9
-low-fat-milk | Leche baja en grasa | Low-fat milk; 1% milk | 2 BDS | 1 glass=244 cup=244 tbsp=15.2 | milk lactose | fndds 11112210 43 3.38 5.18 0.95
+reduced-fat-milk | Leche semidescremada | Reduced-fat milk; 2% milk; two percent milk; 2 percent milk | 2 BDS | 1 glass=244 cup=244 tbsp=15.2 | milk lactose | fndds 11112110 50 3.36 4.9 1.9
+low-fat-milk | Leche baja en grasa | Low-fat milk; 1% milk; one percent milk; 1 percent milk | 2 BDS | 1 glass=244 cup=244 tbsp=15.2 | milk lactose | fndds 11112210 43 3.38 5.18 0.95
 lactose-free-skim-milk | Leche deslactosada light | Lactose-free skim milk | 2 BDS | 1 glass=244 cup=244 tbsp=15.2 | milk | fndds 11114320 34 3.43 4.92 0.08
 chocolate-milk | Leche con chocolate; leche de chocolate | Chocolate milk | 2 BDS | 1 glass=248 cup=248 tbsp=15.5 | milk lactose soy | fndds 11511000 65 3.44 10.98 0.83
 strawberry-milk | Leche de fresa | Strawberry milk | 3 BDS | 1 glass=248 cup=248 tbsp=15.5 | milk lactose | fndds 11519040 65 3.2 8.54 2.06
@@ -60,7 +60,7 @@ full-fat-cottage-cheese | Queso cottage entero | Full-fat cottage cheese | 3 BLD
 mozzarella | Queso mozzarella | Mozzarella; mozzarella cheese | 2 BLDS | 1 serving=30 slice=21 cup=113 tbsp=7.1 | milk lactose | fndds 14107030 296 23.7 4.44 20.4
 string-cheese | Queso en barrita | String cheese; cheese stick | 2 S US | 1 piece=28 | milk lactose | fndds 14107030 296 23.7 4.44 20.4
 american-cheese | Queso amarillo; queso americano | American cheese | 2 BLDS | 1 slice=21 | milk lactose soy | fndds 14410110 340 16.79 7.16 27.16
-swiss-cheese | Queso suizo | Swiss cheese | 2 BLDS | 1 slice=21 serving=30 | milk lactose | fndds 14109010 393 27 1.44 31
+swiss-cheese | Queso suizo | Swiss cheese; swiss | 2 BLDS | 1 slice=21 serving=30 | milk lactose | fndds 14109010 393 27 1.44 31
 provolone | Queso provolone | Provolone | 3 BLDS | 1 slice=21 serving=30 | milk lactose | fndds 14108400 357 23.45 2.45 28.13
 gouda | Queso gouda; queso de bola | Gouda | 2 BLDS | 1 slice=21 serving=30 | milk lactose | fndds 14105010 356 24.94 2.22 27.44
 colby-jack-cheese | Queso colby | Colby Jack cheese | 3 BLDS US | 1 serving=30 slice=21 cup=113 tbsp=7.1 | milk lactose | fndds 14104250 393 23.19 2.24 32.37

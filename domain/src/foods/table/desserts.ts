@@ -4,9 +4,9 @@ export const DESSERTS: FoodSection[] = [
   {
     group: 'dessert',
     rows: `
-vanilla-ice-cream | Helado de vainilla; helado | Vanilla ice cream; ice cream | 2 S | 2 scoop=66 cup=135 | milk lactose egg | fndds 13110100 207 3.5 23.6 11
-chocolate-ice-cream | Helado de chocolate | Chocolate ice cream | 2 S | 2 scoop=66 cup=135 | milk lactose egg soy | fndds 13110110 216 3.8 28.2 11
-strawberry-ice-cream | Helado de fresa | Strawberry ice cream | 2 S | 2 scoop=66 cup=132 | milk lactose egg | sr28 19271 192 3.2 27.6 8.4
+vanilla-ice-cream | Helado de vainilla; helado; nieve de vainilla | Vanilla ice cream; ice cream | 2 S | 2 scoop=66 cup=135 | milk lactose egg | fndds 13110100 207 3.5 23.6 11
+chocolate-ice-cream | Helado de chocolate; nieve de chocolate | Chocolate ice cream | 2 S | 2 scoop=66 cup=135 | milk lactose egg soy | fndds 13110110 216 3.8 28.2 11
+strawberry-ice-cream | Helado de fresa; nieve de fresa | Strawberry ice cream | 2 S | 2 scoop=66 cup=132 | milk lactose egg | sr28 19271 192 3.2 27.6 8.4
 cookies-and-cream-ice-cream | Helado de galleta | Cookies and cream ice cream | 3 S | 2 scoop=66 cup=140 | milk lactose egg peanut treeNut wheat gluten soy | fndds 13110102 242 3.67 30.51 11.76
 light-ice-cream | Helado light | Light ice cream | 3 S | 2 scoop=66 cup=135 | milk lactose egg | fndds 13130100 174 4.38 25.44 6.14
 gelato | Gelato | Gelato | 3 S | 2 scoop=66 cup=175 | milk lactose egg treeNut | fndds 13110460 249 3.5 22.29 16.2

@@ -29,14 +29,14 @@ ginger-tea | Té de jengibre | Ginger tea | 3 BS | 1 cup=240 glass=240 | - | fnd
 chai-latte | Té chai; té con leche | Chai latte; chai; milk tea | 2 BS | 1 cup=240 glass=240 | milk lactose | fndds 92306800 51 1.58 8.95 1.05
 iced-tea | Té helado sin azúcar | Iced tea; unsweetened tea | 2 LDS | 1 glass=360 cup=240 | - | fndds 92308020 1 0 0.3 0
 sweet-tea | Té helado | Sweet tea | 2 LDS | 1 glass=360 cup=248 | - | fndds 92308000 32 0 7.94 0.02
-bubble-tea | Té de tapioca | Bubble tea; boba | 3 BS | 1 glass=480 | milk lactose | fndds 92306910 55 0.39 10.35 1.39
+bubble-tea | Té de tapioca | Bubble tea; boba | 3 BS | 1 glass=480 cup=240 | milk lactose | fndds 92306910 55 0.39 10.35 1.39
 kombucha | Kombucha | Kombucha | 3 BS | 1 glass=248 bottle=470 | - | fndds 92306920 16 0.1 3.98 0.01
 hot-chocolate | Chocolate caliente; chocolate con leche caliente | Hot chocolate; hot cocoa | 2 BDS | 1 cup=248 glass=248 | milk lactose soy | fndds 11512005 72 1.82 13.9 1.04
 sparkling-water | Agua mineral; agua con gas | Sparkling water; seltzer; club soda | 2 BLDS | 1 glass=240 can=360 bottle=600 | - | fndds 92410210 0 0 0 0
 flavored-water | Agua saborizada | Flavored water | 3 BS | 1 bottle=500 glass=240 | - | fndds 94100200 1 0 0.13 0
 tonic-water | Agua tónica; agua quina | Tonic water | 3 BS | 1 can=360 glass=240 | - | fndds 92410110 34 0 8.8 0
 coconut-water | Agua de coco | Coconut water | 2 BS | 1 glass=240 cup=240 | - | fndds 42403010 18 0.22 4.24 0
-diet-soda | Refresco light; refresco sin azúcar | Diet soda; diet cola | 2 LD | 1 can=360 glass=240 bottle=600 | - | fndds 92410320 2 0.11 0.29 0.03
+diet-soda | Refresco light; refresco sin azúcar; refresco de dieta; refresco zero | Diet soda; diet cola | 2 LD | 1 can=360 glass=240 bottle=600 | - | fndds 92410320 2 0.11 0.29 0.03
 fruit-soda | Refresco de sabor; refresco de limón; refresco de naranja; refresco de manzana | Fruit soda; lemon-lime soda; orange soda | 2 LD | 1 can=372 glass=248 bottle=620 | - | fndds 92410510 40 0.05 10.14 0.02
 ginger-ale | Refresco de jengibre | Ginger ale | 3 LD | 1 can=372 glass=248 | - | fndds 92410610 34 0 8.76 0
 root-beer | Refresco de raíz | Root beer | 3 LD US | 1 can=372 glass=248 | - | fndds 92410710 41 0 10.6 0
@@ -64,7 +64,7 @@ celery-juice | Jugo de apio | Celery juice | 3 BS | 1 glass=236 cup=236 | - | fn
 mango-nectar | Néctar de mango; jugo de mango | Mango nectar; mango juice | 2 BS | 1 glass=248 cup=248 | - | fndds 64204010 51 0.11 13.12 0.06
 peach-nectar | Néctar de durazno; jugo de durazno | Peach nectar | 3 BS | 1 glass=248 cup=248 | - | fndds 64205010 49 0.1 11.61 0.57
 guava-nectar | Néctar de guayaba | Guava nectar | 3 BS | 1 glass=248 cup=248 | - | fndds 64203020 48 0.3 13.3 0.07
-smoothie | Smoothie; batido de frutas; batido | Smoothie; fruit smoothie | 2 BS | 1 glass=216 cup=216 | milk lactose | fndds 11553110 66 2.32 11.98 1.1
+smoothie | Smoothie; batido de frutas; batido | Smoothie; fruit smoothie; strawberry banana smoothie | 2 BS | 1 glass=216 cup=216 | milk lactose | fndds 11553110 66 2.32 11.98 1.1
 dairy-free-smoothie | Smoothie sin lácteos | Dairy-free smoothie | 2 BS | 1 glass=216 cup=216 | - | fndds 64134015 54 0.61 12.67 0.35
 green-smoothie | Smoothie verde; licuado verde | Green smoothie | 2 BS | 1 glass=216 cup=216 | - | fndds 78101125 63 1.09 13.78 0.37
 protein-smoothie | Smoothie con proteína | Protein smoothie | 2 BS | 1 glass=216 cup=216 | milk lactose soy | fndds 11553120 79 7.35 10.04 1.24
@@ -89,16 +89,16 @@ collagen | Colágeno | Collagen; collagen peptides | 3 BS | 1 scoop=10 | fish be
   {
     group: 'alcohol',
     rows: `
-beer | Cerveza; chela | Beer | 2 - | 1 can=360 bottle=360 glass=360 | gluten alcohol | fndds 93101000 43 0.46 3.55 0
-light-beer | Cerveza light | Light beer | 2 - | 1 can=360 bottle=360 glass=360 | gluten alcohol | fndds 93102000 29 0.24 1.64 0
-craft-beer | Cerveza artesanal | Craft beer; IPA | 3 - | 1 can=360 bottle=360 glass=360 | wheat gluten alcohol | fndds 93102300 58 0.9 0.27 0
-michelada | Michelada; chelada | Michelada | 2 - | 1 glass=400 | fish shellfish gluten soy alcohol | fndds 93301113 33 0.66 4.05 0.15
+beer | Cerveza; chela | Beer | 2 - | 1 can=360 bottle=360 glass=360 cup=240 | gluten alcohol | fndds 93101000 43 0.46 3.55 0
+light-beer | Cerveza light | Light beer | 2 - | 1 can=360 bottle=360 glass=360 cup=240 | gluten alcohol | fndds 93102000 29 0.24 1.64 0
+craft-beer | Cerveza artesanal | Craft beer; IPA | 3 - | 1 can=360 bottle=360 glass=360 cup=240 | wheat gluten alcohol | fndds 93102300 58 0.9 0.27 0
+michelada | Michelada; chelada | Michelada | 2 - | 1 glass=400 cup=240 | fish shellfish gluten soy alcohol | fndds 93301113 33 0.66 4.05 0.15
 hard-seltzer | Agua mineral con alcohol | Hard seltzer | 3 - | 1 can=360 | gluten alcohol | fndds 93106600 24 0.07 0.55 0
 hard-cider | Sidra | Hard cider | 3 - | 1 glass=240 can=360 | alcohol | fndds 93106500 56 0 5.92 0
-red-wine | Vino tinto; vino | Red wine; wine | 2 - | 1 glass=150 bottle=750 | alcohol | fndds 93401010 85 0.07 2.61 0
-white-wine | Vino blanco | White wine | 2 - | 1 glass=150 bottle=750 | alcohol | fndds 93401020 82 0.07 2.6 0
-rose-wine | Vino rosado | Rosé wine | 3 - | 1 glass=150 | alcohol | fndds 93401030 83 0.36 3.8 0
-sparkling-wine | Vino espumoso; champaña | Sparkling wine; champagne; prosecco | 3 - | 1 glass=120 | alcohol | fndds 93401005 75 0.07 2.31 0
+red-wine | Vino tinto; vino | Red wine; wine | 2 - | 1 glass=150 bottle=750 cup=240 | alcohol | fndds 93401010 85 0.07 2.61 0
+white-wine | Vino blanco | White wine | 2 - | 1 glass=150 bottle=750 cup=240 | alcohol | fndds 93401020 82 0.07 2.6 0
+rose-wine | Vino rosado | Rosé wine | 3 - | 1 glass=150 cup=240 | alcohol | fndds 93401030 83 0.36 3.8 0
+sparkling-wine | Vino espumoso; champaña | Sparkling wine; champagne; prosecco | 3 - | 1 glass=120 cup=240 | alcohol | fndds 93401005 75 0.07 2.31 0
 sangria | Sangría; clericot | Sangria | 3 - | 1 glass=240 | alcohol | fndds 93404550 85 0.04 7.23 0.02
 tequila | Tequila; mezcal | Tequila | 2 - | 1 shot=42 | alcohol | fndds 93505100 231 0 0 0
 whiskey | Whisky | Whiskey; bourbon; scotch | 2 - | 1 shot=42 | alcohol | fndds 93502000 231 0 0 0
@@ -107,15 +107,15 @@ vodka | Vodka | Vodka | 2 - | 1 shot=42 | alcohol | fndds 93505000 231 0 0 0
 gin | Ginebra | Gin | 3 - | 1 shot=42 | alcohol | fndds 93503000 231 0 0 0
 brandy | Brandy | Brandy | 3 - | 1 shot=42 | alcohol | fndds 93501000 231 0 0 0
 liqueur | Licor | Liqueur | 3 - | 1 shot=42 | treeNut alcohol | fndds 93201000 279 0 33.2 0.11
-margarita | Margarita | Margarita | 2 - | 1 glass=225 | alcohol | fndds 93301100 122 0.08 16.06 0.08
-mojito | Mojito | Mojito | 3 - | 1 glass=225 | alcohol | fndds 93301125 61 0.09 2.45 0.03
-pina-colada | Piña colada | Piña colada | 3 - | 1 glass=225 | milk lactose alcohol | fndds 93301200 151 0.36 19.48 2.14
-rum-and-cola | Cuba libre; cuba | Rum and cola | 3 - | 1 glass=225 | alcohol | fndds 93301190 89 0 7.8 0.19
-gin-and-tonic | Gin tonic | Gin and tonic | 3 - | 1 glass=225 | alcohol | fndds 93301060 84 0 6.57 0
-martini | Martini | Martini | 3 - | 1 glass=90 | alcohol | fndds 93301110 201 0.07 0.15 0
-mimosa | Mimosa | Mimosa | 3 - | 1 glass=150 | alcohol | fndds 93301115 64 0.43 6.49 0.18
-bloody-mary | Bloody Mary | Bloody Mary | 3 - | 1 glass=225 | fish gluten alcohol | fndds 93301030 73 0.67 3.8 0.23
-cocktail | Coctel con alcohol; trago | Cocktail; mixed drink | 3 - | 1 glass=225 | alcohol | fndds 93301000 89 0 7.8 0.19
+margarita | Margarita | Margarita | 2 - | 1 glass=225 cup=240 | alcohol | fndds 93301100 122 0.08 16.06 0.08
+mojito | Mojito | Mojito | 3 - | 1 glass=225 cup=240 | alcohol | fndds 93301125 61 0.09 2.45 0.03
+pina-colada | Piña colada | Piña colada | 3 - | 1 glass=225 cup=240 | milk lactose alcohol | fndds 93301200 151 0.36 19.48 2.14
+rum-and-cola | Cuba libre; cuba | Rum and cola | 3 - | 1 glass=225 cup=240 | alcohol | fndds 93301190 89 0 7.8 0.19
+gin-and-tonic | Gin tonic | Gin and tonic | 3 - | 1 glass=225 cup=240 | alcohol | fndds 93301060 84 0 6.57 0
+martini | Martini | Martini | 3 - | 1 glass=90 cup=240 | alcohol | fndds 93301110 201 0.07 0.15 0
+mimosa | Mimosa | Mimosa | 3 - | 1 glass=150 cup=240 | alcohol | fndds 93301115 64 0.43 6.49 0.18
+bloody-mary | Bloody Mary | Bloody Mary | 3 - | 1 glass=225 cup=240 | fish gluten alcohol | fndds 93301030 73 0.67 3.8 0.23
+cocktail | Coctel con alcohol; trago | Cocktail; mixed drink | 3 - | 1 glass=225 cup=240 | alcohol | fndds 93301000 89 0 7.8 0.19
 paloma-cocktail | Paloma con tequila; cantarito | Paloma cocktail | 3 - MX | 1 glass=252 | - | recipe tequila=42 fruit-soda=200 lime-juice=10
 rompope | Rompope | Rompope | 3 - MX | 1 shot=45 | treeNut | recipe eggnog=70 sugar=12 rum=18
 `,

@@ -4,8 +4,8 @@ export const FRUITS: FoodSection[] = [
   {
     group: 'fruit',
     rows: `
-banana | Plátano; banano; guineo | Banana | 1 BDS | 1 piece=118 cup=225 small=101 large=136 slice=150 | - | sr28 09040 89 1.09 22.84 0.33
-apple | Manzana | Apple | 1 BDS | 1 piece=182 cup=125 small=149 large=223 slice=109 | - | sr28 09003 52 0.26 13.81 0.17
+banana | Plátano; banano; guineo | Banana | 1 BDS | 1 piece=118 cup=150 small=101 large=136 slice=6 | - | sr28 09040 89 1.09 22.84 0.33
+apple | Manzana | Apple | 1 BDS | 1 piece=182 cup=125 small=149 large=223 slice=25 | - | sr28 09003 52 0.26 13.81 0.17
 orange | Naranja | Orange | 1 BDS | 1 piece=154 cup=180 slice=15 | - | fndds 61119010 50 0.92 11.78 0.14
 papaya | Papaya | Papaya | 1 BDS | 1 cup=165 slice=100 | - | fndds 63133010 43 0.47 10.82 0.26
 cantaloupe | Melón | Cantaloupe | 1 BDS | 1 cup=155 slice=70 | - | fndds 63109010 38 0.82 8.16 0.18
@@ -28,8 +28,8 @@ apricot | Chabacano; albaricoque | Apricot | 3 BDS | 3 piece=35 cup=155 | - | fn
 kiwi | Kiwi | Kiwi | 2 BDS | 1 piece=75 cup=180 | - | fndds 63126500 64 1.06 14 0.44
 honeydew | Melón verde | Honeydew | 2 BDS | 1 cup=155 slice=125 | - | fndds 63127010 36 0.54 9.09 0.14
 cherries | Cerezas | Cherries; cherry | 2 BDS | 1 cup=150 piece=7 | - | fndds 63115010 71 1.04 16.16 0.19
-raspberries | Frambuesas | Raspberries; raspberry | 2 BDS | 1 cup=150 handful=40 | - | fndds 63219000 57 1.01 12.9 0.19
-blackberries | Zarzamoras; moras | Blackberries; blackberry | 2 BDS | 1 cup=150 handful=40 | - | fndds 63201010 43 1.39 9.61 0.49
+raspberries | Frambuesas | Raspberries; raspberry | 2 BDS | 1 cup=150 handful=40 piece=2 | - | fndds 63219000 57 1.01 12.9 0.19
+blackberries | Zarzamoras; moras | Blackberries; blackberry | 2 BDS | 1 cup=150 handful=40 piece=5 | - | fndds 63201010 43 1.39 9.61 0.49
 berries | Frutos rojos | Berries; mixed berries | 2 BDS | 1 cup=150 handful=40 | - | fndds 63200100 44 0.66 9.94 0.25
 pomegranate | Granada | Pomegranate | 2 BDS | 0.5 cup=175 piece=250 | - | fndds 63145010 83 1.67 18.7 1.17
 fig | Higo | Fig | 2 BDS | 2 piece=50 | - | fndds 63119010 74 0.75 19.18 0.3
@@ -62,12 +62,12 @@ baked-apple | Manzana al horno | Baked apple | 3 BDS | 1 piece=210 cup=190 | mil
   {
     group: 'snack',
     rows: `
-raisins | Pasas; pasitas | Raisins | 2 S | 1 handful=30 cup=160 tbsp=10 | - | fndds 62125100 299 3.3 79.32 0.25
-dried-cranberries | Arándanos secos; arándanos deshidratados | Dried cranberries; cranberries | 2 S | 1 handful=30 cup=160 tbsp=10 | - | fndds 62109100 308 0.17 82.8 1.09
+raisins | Pasas; pasitas | Raisins | 2 S | 1 handful=30 cup=160 tbsp=10 piece=0.5 | - | fndds 62125100 299 3.3 79.32 0.25
+dried-cranberries | Arándanos secos; arándanos deshidratados | Dried cranberries; cranberries | 2 S | 1 handful=30 cup=160 tbsp=10 piece=0.5 | - | fndds 62109100 308 0.17 82.8 1.09
 prunes | Ciruela pasa | Prunes | 2 S | 4 piece=8 cup=160 | - | fndds 62122100 240 2.18 63.88 0.38
 dates | Dátiles | Dates | 2 S | 3 piece=8 cup=160 | - | fndds 62110100 282 2.45 75.03 0.39
-dried-apricots | Chabacanos secos; orejones | Dried apricots | 3 S | 1 handful=30 cup=160 tbsp=10 | - | fndds 62104100 241 3.39 62.64 0.51
-dried-mango | Mango deshidratado | Dried mango | 3 S | 1 handful=30 cup=160 tbsp=10 | - | fndds 62114050 319 2.45 78.58 1.18
+dried-apricots | Chabacanos secos; orejones | Dried apricots | 3 S | 1 handful=30 cup=160 tbsp=10 piece=8 | - | fndds 62104100 241 3.39 62.64 0.51
+dried-mango | Mango deshidratado | Dried mango | 3 S | 1 handful=30 cup=160 tbsp=10 piece=8 | - | fndds 62114050 319 2.45 78.58 1.18
 dried-figs | Higos secos | Dried figs | 3 S | 3 piece=8 | - | fndds 62113100 277 3.3 63.9 0.92
 dried-apple | Manzana deshidratada | Dried apple | 3 S | 1 handful=30 cup=90 tbsp=5.6 | - | fndds 62101100 243 0.93 65.89 0.32
 dried-fruit | Fruta deshidratada; fruta seca | Dried fruit | 2 S | 1 handful=30 cup=160 tbsp=10 | - | fndds 62101050 298 2.28 78.62 0.62

@@ -4,7 +4,7 @@ export const GRAINS: FoodSection[] = [
   {
     group: 'starch',
     rows: `
-white-rice | Arroz blanco; arroz; arroz al vapor; arroz cocido | White rice; rice; steamed rice | 1 LD | 1 cup=158 ladle=79 tbsp=9.9 | - | fndds 56205008 129 2.67 27.99 0.28
+white-rice | Arroz blanco; arroz; arroz al vapor; arroz cocido | White rice; rice; steamed rice; basmati rice; jasmine rice | 1 LD | 1 cup=158 ladle=79 tbsp=9.9 | - | fndds 56205008 129 2.67 27.99 0.28
 brown-rice | Arroz integral | Brown rice | 1 LD | 1 cup=195 ladle=98 tbsp=12.2 | - | fndds 56205018 123 2.43 25.76 1.11
 mexican-rice | Arroz rojo; arroz a la mexicana; sopa de arroz | Mexican rice; Spanish rice; red rice | 1 LD MX | 1 cup=160 ladle=80 tbsp=15 | poultry | fndds 58163410 115 2.87 19.65 2.6
 pasta | Pasta; espagueti; macarrones | Pasta; spaghetti; penne; macaroni | 1 LD | 1 cup=140 ladle=70 tbsp=8.8 | wheat gluten | fndds 56130000 157 5.76 30.68 0.92
@@ -48,7 +48,7 @@ cereal | Cereal; cereal de caja | Cereal; breakfast cereal | 1 BD | 1 cup=35 bow
 pancakes | Hot cakes; hotcakes; panqueques | Pancakes; flapjacks | 1 B | 2 piece=50 small=20 large=90 | milk lactose egg wheat gluten soy | fndds 55101000 282 7.41 35.32 12.07
 granola | Granola | Granola; muesli | 1 BS | 0.25 cup=110 tbsp=6.9 handful=30 | peanut treeNut wheat gluten soy sesame honey | fndds 57227000 420 9.82 67.35 13.01
 oatmeal-with-milk | Avena con leche | Oatmeal with milk | 2 BD | 1 cup=240 bowl=360 | milk lactose gluten | fndds 56203066 116 5.56 16.23 3.25
-instant-oatmeal | Avena instantánea | Instant oatmeal | 2 B | 1 cup=240 packet=190 | gluten | fndds 56203130 102 2.44 20.23 1.25
+instant-oatmeal | Avena instantánea | Instant oatmeal; apple cinnamon oatmeal | 2 B | 1 cup=240 packet=190 | gluten | fndds 56203130 102 2.44 20.23 1.25
 overnight-oats | Avena remojada; avena nocturna | Overnight oats | 2 B | 1 cup=241 | - | recipe oats=45 whole-milk=120 greek-yogurt=60 chia-seeds=8 honey=8
 corn-flakes | Hojuelas de maíz | Corn flakes; cornflakes | 2 BD | 1 cup=30 bowl=45 | gluten | fndds 57134000 365 6.4 79.52 1.6
 sweetened-corn-flakes | Hojuelas azucaradas; cereal azucarado | Sweetened corn flakes; sugary cereal | 2 BD | 1 cup=40 bowl=60 | gluten | fndds 57348000 375 4.77 84.68 1.27

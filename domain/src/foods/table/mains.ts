@@ -80,9 +80,9 @@ chili-dog | Hot dog con chili | Chili dog | 3 LD US | 1 piece=166 | milk lactose
 corn-dog | Banderilla de salchicha | Corn dog | 3 LD | 1 piece=88 | milk lactose egg wheat gluten soy beef pork redMeat poultry | fndds 27560300 250 8.57 26.96 12.02
 sandwich | Sándwich; emparedado; sándwich de jamón de pavo | Sandwich | 1 BLD | 1 piece=163 | - | recipe whole-wheat-bread=56 turkey-ham=40 panela-cheese=25 tomato=25 lettuce=10 mayonnaise=7
 ham-sandwich | Sándwich de jamón | Ham sandwich | 2 BLD | 1 piece=115 | milk egg wheat gluten soy pork redMeat | fndds 27520210 187 12.94 25.58 3.66
-ham-and-cheese-sandwich | Sándwich de jamón y queso | Ham and cheese sandwich | 2 BLD | 1 piece=135 | milk lactose egg wheat gluten soy pork redMeat | fndds 27520220 213 14.08 22.43 7.46
+ham-and-cheese-sandwich | Sándwich de jamón y queso | Ham and cheese sandwich; ham and swiss sandwich; ham and swiss; ham and cheddar sandwich | 2 BLD | 1 piece=135 | milk lactose egg wheat gluten soy pork redMeat | fndds 27520220 213 14.08 22.43 7.46
 turkey-sandwich | Sándwich de pavo | Turkey sandwich | 2 BLD | 1 piece=115 | milk egg wheat gluten soy poultry | fndds 27540010 189 12.03 26.51 3.68
-turkey-and-cheese-sandwich | Sándwich de pavo y queso | Turkey and cheese sandwich | 2 LD | 1 piece=135 | milk lactose egg wheat gluten soy poultry | fndds 27540020 215 13.31 23.22 7.47
+turkey-and-cheese-sandwich | Sándwich de pavo y queso | Turkey and cheese sandwich; turkey and swiss sandwich; turkey and swiss; turkey and cheddar sandwich; turkey and provolone sandwich | 2 LD | 1 piece=135 | milk lactose egg wheat gluten soy poultry | fndds 27540020 215 13.31 23.22 7.47
 chicken-sandwich | Sándwich de pollo | Chicken sandwich; grilled chicken sandwich | 2 LD | 1 piece=140 | milk egg wheat gluten soy sesame poultry | fndds 27540195 216 21.82 19.69 4.84
 chicken-salad-sandwich | Sándwich de ensalada de pollo | Chicken salad sandwich | 2 LD | 1 piece=180 | milk egg wheat gluten soy poultry | fndds 27540120 246 12.42 18.32 13.7
 tuna-sandwich | Sándwich de atún | Tuna sandwich; tuna salad sandwich | 2 LD | 1 piece=180 | milk egg fish wheat gluten soy | fndds 27550720 218 9.86 18.33 11.76
@@ -110,7 +110,8 @@ lobster-roll | Sándwich de langosta | Lobster roll | 3 LD US | 1 piece=173 | - 
 croque-madame | Croque madame | Croque madame | 3 BL | 1 piece=198 | - | recipe white-bread=60 ham=45 gruyere=35 fried-egg=50 butter=8
 gyro | Gyro | Gyro; shawarma | 3 LD | 1 piece=200 | milk lactose wheat gluten sesame beef redMeat | fndds 27516010 184 11.24 18.78 6.76
 falafel-wrap | Pita de falafel | Falafel wrap | 3 LD | 1 piece=215 | milk lactose wheat gluten sesame | fndds 41901030 265 6.22 27.04 14.76
-chicken-wrap | Wrap de pollo; wrap | Chicken wrap | 2 LD | 1 piece=225 | - | recipe wrap-tortilla=70 chicken-breast=85 lettuce=25 tomato=30 ranch-dressing=15
+chicken-wrap | Wrap de pollo; wrap | Chicken wrap; buffalo chicken wrap | 2 LD | 1 piece=225 | - | recipe wrap-tortilla=70 chicken-breast=85 lettuce=25 tomato=30 ranch-dressing=15
+chicken-caesar-wrap | Wrap César de pollo | Chicken Caesar wrap; Caesar wrap | 3 LD | 1 piece=211 | - | recipe wrap-tortilla=70 chicken-breast=85 romaine-lettuce=30 caesar-dressing=20 parmesan=6
 turkey-wrap | Wrap de pavo | Turkey wrap | 2 LD | 1 piece=135 | milk lactose egg wheat gluten soy poultry | fndds 27540070 232 12.77 23.3 9.4
 tuna-wrap | Wrap de atún | Tuna wrap | 3 LD | 1 piece=200 | egg fish wheat gluten soy | fndds 27550755 244 10.59 16.99 14.82
 veggie-wrap | Wrap de verduras | Veggie wrap | 3 LD | 1 piece=165 | milk lactose egg wheat gluten soy sesame | fndds 58200250 160 5.42 19.71 6.55
@@ -134,7 +135,7 @@ bacon-egg-and-cheese-biscuit | Bísquet de huevo con tocino | Bacon egg and chee
 sausage-egg-and-cheese-biscuit | Bísquet de huevo con salchicha | Sausage egg and cheese biscuit; sausage egg and cheese | 3 B US | 1 piece=190 | milk lactose egg wheat gluten soy pork redMeat | fndds 34001520 316 12.01 17.04 22.14
 sausage-biscuit | Bísquet con salchicha | Sausage biscuit | 3 B US | 1 piece=110 | milk lactose egg wheat gluten soy pork redMeat | fndds 34002130 372 10.66 27.21 24.47
 croissant-sandwich | Cuernito de jamón y huevo | Croissant sandwich | 3 B | 1 piece=155 | milk lactose egg wheat gluten soy pork redMeat | fndds 34001430 284 12.29 18.81 17.76
-bagel-sandwich | Bagel con huevo | Bagel sandwich | 3 B US | 1 piece=185 | milk lactose egg wheat gluten soy sesame | fndds 34001600 251 11.97 31.81 8.43
+bagel-sandwich | Bagel con huevo | Bagel sandwich; egg and cheese bagel | 3 B US | 1 piece=185 | milk lactose egg wheat gluten soy sesame | fndds 34001600 251 11.97 31.81 8.43
 biscuits-and-gravy | Bísquets con gravy | Biscuits and gravy | 2 B US | 1 serving=220 | milk lactose egg wheat gluten soy pork redMeat | fndds 58128000 224 6.2 16.98 14.68
 eggs-benedict | Huevos benedictinos | Eggs Benedict | 3 B | 2 piece=155 | milk lactose egg wheat gluten soy pork redMeat raw | fndds 32101500 288 13.81 8.48 22.1
 breakfast-burrito | Burrito de desayuno | Breakfast burrito | 2 B US | 1 piece=190 | milk lactose egg wheat gluten soy pork redMeat | fndds 34003120 257 11.27 18.88 14.96

@@ -19,6 +19,7 @@ skinless-chicken-thigh | Muslo de pollo sin piel | Skinless chicken thigh | 3 LD
 chicken-leg-quarter | Pierna con muslo; pierna y muslo | Chicken leg quarter | 3 LD | 1 piece=140 | poultry | fndds 24132230 214 23.16 0 12.81
 chicken-wings | Alitas de pollo; alitas; ala de pollo | Chicken wings; wings | 2 LD | 4 piece=35 | poultry | fndds 24162130 252 23.6 0 16.74
 buffalo-wings | Alitas búfalo | Buffalo wings; hot wings | 2 LD | 6 piece=35 | milk lactose wheat gluten soy poultry | fndds 24168000 272 16.78 6.18 20.2
+barbecue-wings | Alitas BBQ | Barbecue wings; BBQ wings; teriyaki wings | 3 LD | 6 piece=35 | milk lactose wheat gluten soy poultry | fndds 24168001 276 16.95 13.13 17.39
 boneless-wings | Boneless | Boneless wings | 2 LD | 6 piece=35 | milk lactose egg wheat gluten soy poultry | fndds 24168030 282 12.36 20.03 16.87
 fried-chicken | Pollo frito | Fried chicken | 2 LD | 1 piece=110 serving=150 | milk lactose egg wheat gluten poultry | fndds 24107070 251 21.75 7.14 15.02
 breaded-chicken | Pollo empanizado | Breaded chicken; chicken cutlet | 2 LD | 1 piece=120 serving=120 | milk lactose egg wheat gluten soy poultry | fndds 24198677 240 14.62 14.86 13.58
@@ -55,7 +56,7 @@ beef-cheek | Cabeza de res; cachete | Beef cheek | 3 LD MX | 1 serving=120 cup=1
 beef-tongue | Lengua de res; lengua | Beef tongue | 3 LD | 1 serving=120 | beef redMeat | fndds 25160000 282 19.14 0 22.12
 beef-liver | Hígado de res; hígado | Beef liver; liver | 3 LD | 1 serving=100 slice=85 | beef redMeat liver | fndds 25110140 174 26.31 5.12 4.64
 tripe | Panza de res; tripa | Tripe | 3 LD | 1 serving=120 cup=140 | beef redMeat | fndds 25170110 89 12.6 0 3.85
-lean-ground-beef | Carne molida magra | Lean ground beef | 2 LD | 1 serving=120 cup=125 | beef redMeat | sr28 23565 230 28.45 0 12.04
+lean-ground-beef | Carne molida magra | Lean ground beef; 90/10 ground beef; 93/7 ground beef | 2 LD | 1 serving=120 cup=125 | beef redMeat | sr28 23565 230 28.45 0 12.04
 hamburger-patty | Carne para hamburguesa | Hamburger patty; beef patty; burger patty | 2 LD | 1 piece=85 | beef redMeat | fndds 21500310 272 25.45 0 18.18
 pork-tenderloin | Lomo de cerdo; lomo; filete de cerdo | Pork tenderloin; pork loin | 2 LD | 1 serving=120 slice=30 cup=135 | pork redMeat | fndds 22210300 134 24.65 0.09 3.38
 pork-roast | Pierna de cerdo; pierna al horno | Pork roast; roast pork | 2 LD | 1 serving=120 slice=60 cup=135 | pork redMeat | fndds 22400100 181 26.63 0 7.49

@@ -10,6 +10,7 @@ agua-de-horchata | Agua de horchata; horchata | Horchata | 2 LDS | 1 glass=300 c
 agua-de-tamarindo | Agua de tamarindo | Tamarind agua fresca | 2 LDS MX | 1 glass=300 cup=248 | - | fndds 92510650 109 0.64 27.67 0.18
 agua-fresca | Agua fresca; agua de sabor; agua de frutas | Agua fresca | 2 LDS MX | 1 glass=300 cup=240 | - | recipe water=220 fruit=62 sugar=18
 agua-de-limon-con-chia | Agua de limón con chía; agua de chía | Lime and chia agua fresca | 2 LDS MX | 1 glass=301 cup=240 | - | recipe water=265 lime-juice=14 sugar=18 chia-seeds=4
+agua-de-limon-sin-azucar | Agua de limón sin azúcar; limonada sin azúcar | Unsweetened lemonade; lemon water | 3 LDS | 1 glass=300 cup=240 | - | recipe water=285 lime-juice=15
 agua-de-sandia | Agua de sandía | Watermelon agua fresca | 2 LDS MX | 1 glass=300 cup=240 | - | recipe water=175 watermelon=110 sugar=15
 agua-de-melon | Agua de melón | Cantaloupe agua fresca | 2 LDS MX | 1 glass=300 cup=240 | - | recipe water=195 cantaloupe=90 sugar=15
 agua-de-pina | Agua de piña | Pineapple agua fresca | 2 LDS MX | 1 glass=300 cup=240 | - | recipe water=210 pineapple=75 sugar=15

@@ -46,7 +46,7 @@ mulita | Mulita | Mulita | 3 LD MX | 1 piece=143 | - | recipe corn-tortilla=56 g
 volcan | Volcán; vampiro | Volcán taco | 3 LD MX | 2 piece=83 | - | recipe tostada-shell=15 steak=35 oaxaca-cheese=25 red-salsa=8
 quesadilla | Quesadilla; quesadilla de queso; quesadilla de maíz; queca | Quesadilla; cheese quesadilla | 1 BLD | 2 piece=60 | - | recipe corn-tortilla=30 oaxaca-cheese=30
 quesadilla-de-harina | Quesadilla de harina | Flour quesadilla | 2 BLD | 2 piece=70 | - | recipe flour-tortilla=35 chihuahua-cheese=35
-quesadilla-de-pollo | Quesadilla de pollo | Chicken quesadilla | 2 LD | 2 piece=110 | - | recipe flour-tortilla=40 chihuahua-cheese=30 chicken-breast=40
+quesadilla-de-pollo | Quesadilla de pollo | Chicken quesadilla; chicken and cheese quesadilla | 2 LD | 2 piece=110 | - | recipe flour-tortilla=40 chihuahua-cheese=30 chicken-breast=40
 quesadilla-de-bistec | Quesadilla de bistec; quesadilla de carne | Steak quesadilla | 2 LD | 2 piece=110 | - | recipe flour-tortilla=40 chihuahua-cheese=30 steak=40
 quesadilla-de-champinones | Quesadilla de champiñones; quesadilla de hongos | Mushroom quesadilla | 2 BLD MX | 2 piece=100 | - | recipe corn-tortilla=40 oaxaca-cheese=25 mushrooms=35
 quesadilla-de-flor-de-calabaza | Quesadilla de flor de calabaza | Squash blossom quesadilla | 2 BLD MX | 2 piece=95 | - | recipe corn-tortilla=40 oaxaca-cheese=25 squash-blossoms=30

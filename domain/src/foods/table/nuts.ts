@@ -10,12 +10,12 @@ walnuts | Nueces; nuez; nuez de Castilla | Walnuts | 1 BS | 1 handful=28 cup=117
 peanut-butter | Crema de cacahuate; mantequilla de cacahuate; mantequilla de maní | Peanut butter; PB | 1 BS | 2 tbsp=16 tsp=5.3 | peanut | fndds 42202000 598 22.21 22.31 51.36
 pecans | Nuez pecana | Pecans | 2 BS | 1 handful=28 cup=100 tbsp=6.2 piece=3 | treeNut | fndds 42112100 750 9.96 12.7 73.28
 cashews | Nuez de la India; anacardos | Cashews | 2 BS | 1 handful=28 cup=130 tbsp=8.1 piece=1.6 | treeNut | fndds 42104110 584 14.85 31.71 47.96
-pistachios | Pistaches; pistachos | Pistachios | 2 BS | 1 handful=28 cup=123 tbsp=8 | treeNut | fndds 42114130 572 21.05 28.28 45.82
-hazelnuts | Avellanas | Hazelnuts | 3 BS | 1 handful=28 cup=135 tbsp=8.4 | treeNut | fndds 42107000 628 14.95 16.7 60.75
-macadamia-nuts | Macadamias | Macadamia nuts | 3 BS | 1 handful=28 cup=132 tbsp=8.2 | treeNut | fndds 42109100 716 7.79 12.83 76.08
-brazil-nuts | Nuez de Brasil | Brazil nuts | 3 BS | 1 handful=28 cup=133 tbsp=8.3 | treeNut | fndds 42102000 659 14.32 11.74 67.1
+pistachios | Pistaches; pistachos | Pistachios | 2 BS | 1 handful=28 cup=123 tbsp=8 piece=0.5 | treeNut | fndds 42114130 572 21.05 28.28 45.82
+hazelnuts | Avellanas | Hazelnuts | 3 BS | 1 handful=28 cup=135 tbsp=8.4 piece=1.5 | treeNut | fndds 42107000 628 14.95 16.7 60.75
+macadamia-nuts | Macadamias | Macadamia nuts | 3 BS | 1 handful=28 cup=132 tbsp=8.2 piece=2.5 | treeNut | fndds 42109100 716 7.79 12.83 76.08
+brazil-nuts | Nuez de Brasil | Brazil nuts | 3 BS | 1 handful=28 cup=133 tbsp=8.3 piece=5 | treeNut | fndds 42102000 659 14.32 11.74 67.1
 pine-nuts | Piñones | Pine nuts | 3 BS | 1 tbsp=8.4 handful=28 | treeNut | fndds 42113000 673 13.69 13.08 68.37
-chestnuts | Castañas | Chestnuts | 3 BS | 1 handful=28 cup=143 tbsp=8.9 | treeNut | fndds 42105000 245 3.17 52.96 2.2
+chestnuts | Castañas | Chestnuts | 3 BS | 1 handful=28 cup=143 tbsp=8.9 piece=8 | treeNut | fndds 42105000 245 3.17 52.96 2.2
 mixed-nuts | Nueces mixtas; frutos secos | Mixed nuts; nuts | 2 BS | 1 handful=28 cup=142 tbsp=8.9 | peanut treeNut | fndds 42110000 610 19.59 20.9 53.82
 trail-mix | Mezcla de nueces y fruta | Trail mix | 2 BS | 1 handful=35 cup=140 | milk lactose peanut treeNut soy | fndds 42500000 454 10.9 51.06 26.83
 honey-roasted-peanuts | Cacahuates garapiñados | Honey roasted peanuts | 3 BS | 1 handful=28 cup=146 tbsp=9.1 | peanut honey | fndds 42111500 574 20.7 30.02 45.25

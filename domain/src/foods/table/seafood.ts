@@ -8,7 +8,7 @@ grilled-fish | Pescado a la plancha; pescado; filete de pescado; tilapia; pescad
 salmon | Salmón; salmón al horno | Salmon; baked salmon | 1 LD | 1 fillet=140 serving=120 | fish | fndds 26137120 274 25.4 0.01 18.4
 tuna | Atún; atún en agua; atún de lata | Tuna; canned tuna; tuna fish | 1 LD | 1 can=115 cup=135 packet=74 | fish | fndds 26155110 85 19 0.08 0.94
 shrimp | Camarones; camarón cocido | Shrimp; prawns | 1 LD | 1 serving=120 piece=10 cup=135 | shellfish | fndds 26319130 90 17.19 1.15 1.28
-fried-fish | Pescado frito; pescado empanizado; pescado capeado | Fried fish; breaded fish | 2 LD | 1 fillet=90 serving=120 | milk lactose egg fish wheat gluten | fndds 26100140 269 16.05 11.72 17.23
+fried-fish | Pescado frito; pescado empanizado; pescado capeado; filete de pescado empanizado; filete de pescado frito; filete empanizado | Fried fish; breaded fish; fried fish fillet | 2 LD | 1 fillet=90 serving=120 | milk lactose egg fish wheat gluten | fndds 26100140 269 16.05 11.72 17.23
 steamed-fish | Pescado al vapor | Steamed fish | 2 LD | 1 fillet=90 serving=120 | fish | fndds 26100160 171 23.41 0 8.11
 baked-fish | Pescado al horno | Baked fish | 2 LD | 1 fillet=90 serving=120 | fish | fndds 26100120 208 23 0.01 12.39
 grilled-salmon | Salmón a la plancha; salmón asado | Grilled salmon | 2 LD | 1 fillet=140 serving=120 | fish | fndds 26137123 259 25.92 0 16.48

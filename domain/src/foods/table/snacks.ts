@@ -4,17 +4,17 @@ export const SNACKS: FoodSection[] = [
   {
     group: 'snack',
     rows: `
-potato-chips | Papitas; papas de bolsa; frituras de papa | Potato chips; chips | 2 S | 1 serving=28 cup=25 bag=45 handful=20 | - | fndds 71200100 532 6.39 53.83 33.98
-flavored-potato-chips | Papitas adobadas; papas de sabor | Flavored potato chips; barbecue chips | 2 S | 1 serving=28 cup=25 bag=45 handful=20 | milk lactose wheat gluten soy | fndds 71200140 487 6.51 55.92 31.06
-baked-potato-chips | Papitas horneadas | Baked potato chips | 3 S | 1 serving=28 cup=25 bag=45 handful=20 | soy | fndds 71200400 469 5 71.4 18.2
+potato-chips | Papitas; papas de bolsa; frituras de papa | Potato chips; chips | 2 S | 1 serving=28 cup=25 bag=45 handful=20 piece=2 | - | fndds 71200100 532 6.39 53.83 33.98
+flavored-potato-chips | Papitas adobadas; papas de sabor | Flavored potato chips; barbecue chips | 2 S | 1 serving=28 cup=25 bag=45 handful=20 piece=2 | milk lactose wheat gluten soy | fndds 71200140 487 6.51 55.92 31.06
+baked-potato-chips | Papitas horneadas | Baked potato chips | 3 S | 1 serving=28 cup=25 bag=45 handful=20 piece=2 | soy | fndds 71200400 469 5 71.4 18.2
 tortilla-chips | Totopos | Tortilla chips | 2 S | 1 serving=28 piece=3 cup=30 handful=20 | - | fndds 54401075 472 7.1 67.78 20.68
-nacho-cheese-chips | Totopos de queso | Nacho cheese chips | 2 S | 1 serving=28 cup=30 bag=45 handful=20 | milk lactose wheat gluten soy | fndds 54401085 519 7.36 60.81 27.42
+nacho-cheese-chips | Totopos de queso | Nacho cheese chips | 2 S | 1 serving=28 cup=30 bag=45 handful=20 piece=3 | milk lactose wheat gluten soy | fndds 54401085 519 7.36 60.81 27.42
 corn-chips | Frituras de maíz; frituras; churritos | Corn chips | 2 S | 1 serving=28 cup=45 bag=45 handful=20 | - | fndds 54401021 535 6.12 56.82 33.1
-cheese-puffs | Frituras de queso | Cheese puffs | 2 S | 1 serving=28 cup=35 bag=45 handful=20 | milk lactose soy | fndds 54401055 567 5.46 54.54 36.54
+cheese-puffs | Frituras de queso | Cheese puffs | 2 S | 1 serving=28 cup=35 bag=45 handful=20 piece=2 | milk lactose soy | fndds 54401055 567 5.46 54.54 36.54
 plantain-chips | Platanitos | Plantain chips | 3 S | 1 serving=28 cup=38 bag=45 handful=20 | - | fndds 71905410 531 2.28 63.84 29.59
 sweet-potato-chips | Chips de camote | Sweet potato chips | 3 S | 1 serving=28 cup=25 bag=45 handful=20 | - | fndds 73410210 529 2.92 56.54 32.19
 veggie-chips | Chips de verduras | Veggie chips; veggie straws | 3 S | 1 serving=28 cup=30 bag=45 handful=20 | - | fndds 71220000 495 4.72 59.2 26.56
-pita-chips | Chips de pita | Pita chips | 3 S US | 1 serving=28 cup=60 bag=45 handful=20 | wheat gluten | fndds 54402700 457 11.79 68.26 15.2
+pita-chips | Chips de pita | Pita chips | 3 S US | 1 serving=28 cup=60 bag=45 handful=20 piece=3 | wheat gluten | fndds 54402700 457 11.79 68.26 15.2
 toasted-corn | Maíz tostado | Toasted corn | 3 S | 1 serving=28 cup=95 bag=45 handful=20 | - | fndds 54401011 446 8.5 71.86 15.64
 snack-mix | Botana surtida; botana | Snack mix | 3 S | 1 serving=28 cup=60 bag=45 handful=20 | milk lactose peanut treeNut wheat gluten soy | fndds 54402200 504 6.87 63.11 25.79
 popcorn | Palomitas; palomitas de maíz | Popcorn | 2 S | 3 cup=11 bag=85 handful=8 | - | fndds 54403045 498 8.96 57.87 27.99
@@ -27,8 +27,8 @@ soft-pretzel | Pretzel suave | Soft pretzel | 3 S | 1 piece=120 | milk lactose w
 cheese-crackers | Galletas de queso | Cheese crackers | 2 S US | 1 serving=28 cup=50 bag=45 handful=20 | milk lactose wheat gluten soy | fndds 54304000 489 10.93 59.42 22.74
 butter-crackers | Galletas saladas de mantequilla | Butter crackers | 2 S | 5 piece=3 | milk lactose wheat gluten soy | fndds 54301010 510 6.64 61.3 26.43
 peanut-butter-crackers | Galletas saladas con cacahuate | Peanut butter crackers | 3 S US | 6 piece=7 | milk lactose peanut wheat gluten soy | fndds 54328100 494 11.47 58.38 24.54
-rice-crackers | Galletitas de arroz | Rice crackers | 3 S | 1 serving=28 cup=40 bag=45 handful=20 | wheat gluten soy sesame | fndds 54319000 416 10 82.64 5
-gluten-free-crackers | Galletas saladas sin gluten | Gluten-free crackers | 3 S | 1 serving=28 cup=50 bag=45 handful=20 | soy sesame | fndds 54340100 453 11.25 66.3 15.84
+rice-crackers | Galletitas de arroz | Rice crackers | 3 S | 1 serving=28 cup=40 bag=45 handful=20 piece=3 | wheat gluten soy sesame | fndds 54319000 416 10 82.64 5
+gluten-free-crackers | Galletas saladas sin gluten | Gluten-free crackers | 3 S | 1 serving=28 cup=50 bag=45 handful=20 piece=3 | soy sesame | fndds 54340100 453 11.25 66.3 15.84
 granola-bar | Barra de granola; barra de cereal; barrita | Granola bar; cereal bar | 2 BS | 1 piece=43 | milk lactose peanut treeNut wheat gluten soy honey | fndds 53712100 471 10.1 64.4 19.8
 chocolate-granola-bar | Barra de granola con chocolate | Chocolate granola bar | 3 S | 1 piece=35 | milk lactose peanut treeNut wheat gluten soy honey | fndds 53714200 480 7.52 64.96 20.42
 nut-bar | Barra de nueces | Nut bar | 3 S | 1 piece=40 | milk lactose peanut treeNut wheat gluten soy honey | fndds 53713010 502 13.89 43.74 32.28
@@ -52,14 +52,15 @@ loaded-nachos | Nachos con carne | Loaded nachos | 2 S | 1 plate=300 cup=135 | m
   {
     group: 'dessert',
     rows: `
-chocolate | Chocolate; chocolate con leche; barra de chocolate | Chocolate; milk chocolate; chocolate bar | 2 S | 1 serving=40 piece=10 | milk lactose treeNut soy | fndds 91705010 535 7.65 59.4 29.66
+chocolate | Chocolate; chocolate con leche | Chocolate; milk chocolate | 2 S | 1 serving=40 piece=10 | milk lactose treeNut soy | fndds 91705010 535 7.65 59.4 29.66
+chocolate-bar | Barra de chocolate | Chocolate bar | 3 S | 1 piece=45 large=90 | milk lactose treeNut soy | fndds 91705010 535 7.65 59.4 29.66
 dark-chocolate | Chocolate amargo; chocolate oscuro | Dark chocolate | 2 S | 2 piece=10 serving=28 | milk lactose treeNut soy | fndds 91705300 550 5.09 59.97 32.2
 white-chocolate | Chocolate blanco | White chocolate | 3 S | 1 serving=40 piece=10 | milk lactose soy | fndds 91705400 539 5.87 59.24 32.09
 chocolate-with-nuts | Chocolate con almendras | Chocolate with nuts | 3 S | 1 serving=40 piece=10 | milk lactose peanut treeNut soy | fndds 91705015 545 10.99 51.77 33.66
 candy-bar | Barra de chocolate rellena | Candy bar | 2 S | 1 piece=50 | milk lactose egg peanut treeNut wheat gluten soy | fndds 91705520 483 6.46 63.16 22.72
 peanut-butter-cup | Chocolate relleno de cacahuate | Peanut butter cup | 2 S | 2 piece=21 | milk lactose peanut soy | fndds 91705530 487 7.82 64.13 24.72
 candy-coated-chocolates | Lunetas; chocolates confitados | Candy-coated chocolates | 2 S | 1 packet=48 handful=28 | milk lactose peanut soy | fndds 91746100 492 4.33 71.19 21.13
-chocolate-almonds | Almendras con chocolate | Chocolate almonds | 3 S | 1 handful=28 | milk lactose treeNut soy | fndds 91701010 560 12.97 44.04 38.81
+chocolate-almonds | Almendras con chocolate | Chocolate almonds | 3 S | 1 handful=28 piece=4 | milk lactose treeNut soy | fndds 91701010 560 12.97 44.04 38.81
 chocolate-peanuts | Cacahuates con chocolate | Chocolate peanuts | 3 S | 1 handful=28 | milk lactose peanut soy | fndds 91731000 556 14.33 44.14 37.66
 chocolate-raisins | Pasitas con chocolate | Chocolate raisins | 3 S | 1 handful=28 | milk lactose soy | fndds 91705550 390 4.1 68.4 14.8
 fudge | Fudge | Fudge | 3 S US | 1 piece=20 | milk lactose treeNut soy | fndds 91705440 396 1.72 79.42 7.93

@@ -20,7 +20,7 @@ loaded-baked-potato | Papa rellena | Loaded baked potato | 3 LD | 1 piece=315 | 
 potato-skins | Cáscaras de papa | Potato skins | 3 LD US | 3 piece=45 | milk lactose pork redMeat | fndds 71411000 215 7.64 15.52 13.68
 cheese-fries | Papas con queso | Cheese fries | 3 LD | 1 serving=170 cup=92 | milk lactose soy | fndds 71402500 260 3.33 29.76 14.22
 poutine | Poutine | Poutine | 3 LD US | 1 plate=330 | - | recipe french-fries=200 mozzarella=50 gravy=80
-sweet-potato-fries | Camote frito | Sweet potato fries | 3 LD | 1 serving=115 cup=60 | soy | fndds 73410340 156 1.49 16.35 9.42
+sweet-potato-fries | Camote frito | Sweet potato fries | 3 LD | 1 serving=115 cup=60 piece=5 | soy | fndds 73410340 156 1.49 16.35 9.42
 mashed-sweet-potato | Puré de camote | Mashed sweet potato; sweet potato casserole | 3 LD | 0.5 cup=250 | milk lactose egg treeNut | fndds 73409000 99 1.89 17.22 2.56
 plantain | Plátano macho | Plantain | 2 LD | 0.5 piece=235 cup=200 slice=25 | - | fndds 71900100 122 1.3 31.8 0.35
 cassava | Yuca | Cassava | 3 LD | 1 cup=160 tbsp=10 | - | fndds 71930120 191 1.42 39.62 3.03
@@ -33,11 +33,12 @@ creamed-corn | Elote cremoso | Creamed corn | 3 LD US | 0.5 cup=250 | milk lacto
     group: 'vegetable',
     rows: `
 vegetables | Verduras; verdura; vegetales; verduras al vapor; verduras cocidas | Vegetables; veggies; steamed vegetables | 1 LD | 1 cup=155 | - | fndds 75330080 28 1.76 5.59 0.34
-green-salad | Ensalada verde; ensalada; ensalada mixta | Green salad; salad; side salad; garden salad | 1 LD | 2 cup=73 bowl=110 plate=150 | - | fndds 75143000 24 1.07 4.58 0.2
+green-salad | Ensalada verde; ensalada; ensalada mixta; ensalada de lechuga | Green salad; salad; side salad; garden salad | 1 LD | 2 cup=73 bowl=110 plate=150 | - | fndds 75143000 24 1.07 4.58 0.2
 broccoli | Brócoli | Broccoli | 1 LD | 1 cup=155 | - | fndds 72201211 41 2.67 6.51 0.35
 cactus-paddles | Nopales; nopal; nopalitos; nopal asado | Cactus paddles; cactus | 1 BLD MX | 1 cup=150 piece=70 | - | fndds 75213110 16 1.32 3.32 0.09
 zucchini | Calabacita; calabacín; calabaza | Zucchini; summer squash; squash | 1 LD | 1 cup=180 piece=120 | - | fndds 75233011 21 1.3 4.1 0.35
-carrot | Zanahoria | Carrot; baby carrots | 1 LDS | 1 piece=60 cup=120 | - | fndds 73101010 44 0.87 9.68 0.24
+carrot | Zanahoria | Carrot | 1 LDS | 1 piece=60 cup=120 | - | fndds 73101010 44 0.87 9.68 0.24
+baby-carrots | Zanahorias baby; bastones de zanahoria | Baby carrots; carrot sticks | 3 LDS | 8 piece=10 large=15 serving=85 | - | sr28 11960 35 0.64 8.24 0.13
 tomato | Jitomate; tomate; tomate rojo | Tomato | 1 BLD | 1 piece=123 cup=180 slice=20 | - | fndds 74101000 20 0.82 4.04 0.31
 cucumber | Pepino | Cucumber | 1 LDS | 1 cup=120 piece=200 slice=10 | - | fndds 75111000 16 0.62 2.95 0.18
 lettuce | Lechuga | Lettuce | 1 LD | 1 cup=35 | - | fndds 75113000 20 0.92 3.69 0.1

@@ -33,6 +33,8 @@ const WORD_SENSES = new Map<string, WordSense>(
         !hasRole(next, 'content', 'modifier', 'link', 'of') &&
         hasWord('hamburguesa', 'hamburguesas', 'nuggets', 'alitas'),
     },
+    // Only the plural names the chips.
+    platanito: { foodWords: ['platano'], isMeant: () => true },
     quince: { foodWords: ['quince'], isMeant: ({ locale }) => locale === 'en' },
     // An uncounted "tuna" stays the fish, as in Spanglish.
     tuna: {

@@ -76,6 +76,12 @@ function skipIdiom(terms: readonly Term[], startIndex: number): number {
   return index;
 }
 
+/** Skips the size of "vaso grande". That of "1 cup small shrimp" describes the food. */
+function skipSizeOfUnit(terms: readonly Term[], index: number): number {
+  const isSize = findSize(terms.slice(index, index + 1)) !== undefined;
+  return isSize && !hasRole(terms[index + 1], 'content', 'modifier') ? index + 1 : index;
+}
+
 /** Reads a number, a unit or both: "2", "vaso", "un cuarto de taza", "a big bowl". */
 function readMeasure(terms: readonly Term[], startIndex: number): ReadResult<Amount> | undefined {
   const number = readNumber(terms, startIndex);
@@ -87,12 +93,13 @@ function readMeasure(terms: readonly Term[], startIndex: number): ReadResult<Amo
     return number && { value: { quantity: number.value }, nextIndex: number.nextIndex };
 
   const { unit, factor } = meaning;
-  const { value: fraction, nextIndex } = readTrailingFraction(terms, skipIdiom(terms, unitIndex));
+  const unitEndIndex = skipSizeOfUnit(terms, skipIdiom(terms, unitIndex));
+  const { value: fraction, nextIndex } = readTrailingFraction(terms, unitEndIndex);
   if (unit === 'kcal') return { value: { kcal: number?.value }, nextIndex };
 
   const hasQuantity = number !== undefined || fraction > 0 || factor !== 1;
   const quantity = hasQuantity ? ((number?.value ?? 1) + fraction) * factor : undefined;
-  return { value: { quantity, unit, size: findSize(terms.slice(startIndex, unitIndex)) }, nextIndex };
+  return { value: { quantity, unit, size: findSize(terms.slice(startIndex, unitEndIndex)) }, nextIndex };
 }
 
 export function isWeightOrVolume({ unit }: Amount): boolean {

@@ -1,6 +1,8 @@
 import type { FoodIndex } from './food-index';
+import { removeAbbreviationPeriods } from './abbreviations';
 import { resolveAmbiguousWords } from './ambiguous-words';
 import { splitWordList } from './lexicon';
+import { removeListMarkers } from './list-markers';
 import type { MatchContext } from './match-name';
 import { resolveOmeletSize } from './omelets';
 import { correctSpelling, type TypoTolerance } from './spelling';
@@ -86,6 +88,7 @@ function markNames(terms: readonly Term[], index: FoodIndex): Term[] {
 
 /** Splits `text` into terms, corrects their spelling and decides the role of each. */
 export function analyzeText(text: string, { index, locale }: MatchContext, tolerance: TypoTolerance): Term[] {
-  const terms = correctSpelling(applyIdioms(tokenizeText(text).map(buildTerm)), index, tolerance);
+  const typedTerms = removeAbbreviationPeriods(removeListMarkers(tokenizeText(text).map(buildTerm)));
+  const terms = correctSpelling(applyIdioms(typedTerms), index, tolerance);
   return markNames(resolveOmeletSize(resolveAmbiguousWords(markNonAmounts(terms), locale)), index);
 }

@@ -34,6 +34,16 @@ function isFillerArticle({ meaning }: Term, nextTerm: Term | undefined): boolean
   return meaning.role === 'number' && meaning.form === 'article' && hasRole(nextTerm, 'filler');
 }
 
+/** True if the terms from `startIndex` to `endIndex` are the modifiers of "2 eggs, fried" or "latte (large)". */
+function isTrailingModifier(terms: readonly Term[], startIndex: number, endIndex: number): boolean {
+  return (
+    hasRole(terms[startIndex - 2], 'content') &&
+    [',', '('].includes(terms[startIndex - 1]?.text ?? '') &&
+    hasRole(terms[endIndex - 1], 'modifier') &&
+    (endIndex === terms.length || hasRole(terms[endIndex], 'separator', 'with', 'and'))
+  );
+}
+
 /** Groups `terms` into clauses, and drops the fillers. */
 export function splitClauses(terms: readonly Term[]): Clause[] {
   let clause: Clause = { connector: 'separator', parts: [] };
@@ -59,6 +69,9 @@ export function splitClauses(terms: readonly Term[]): Clause[] {
       clause.parts.push({ terms: partTerms, amount: amount.value, describesPrevious });
     } else if (partTerms.some((partTerm) => hasRole(partTerm, 'content') || VARIETY_KEYS.has(partTerm.key))) {
       clause.parts.push({ terms: partTerms });
+    } else if (isTrailingModifier(terms, index, nextIndex)) {
+      const previousPart = clauses.at(-2)?.parts.at(-1);
+      previousPart?.terms.push(...partTerms);
     }
   }
   return clauses;

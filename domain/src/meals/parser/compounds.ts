@@ -1,5 +1,6 @@
 import type { FoodGroup } from '../../foods/food';
 import type { LoggableFood } from '../loggable-food';
+import { isBreadOfDish } from './dish-ingredients';
 import { composeFilledDish } from './filled-dishes';
 import { splitWordList } from './lexicon';
 import { matchName, type MatchContext } from './match-name';
@@ -23,10 +24,8 @@ const FLAVORED_NOUNS: [nouns: string, flavorGroups: FoodGroup[]][] = [
 
 const PROTEIN_GROUPS: readonly FoodGroup[] = ['meat', 'seafood'];
 
-/** "Ensalada de camarón" and "tostada de atún" have the energy of both foods. */
+/** "Ensalada de camarón" and "tortilla de huevo" have the energy of both foods. */
 const TOPPED_GROUPS: readonly FoodGroup[] = ['vegetable', 'tortilla'];
-
-const BREAD_GROUPS: readonly FoodGroup[] = ['bread', 'tortilla', 'cereal'];
 
 function getNounsKey({ words }: Segment): string {
   return joinKeys(words.filter((word) => hasRole(word, 'content')));
@@ -100,8 +99,7 @@ export function mergeCompounds(
       return first.food && resolveEnglishCompound(second, first.food, context, segments.length === 2);
     if (!second.food) return undefined;
     if (hasRole(link, 'of') || link.text === 'al') return resolveSpanishCompound(first, second.food, context);
-    // The bread of "sandwich on rye" is already part of the dish.
-    return first.food?.group === 'dish' && BREAD_GROUPS.includes(second.food.group) ? first.food : undefined;
+    return isBreadOfDish(first.food, second.food) ? first.food : undefined;
   }
 
   const result: Segment[] = [];

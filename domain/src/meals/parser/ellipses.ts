@@ -1,6 +1,6 @@
 import { MIN_BARE_WEIGHT, type Phrase } from './phrase';
-import { buildTerm, hasRole, type Term } from './terms';
-import { ELIDED_NOUN_KEYS, TACO_FILLING_KEYS, VARIETY_KEYS } from './words/variety-words';
+import { buildTerm, hasRole, joinKeys, type Term } from './terms';
+import { ELIDED_NOUN_KEYS, TACO_FILLING_KEYS, TORTILLA_VARIETY_KEYS, VARIETY_KEYS } from './words/variety-words';
 
 function isCount({ amount: { quantity = 0, unit }, amountTerms }: Phrase): boolean {
   const isCollective = amountTerms.some(
@@ -31,9 +31,44 @@ function isVarietyOf(total: Phrase, phrase: Phrase, isFirstPart: boolean): boole
   );
 }
 
+/** Finds the noun that "4 de pastor" and "2 de harina" imply without an antecedent. */
+function findImpliedNoun(phrase: Phrase): string | undefined {
+  const [link, variety] = phrase.terms;
+  if (!isCount(phrase) || link?.text !== 'de' || !variety) return undefined;
+  if (TORTILLA_VARIETY_KEYS.has(variety.key)) return 'tortilla';
+  return isElliptical(phrase) && TACO_FILLING_KEYS.has(variety.key) ? 'taco' : undefined;
+}
+
 function prependNoun(phrase: Phrase, { text }: Pick<Term, 'text'>): void {
   const start = phrase.terms[0]?.start ?? 0;
   phrase.terms = [buildTerm({ text, start, end: start }), ...phrase.terms];
+}
+
+/** True for the two phrases of "barbacoa, 3 tacos". */
+function isCountedInTacos(filling: Phrase, next: Phrase): boolean {
+  return (
+    TACO_FILLING_KEYS.has(filling.terms[0]?.key ?? '') &&
+    filling.amountTerms.length === 0 &&
+    next.connector === 'separator' &&
+    isCount(next) &&
+    joinKeys(next.terms) === 'taco'
+  );
+}
+
+/** Rewrites "barbacoa, 3 tacos" as 3 tacos of barbacoa. */
+export function mergeTacoCounts(phrases: readonly Phrase[]): Phrase[] {
+  const result: Phrase[] = [];
+  for (const phrase of phrases) {
+    const previous = result.at(-1);
+    if (!previous || !isCountedInTacos(previous, phrase)) {
+      result.push(phrase);
+      continue;
+    }
+    prependNoun(previous, { text: 'taco' });
+    previous.amount = phrase.amount;
+    previous.amountTerms = [...phrase.amountTerms, ...phrase.terms];
+  }
+  return result;
 }
 
 /** Restores the noun that "2 tacos de pastor y 1 de bistec" leaves out. */
@@ -49,9 +84,8 @@ export function resolveEllipses(phrases: readonly Phrase[]): Phrase[] {
     const isVariety = total !== undefined && isVarietyOf(total, phrase, phrases[index - 1] === total);
 
     if (!noun || !ELIDED_NOUN_KEYS.has(noun.key) || !(isVariety || isElliptical(phrase))) {
-      // "4 de pastor"
-      if (isElliptical(phrase) && TACO_FILLING_KEYS.has(phrase.terms[1]?.key ?? ''))
-        prependNoun(phrase, { text: 'taco' });
+      const impliedNoun = findImpliedNoun(phrase);
+      if (impliedNoun !== undefined) prependNoun(phrase, { text: impliedNoun });
       antecedent = phrase;
       continue;
     }

@@ -43,6 +43,21 @@ export const FILLED_DISHES: readonly FilledDish[] = [
   },
   {
     ...SAVORY,
+    words: ['tostada'],
+    name: { es: 'Tostada', en: 'tostada' },
+    baseGrams: { 'tostada-shell': 13, lettuce: 10 },
+    maxFillingGrams: 55,
+  },
+  {
+    ...SAVORY,
+    words: ['sope'],
+    name: { es: 'Sope', en: 'sope' },
+    baseGrams: { sope: 116 },
+    maxFillingGrams: 28,
+    fillingGroups: ['meat', 'seafood', 'egg', 'curedMeat', 'stew', 'vegetable'],
+  },
+  {
+    ...SAVORY,
     words: ['burrito', 'burro'],
     name: { es: 'Burrito', en: 'burrito' },
     baseGrams: { 'flour-tortilla': 70, 'refried-beans': 40 },

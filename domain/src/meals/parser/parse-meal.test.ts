@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { findFood, getFoods } from '../../foods/foods';
 import { convertCustomFood } from '../loggable-food';
+import { getUnitGrams, isLiquid } from '../units';
 import { FILLED_DISHES } from './filled-dishes';
 import { extendTableIndex } from './food-index';
 import { parseMeal } from './parse-meal';
@@ -59,6 +60,26 @@ describe('amounts', () => {
     ['tres tamales dos verdes y uno de dulce', '2 piece tamal-de-pollo, 1 piece tamal-de-dulce'],
     ['2 slices of pizza 1 cheese 1 pepperoni', '1 slice cheese-pizza, 1 slice pepperoni-pizza'],
     ['2 tacos and a steak', '2 piece taco-de-bistec, 1 piece steak'],
+    ['6 oz. chicken, 2 tbsp. Greek yogurt', '6 oz chicken-breast, 2 tbsp greek-yogurt'],
+    ['8 fl. oz. milk', '8 flOz whole-milk'],
+    ['200 gr. de pollo', '200 g chicken-breast'],
+    ['pollo 200 g. Arroz', '200 g chicken-breast, 1 cup white-rice'],
+    ['1. apple 2. banana 3. coffee', '1 piece apple, 1 piece banana, 1 cup coffee'],
+    ['huevo 1. Tortilla 2.', '1 large egg, 2 piece corn-tortilla'],
+    ['lentil soup, large bowl', '1.25 bowl lentil-soup'],
+    ['manzana (chica)', '1 small apple'],
+    ['3 eggs, scrambled', '3 piece scrambled-eggs'],
+    ['a large fries', '1.25 serving french-fries'],
+    ['10 fries', '10 piece french-fries'],
+    ['a 6 inch italian sub', '1 piece italian-sub'],
+    ['un cuarto de melón', '2 slice cantaloupe'],
+    ['hot cakes con miel, fueron 4', '4 piece pancakes, 1 tbsp honey'],
+    ['frijoles con tortillas, 4', '0.5 cup pinto-beans, 4 piece corn-tortilla'],
+    ['frijoles con 3 de harina', '0.5 cup pinto-beans, 3 piece flour-tortilla'],
+    ['barbacoa, 3 tacos', '3 piece taco-de-barbacoa'],
+    ['40 g de avena', '40 g oats'],
+    ['100 g de avena cocida', '100 g oatmeal'],
+    ['250 g de avena', '250 g oatmeal'],
     ['4 de pastor', '4 piece taco-al-pastor'],
     ['protein shake with 2 scoops whey', '2 scoop whey-protein'],
     ['omelet de 3 claras', '3 piece egg-white'],
@@ -70,6 +91,14 @@ describe('amounts', () => {
     ['3 tacos, 2 de bistec y uno de suadero', '2 piece taco-de-bistec, 1 piece taco-de-suadero'],
   ])('reads "%s"', (text, expected) => {
     expect(parsePortions(text)).toBe(expected);
+  });
+
+  test('weighs 100 ml of every drink as about 100 g', () => {
+    const misweighedIds = getFoods()
+      .filter((food) => isLiquid(food) && Math.abs(getUnitGrams(food, 'ml') - 1) > 0.15)
+      .map(({ id }) => id);
+    // The cup of an espresso is a demitasse, so it gives no density.
+    expect(misweighedIds).toEqual(['espresso']);
   });
 
   test('reads calories without a food', () => {
@@ -98,6 +127,12 @@ describe('foods', () => {
     ['pechuga asada de pollo', 'chicken-breast'],
     ['turkey sandwich on rye bread', 'turkey-sandwich'],
     ['hamburguesa con papas', 'hamburger, french-fries'],
+    ['veggie burger on a whole wheat bun', 'veggie-burger'],
+    ['tuna salad on 2 slices of rye', 'tuna-salad, rye-bread'],
+    ['quesadillas con tortilla de harina', 'quesadilla'],
+    ['caldo de pollo con verduras', 'caldo-de-pollo'],
+    ['una bolsa de papas fritas', 'potato-chips'],
+    ['un platanito', 'banana'],
     ['hevo', 'egg'],
     ['beef stew with potatoes and carrots', 'beef-stew'],
     ['picadillo con 2 papas', 'picadillo, potato'],
@@ -127,6 +162,11 @@ describe('foods', () => {
     expect(parseItems('3 tacos de salmón')).toMatchObject([
       { name: { es: 'Taco de salmón', en: 'Salmon taco' }, qty: 3, tags: ['fish'], isEstimate: true },
     ]);
+  });
+
+  test('subtracts the sugar of a drink that is taken without it', () => {
+    const [sweetened, unsweetened] = parseItems('agua de pepino, agua de pepino sin azúcar');
+    expect(unsweetened.kcal).toBeLessThan(sweetened.kcal / 4);
   });
 
   test('composes dishes only from foods of the table', () => {

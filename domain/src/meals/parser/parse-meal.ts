@@ -6,7 +6,8 @@ import { foodNameSchema, type MealItem } from '../records';
 import { findSize, type Amount } from './amounts';
 import { analyzeText } from './analyze-text';
 import { mergeCompounds } from './compounds';
-import { isBaseOfDish, isIncludedInDish } from './dish-ingredients';
+import { isBaseOfDish, isBreadOfDish, isIncludedInDish } from './dish-ingredients';
+import { resolveFoodForm } from './food-forms';
 import { getTableIndex } from './food-index';
 import type { MatchContext } from './match-name';
 import type { Phrase } from './phrase';
@@ -16,6 +17,7 @@ import { splitSegments } from './segments';
 import type { TypoTolerance } from './spelling';
 import { hasRole } from './terms';
 import { mergeSpans, type TextSpan } from './tokenize';
+import { composeUnsweetenedDrink } from './unsweetened-drinks';
 
 export const MAX_MEAL_TEXT_LENGTH = 1000;
 
@@ -69,10 +71,11 @@ function listCandidates(text: string, phrase: Phrase, context: MatchContext): Ca
   );
 
   return segments.map((segment, segmentIndex) => {
-    const { words, food } = segment;
+    const { words } = segment;
     const isApproximate = segment.isApproximate || words.some((word) => word.isGuess);
     const foodSpan = mergeSpans(words);
     const amount = convertWholeAmount(segment === measuredSegment ? phrase.amount : {}, words);
+    const food = segment.food && resolveFoodForm(segment.food, amount, words);
     const isNextToAmount =
       segment === measuredSegment && segment === segments.at(phrase.isAmountTrailing ? -1 : 0);
     const entry = {
@@ -82,6 +85,12 @@ function listCandidates(text: string, phrase: Phrase, context: MatchContext): Ca
     };
     return { entry, food, isApproximate, connector: segmentIndex === 0 ? connector : 'and' };
   });
+}
+
+/** Takes the sugar out of a drink if `next` is "sin azúcar". */
+function applySugarNegation(candidate: Candidate, next: Candidate | undefined): Candidate {
+  if (!candidate.food || next?.connector !== 'negation' || next.food?.id !== 'sugar') return candidate;
+  return { ...candidate, food: composeUnsweetenedDrink(candidate.food.id) ?? candidate.food };
 }
 
 /** Builds the item for `amount` of `food`. Stated calories override the table's, and scale the other figures. */
@@ -124,6 +133,8 @@ function findDuplicates(candidates: readonly Candidate[]): { dishes: Candidate[]
     const dishId = dish.food?.id ?? '';
     const accompaniments = listAccompaniments(candidates, index);
     if (accompaniments.some(({ food }) => food && isBaseOfDish(dishId, food))) dishes.push(dish);
+    const next = candidates[index + 1];
+    if (next?.connector === 'link' && next.food && isBreadOfDish(dish.food, next.food)) ingredients.push(next);
     // A stated amount is an extra serving.
     ingredients.push(
       ...accompaniments.filter(
@@ -137,15 +148,24 @@ function findDuplicates(candidates: readonly Candidate[]): { dishes: Candidate[]
   return { dishes, ingredients };
 }
 
+/** Returns the connector of `phrase`, which is the last word of `previous` if an amount follows that word. */
+function getConnector(phrase: Phrase, previous: Phrase | undefined): Phrase['connector'] {
+  const lastTerm = previous?.terms.at(-1);
+  // The "de" of "omelette de 3 claras" means "con".
+  if (hasRole(lastTerm, 'of')) return 'with';
+  // "Burger on a bun", but not "torta en la mañana, 2 panes".
+  const isServedOn =
+    (lastTerm?.text === 'on' || lastTerm?.text === 'en') && phrase.amountTerms[0]?.start === lastTerm.end + 1;
+  return isServedOn ? 'link' : phrase.connector;
+}
+
 /** Reads a meal in Spanish, English or a mix of both. `locale` only decides between equally good matches. */
 export function parseMeal(text: string, locale: Locale, index = getTableIndex()): ParsedMeal {
   const context = { index, locale };
   const phrases = splitPhrases(analyzeText(text, context, MEAL_TYPO_TOLERANCE));
-  const candidates = phrases.flatMap((phrase, phraseIndex) => {
-    // The "de" of "omelette de 3 claras" means "con".
-    const connector = hasRole(phrases[phraseIndex - 1]?.terms.at(-1), 'of') ? 'with' : phrase.connector;
-    return listCandidates(text, { ...phrase, connector }, context);
-  });
+  const candidates = phrases.flatMap((phrase, phraseIndex) =>
+    listCandidates(text, { ...phrase, connector: getConnector(phrase, phrases[phraseIndex - 1]) }, context),
+  ).map((candidate, candidateIndex, list) => applySugarNegation(candidate, list[candidateIndex + 1]));
   const duplicates = findDuplicates(candidates);
   const meal: ParsedMeal = {
     recognized: [],

@@ -1,8 +1,8 @@
 import { isWeightOrVolume, multiplyAmounts, type Amount } from './amounts';
 import { splitClauses, type Clause, type ClausePart } from './clauses';
-import { resolveEllipses } from './ellipses';
+import { mergeTacoCounts, resolveEllipses } from './ellipses';
 import { MIN_BARE_WEIGHT, type Phrase } from './phrase';
-import type { Term } from './terms';
+import { hasRole, type Term } from './terms';
 
 /** Returns the amount of `phrase` after adding one that follows it, or undefined if the two are unrelated. */
 function mergeTrailingAmount(
@@ -12,7 +12,7 @@ function mergeTrailingAmount(
 ): Amount | undefined {
   const { amount: current } = phrase;
   const { amount: trailing = {}, describesPrevious } = part;
-  const { quantity, unit, kcal } = trailing;
+  const { quantity, unit, size, kcal } = trailing;
 
   // "Un plátano y medio"
   if (connector === 'and' && unit === undefined && quantity !== undefined && quantity < 1)
@@ -20,14 +20,31 @@ function mergeTrailingAmount(
   if (connector !== undefined && connector !== 'separator') return undefined;
 
   if (kcal !== undefined) return current.kcal === undefined ? { ...current, kcal } : undefined;
-  // "3 bacon strips", but "apple slices" is the usual serving.
-  if (quantity === undefined)
-    return current.quantity === undefined ? current : { ...current, unit: current.unit ?? unit };
+  // "3 bacon strips" and "soup, large bowl", but "apple slices" is the usual serving.
+  if (quantity === undefined) {
+    if (current.quantity === undefined && size === undefined) return current;
+    return { ...current, unit: current.unit ?? unit, size: current.size ?? size };
+  }
   if (current.quantity === undefined) return { ...current, ...trailing };
 
   const isWeight = isWeightOrVolume(trailing) || (unit === undefined && quantity >= MIN_BARE_WEIGHT);
   if (describesPrevious) return isWeight ? multiplyAmounts(current, trailing) : current;
   return unit === undefined ? undefined : trailing;
+}
+
+function isPlural({ terms }: Phrase): boolean {
+  return terms.some((term) => hasRole(term, 'content') && term.text.endsWith('s'));
+}
+
+/** Finds the phrase that an amount in a clause of its own measures: the dish of "enchiladas con queso, 3". */
+function findMeasuredPhrase(phrases: readonly Phrase[], { amount = {}, terms }: ClausePart): Phrase | undefined {
+  const [dish, accompaniment] = [phrases.at(-2), phrases.at(-1)];
+  if (!dish || accompaniment?.connector !== 'with' || dish.amount.quantity !== undefined) return accompaniment;
+
+  const { unit = 'piece' } = amount;
+  const isHalf = terms.some(({ text }) => text === 'mitad' || text === 'half');
+  const countsDish = unit === 'piece' && (isHalf || (isPlural(dish) && !isPlural(accompaniment)));
+  return countsDish || unit === 'plate' || unit === 'bowl' ? dish : accompaniment;
 }
 
 function appendClause(phrases: Phrase[], { connector, parts }: Clause): void {
@@ -57,7 +74,7 @@ function appendClause(phrases: Phrase[], { connector, parts }: Clause): void {
       continue;
     }
 
-    const phrase = phrases.at(-1);
+    const phrase = index === 0 ? findMeasuredPhrase(phrases, part) : phrases.at(-1);
     const amount = phrase && mergeTrailingAmount(phrase, part, index === 0 ? connector : undefined);
     if (!phrase || !amount) {
       appendPhrase([], part);
@@ -73,5 +90,5 @@ function appendClause(phrases: Phrase[], { connector, parts }: Clause): void {
 export function splitPhrases(terms: readonly Term[]): Phrase[] {
   const phrases: Phrase[] = [];
   for (const clause of splitClauses(terms)) appendClause(phrases, clause);
-  return resolveEllipses(phrases);
+  return resolveEllipses(mergeTacoCounts(phrases));
 }

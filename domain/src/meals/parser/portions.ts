@@ -19,7 +19,9 @@ import { hasRole, type Term } from './terms';
 const BULK_UNITS: readonly MealUnit[] = ['cup', 'ladle', 'tbsp', 'tsp', 'handful', 'serving'];
 const MAX_SERVING_COUNT = 4;
 const MAX_COUNTED_GRAMS = 400;
+const MAX_CHIP_GRAMS = 5;
 const SLICES_PER_PIZZA = 8;
+const SLICES_PER_MELON = 8;
 const SERVINGS_PER_CHICKEN = 6;
 
 /** Converts a share of something that is served in parts, as in "media pizza" or "un cuarto de pollo". */
@@ -31,7 +33,9 @@ export function convertWholeAmount(amount: Amount, words: readonly Term[]): Amou
   const nouns = words.filter((word) => hasRole(word, 'content')).map((word) => word.text);
   if (nouns.includes('pizza') && !nouns.includes('wheat'))
     return { ...amount, quantity: quantity * SLICES_PER_PIZZA, unit: 'slice' };
-  const isChicken = ['pollo', 'chicken', 'rotisserie chicken'].includes(nouns.join(' '));
+  if (['melon', 'cantaloupe'].includes(nouns.join(' ')))
+    return { ...amount, quantity: quantity * SLICES_PER_MELON, unit: 'slice' };
+  const isChicken = ['pollo', 'chicken'].includes(nouns.join(' '));
   return isChicken ? { ...amount, quantity: quantity * SERVINGS_PER_CHICKEN, unit: 'serving' } : amount;
 }
 
@@ -47,6 +51,12 @@ function resolveCount(food: LoggableFood, count: number): Portion | undefined {
   // "2 de azúcar" counts spoons.
   if (unit === 'tsp') return { qty: count, unit };
   return count <= MAX_SERVING_COUNT ? { qty: count * servingQuantity, unit } : undefined;
+}
+
+/** True if `count` is a number of servings of a food with tiny pieces, as in "a fries" and "2 large fries". */
+function isServingCount(food: LoggableFood, count: number, size: PortionSize | undefined): boolean {
+  const hasTinyPieces = (findMeasureGrams(food, 'piece') ?? Infinity) <= MAX_CHIP_GRAMS;
+  return food.serving.unit === 'serving' && hasTinyPieces && count <= (size ? MAX_SERVING_COUNT : 1);
 }
 
 function resolveMeasure(food: LoggableFood, qty: number, unit: MealUnit): Portion | undefined {
@@ -71,7 +81,7 @@ export function resolvePortion(
 ): Portion | undefined {
   let portion: Portion | undefined = getServingPortion(food);
   if (unit !== undefined) portion = resolveMeasure(food, quantity ?? 1, unit);
-  else if (quantity !== undefined) portion = resolveCount(food, quantity);
+  else if (quantity !== undefined) portion = isServingCount(food, quantity, size) ? { qty: quantity, unit: 'serving' } : resolveCount(food, quantity);
   else if (isSmall) portion.qty /= 2;
   if (!portion) return undefined;
 

@@ -43,9 +43,10 @@ export const UNIT_WORDS: [unit: MealUnit | 'kcal', words: string, factor?: numbe
   ['flOz', 'quart', 32],
   ['piece', 'pieza pza pz pedazo pedacito trozo cacho unidad diente piece pc pce link ear clove stalk count'],
   ['piece', 'rack', 12],
-  ['slice', 'rebanada reb tajada rodaja loncha lonja tira slice strip wedge rasher'],
+  ['slice', 'rebanada reb tajada rodaja gajo loncha lonja tira slice strip wedge rasher'],
+  ['slice', 'sliver', 1 / 2],
   ['fillet', 'filete fillet filet'],
-  ['serving', 'porcion racion orden guarnicion serving portion helping order side'],
+  ['serving', 'porcion racion racimo orden guarnicion serving portion helping order side stack'],
   ['plate', 'plato platillo plate plateful'],
   ['bowl', 'tazon bol cuenco bowl'],
   ['cup', 'taza tza tz jarro pocillo cup c mug'],
@@ -67,6 +68,11 @@ export const UNIT_WORDS: [unit: MealUnit | 'kcal', words: string, factor?: numbe
   ['bag', 'bolsa bag'],
 ];
 
+/** A period may follow these in the middle of a sentence. */
+export const ABBREVIATIONS = `
+  g gr grs kg ml l lt lts cda cdas cdita cditas cdta cdtas pz pzs pza pzas tz tza tzas reb paq
+  c fl oz lb lbs tbs tbsp tsp pc pcs sm med lg`;
+
 export const SIZE_WORDS: Record<PortionSize, string> = {
   small: 'chico chiquito pequeno mini small little tiny sm',
   large: 'grande gran grandote enorme large big huge jumbo footlong lg',
@@ -80,5 +86,5 @@ export const SMALL_AMOUNT_WORDS = `
 /** A number is a time, a duration or a price when one of these precedes or follows it. */
 export const NON_AMOUNT_PREFIXES = 'alas at by until before after';
 export const NON_AMOUNT_SUFFIXES = `
-  am pm h hr hrs hora horas min mins minutos km anos meses semanas dias veces vez pesos
-  oclock ish hour hours minute minutes mile miles years months weeks days times dollars`;
+  am pm h hr hrs hora horas min mins minutos km anos meses semanas dias veces vez pesos cm pulgada pulgadas
+  oclock ish hour hours minute minutes mile miles years months weeks days times dollars inch inches`;

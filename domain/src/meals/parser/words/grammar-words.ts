@@ -35,9 +35,9 @@ export const FILLER_WORDS = `
   camine corro corri entreno entrenar ejercicio gym gimnasio trabajo trabajar oficina escuela casa calle puesto mercado
   tienda fonda restaurante cafeteria taqueria esquina cine fiesta descanso sentada sentado hambre dieta pastillas
   mama mi_papa abuela abuelita suegra esposo esposa hijo hija hijos ninos amiga amigo amigos familia perro doctor
-  rico rica ricos ricas delicioso deliciosa bueno buena buenos buenas hola gracias favor jaja jajaja
+  rico rica ricos ricas delicioso deliciosa bueno buena buenos buenas hola gracias favor eh em mmm osea o_sea jaja jajaja
   i im ive id my mine we our us you your he she his her they their them it its this that these those there here
-  some any lot lots plenty bunch much many more most all each every both about around approx approximately
+  some any lot lots ton tons plenty bunch much many more most all each every both about around approx approximately
   roughly like maybe probably really very pretty kind sort too so as for to into out up off if when while which
   what am is are was were be been do did does have has had having ate eat eats eating eaten drank drink drinking
   got get grabbed grab ordered make bought picked finished shared snacked tried took take went go think
@@ -48,4 +48,4 @@ export const FILLER_WORDS = `
   for_dessert food leftover leftovers quick nice good great yummy tasty delicious hungry yet thing things stuff
   wake woke sleep bed work workout post pre run walk walked office desk school home house restaurant store
   party at_the_movies takeout mom moms dad wife husband kids friend friends family the_dog my_dog
-  hello hi ok okay please thanks lol nothing something`;
+  um umm uh uhh hmm oh yeah well actually basically honestly guess kinda hello hi ok okay please thanks lol nothing something`;

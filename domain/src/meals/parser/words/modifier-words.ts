@@ -3,6 +3,7 @@
 /** Feminine and plural forms are derived. */
 export const SPANISH_MODIFIERS = `
   asado cocido hervido frito horneado dorado salteado guisado rostizado ahumado empanizado capeado gratinado
+  estrellado sofrito escurrido triturado troceado fileteado crujiente jugoso cremoso recalentado
   revuelto crudo fresco natural casero picado rallado rebanado molido deshebrado desmenuzado machacado derretido
   preparado sazonado marinado enlatado congelado seco maduro pelado tierno relleno banado untado exprimido
   caliente calientito frio tibio picante picoso salado endulzado azucarado ligero normal sencillo simple doble
@@ -19,4 +20,6 @@ export const INVARIANT_MODIFIERS = `
   light lite lean low_fat lowfat nonfat fat_free reduced_fat full_fat sugar_free gluten_free dairy_free low_carb
   low_sodium diet zero regular medium med extra double single whole full thin thick heaping level mixed organic classic
   boneless skinless skin baby white black red green yellow brown dark decaf cube cubes chunk chunks leaf leaves
-  stick sticks square squares florets spears over_easy over_medium over_hard entire`;
+  stick sticks square squares florets spears over_easy over_medium over_hard sunny_side_up sunny_side entire tall
+  rotisserie blackened charred braised stewed microwaved reheated crumbled crushed drained cubed
+  lemon_pepper honey_glazed store_bought grass_fed`;

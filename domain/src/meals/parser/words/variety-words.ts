@@ -14,6 +14,8 @@ export const ELIDED_NOUN_KEYS = buildKeySet(`
 
 export const TACO_FILLING_KEYS = buildKeySet(TACO_FILLINGS);
 
+export const TORTILLA_VARIETY_KEYS = buildKeySet('harina maiz');
+
 /** Words that name a variety of such a food by themselves. */
 export const VARIETY_KEYS = buildKeySet(`
   ${TACO_FILLINGS} pollo res puerco queso rajas mole dulce verde rojo roja

@@ -21,7 +21,7 @@ white-bread | Pan blanco; pan; pan de caja; pan de molde | White bread; bread | 
 whole-wheat-bread | Pan integral | Whole wheat bread; wheat bread; whole grain bread | 1 BD | 2 slice=28 | wheat gluten soy | fndds 51300110 254 12.3 43.1 3.55
 toast | Pan tostado | Toast; white toast | 1 BD | 2 slice=25 | milk wheat gluten soy | fndds 51101010 293 10.36 54.07 3.94
 bolillo-roll | Bolillo; birote; pan de sal | Bolillo roll | 1 BD MX | 1 piece=65 | wheat gluten | fndds 51158100 318 10.65 55.77 5.8
-bagel | Bagel | Bagel; cinnamon raisin bagel | 1 B US | 1 piece=105 small=69 large=131 | wheat gluten sesame | fndds 51180010 264 10.56 52.38 1.32
+bagel | Bagel | Bagel; cinnamon raisin bagel; everything bagel | 1 B US | 1 piece=105 small=69 large=131 | wheat gluten sesame | fndds 51180010 264 10.56 52.38 1.32
 whole-wheat-toast | Pan tostado integral; pan integral tostado | Whole wheat toast; wheat toast; whole grain toast | 2 BD | 2 slice=25 | wheat gluten soy | fndds 51300120 279 13.52 47.36 3.9
 multigrain-bread | Pan multigrano | Multigrain bread | 2 BLD | 2 slice=36 | wheat gluten soy sesame honey | fndds 51601020 265 13.36 43.34 4.23
 sourdough-bread | Pan de masa madre | Sourdough bread; sourdough | 2 BLD | 1 slice=50 | wheat gluten | fndds 51133010 272 10.75 51.88 2.42

@@ -74,7 +74,7 @@ meringue | Merengue | Meringue | 3 S | 1 piece=20 | egg | fndds 32401000 324 7.1
 macarons | Macarons | Macarons | 3 S | 2 piece=15 | - | recipe almonds=28 sugar=48 egg-white=16 butter=8
 cookies | Galletas; galletas dulces | Cookies | 2 S | 3 piece=15 large=45 | milk lactose egg treeNut wheat gluten soy | fndds 53201000 492 5.1 65.36 24.72
 chocolate-chip-cookies | Galletas con chispas de chocolate; galletas de chispas | Chocolate chip cookies | 2 S | 2 piece=20 large=45 | milk lactose egg treeNut wheat gluten soy | fndds 53206000 492 5.1 65.36 24.72
-oatmeal-cookies | Galletas de avena | Oatmeal cookies | 2 S | 2 piece=30 | milk lactose egg treeNut wheat gluten soy | fndds 53233000 450 6.2 68.7 18.1
+oatmeal-cookies | Galletas de avena | Oatmeal cookies; oatmeal raisin cookies | 2 S | 2 piece=30 | milk lactose egg treeNut wheat gluten soy | fndds 53233000 450 6.2 68.7 18.1
 chocolate-sandwich-cookies | Galletas de chocolate rellenas; galletas de chocolate | Chocolate sandwich cookies | 2 S | 3 piece=11 | milk lactose wheat gluten soy | fndds 53209015 464 5.21 71 19.14
 vanilla-sandwich-cookies | Galletas de vainilla rellenas | Vanilla sandwich cookies | 3 S | 3 piece=14 | milk lactose wheat gluten soy | fndds 53243000 483 4.5 72.1 20
 peanut-butter-cookies | Galletas de cacahuate | Peanut butter cookies | 3 S | 2 piece=30 | milk lactose egg peanut wheat gluten soy | fndds 53234000 473 8.92 58.15 23.82

@@ -89,7 +89,7 @@ collagen | Colágeno | Collagen; collagen peptides | 3 BS | 1 scoop=10 | fish be
   {
     group: 'alcohol',
     rows: `
-beer | Cerveza; chela | Beer | 2 - | 1 can=360 bottle=360 glass=360 cup=240 | gluten alcohol | fndds 93101000 43 0.46 3.55 0
+beer | Cerveza; chela; cerveza clara; cerveza oscura | Beer | 2 - | 1 can=360 bottle=360 glass=360 cup=240 | gluten alcohol | fndds 93101000 43 0.46 3.55 0
 light-beer | Cerveza light | Light beer | 2 - | 1 can=360 bottle=360 glass=360 cup=240 | gluten alcohol | fndds 93102000 29 0.24 1.64 0
 craft-beer | Cerveza artesanal | Craft beer; IPA | 3 - | 1 can=360 bottle=360 glass=360 cup=240 | wheat gluten alcohol | fndds 93102300 58 0.9 0.27 0
 michelada | Michelada; chelada | Michelada | 2 - | 1 glass=400 cup=240 | fish shellfish gluten soy alcohol | fndds 93301113 33 0.66 4.05 0.15
@@ -103,7 +103,7 @@ sangria | Sangría; clericot | Sangria | 3 - | 1 glass=240 | alcohol | fndds 934
 tequila | Tequila; mezcal | Tequila | 2 - | 1 shot=42 | alcohol | fndds 93505100 231 0 0 0
 whiskey | Whisky | Whiskey; bourbon; scotch | 2 - | 1 shot=42 | alcohol | fndds 93502000 231 0 0 0
 rum | Ron | Rum | 2 - | 1 shot=42 | alcohol | fndds 93504000 231 0 0 0
-vodka | Vodka | Vodka | 2 - | 1 shot=42 | alcohol | fndds 93505000 231 0 0 0
+vodka | Vodka | Vodka; vodka soda | 2 - | 1 shot=42 | alcohol | fndds 93505000 231 0 0 0
 gin | Ginebra | Gin | 3 - | 1 shot=42 | alcohol | fndds 93503000 231 0 0 0
 brandy | Brandy | Brandy | 3 - | 1 shot=42 | alcohol | fndds 93501000 231 0 0 0
 liqueur | Licor | Liqueur | 3 - | 1 shot=42 | treeNut alcohol | fndds 93201000 279 0 33.2 0.11

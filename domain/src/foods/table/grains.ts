@@ -43,7 +43,7 @@ stuffing | Relleno de pan | Stuffing | 3 LD US | 0.5 cup=200 | milk lactose egg 
     group: 'cereal',
     rows: `
 oatmeal | Avena; avena cocida; avena con agua | Oatmeal; porridge; cooked oats | 1 BD | 1 cup=240 bowl=360 ladle=120 tbsp=15 | gluten | fndds 56203056 64 2.21 11.36 1.09
-oats | Hojuelas de avena; avena cruda; avena en hojuelas | Oats; rolled oats; dry oats | 1 B | 0.5 cup=80 tbsp=5 | gluten | fndds 57602100 379 13.15 67.7 6.52
+oats | Hojuelas de avena; avena cruda; avena en hojuelas | Oats; rolled oats; dry oats; steel cut oats | 1 B | 0.5 cup=80 tbsp=5 | gluten | fndds 57602100 379 13.15 67.7 6.52
 cereal | Cereal; cereal de caja | Cereal; breakfast cereal | 1 BD | 1 cup=35 bowl=52 | wheat gluten | fndds 57100100 379 7.74 77.71 4.01
 pancakes | Hot cakes; hotcakes; panqueques | Pancakes; flapjacks | 1 B | 2 piece=50 small=20 large=90 | milk lactose egg wheat gluten soy | fndds 55101000 282 7.41 35.32 12.07
 granola | Granola | Granola; muesli | 1 BS | 0.25 cup=110 tbsp=6.9 handful=30 | peanut treeNut wheat gluten soy sesame honey | fndds 57227000 420 9.82 67.35 13.01

@@ -46,7 +46,7 @@ pulled-pork | Cerdo deshebrado BBQ | Pulled pork | 2 LD US | 1 serving=140 cup=2
 baby-back-ribs | Costillas BBQ | Baby back ribs; BBQ ribs | 2 LD | 1 serving=205 piece=45 | - | recipe pork-ribs=170 barbecue-sauce=35
 sausage-and-peppers | Salchicha con pimientos | Sausage and peppers | 3 LD US | 1 cup=154 ladle=77 plate=300 | pork redMeat | fndds 27420470 247 13.99 3.26 19.87
 corned-beef-hash | Picadillo de res curada | Corned beef hash | 3 B US | 1 cup=220 ladle=110 plate=300 | beef redMeat | fndds 27211400 164 8.73 9.27 10.24
-stuffed-pepper | Pimiento relleno | Stuffed pepper | 3 LD | 1 piece=298 | milk lactose egg wheat gluten beef redMeat | fndds 58162110 178 7.83 9.93 11.66
+stuffed-pepper | Pimiento relleno | Stuffed pepper; stuffed bell pepper | 3 LD | 1 piece=298 | milk lactose egg wheat gluten beef redMeat | fndds 58162110 178 7.83 9.93 11.66
 cabbage-rolls | Rollos de col | Cabbage rolls | 3 LD | 2 piece=103 | egg beef redMeat | fndds 27315250 114 8.3 8.83 5.06
 eggplant-parmesan | Berenjena a la parmesana | Eggplant parmesan | 3 LD | 1 cup=198 ladle=99 plate=300 | milk lactose egg wheat gluten | fndds 75412060 155 7.02 8.96 10.5
 chicken-salad | Ensalada de pollo | Chicken salad | 2 LD | 0.75 cup=226 tbsp=14.1 | egg soy poultry | fndds 27446200 235 13.92 2.88 18.76

@@ -16,12 +16,12 @@ charcoal-grilled-chicken | Pollo asado; pollo al carbón | Charcoal-grilled chic
 chicken-drumstick | Pierna de pollo | Chicken drumstick; chicken leg; drumstick | 2 LD | 2 piece=60 | poultry | fndds 24142300 190 23.21 0 10.09
 chicken-thigh | Muslo de pollo; muslo | Chicken thigh | 2 LD | 1 piece=80 serving=120 | poultry | fndds 24152230 231 23.12 0 14.62
 skinless-chicken-thigh | Muslo de pollo sin piel | Skinless chicken thigh | 3 LD | 1 piece=70 serving=120 | poultry | fndds 24152231 178 24.61 0 8.1
-chicken-leg-quarter | Pierna con muslo; pierna y muslo | Chicken leg quarter | 3 LD | 1 piece=140 | poultry | fndds 24132230 214 23.16 0 12.81
+chicken-leg-quarter | Pierna con muslo; pierna y muslo; pierna y muslo de pollo; pierna y muslo de pollo sin piel | Chicken leg quarter | 3 LD | 1 piece=140 | poultry | fndds 24132230 214 23.16 0 12.81
 chicken-wings | Alitas de pollo; alitas; ala de pollo | Chicken wings; wings | 2 LD | 4 piece=35 | poultry | fndds 24162130 252 23.6 0 16.74
 buffalo-wings | Alitas búfalo | Buffalo wings; hot wings | 2 LD | 6 piece=35 | milk lactose wheat gluten soy poultry | fndds 24168000 272 16.78 6.18 20.2
 barbecue-wings | Alitas BBQ | Barbecue wings; BBQ wings; teriyaki wings | 3 LD | 6 piece=35 | milk lactose wheat gluten soy poultry | fndds 24168001 276 16.95 13.13 17.39
 boneless-wings | Boneless | Boneless wings | 2 LD | 6 piece=35 | milk lactose egg wheat gluten soy poultry | fndds 24168030 282 12.36 20.03 16.87
-fried-chicken | Pollo frito | Fried chicken | 2 LD | 1 piece=110 serving=150 | milk lactose egg wheat gluten poultry | fndds 24107070 251 21.75 7.14 15.02
+fried-chicken | Pollo frito | Fried chicken; fried chicken breast; fried chicken thigh; fried chicken leg; fried chicken drumstick | 2 LD | 1 piece=110 serving=150 | milk lactose egg wheat gluten poultry | fndds 24107070 251 21.75 7.14 15.02
 breaded-chicken | Pollo empanizado | Breaded chicken; chicken cutlet | 2 LD | 1 piece=120 serving=120 | milk lactose egg wheat gluten soy poultry | fndds 24198677 240 14.62 14.86 13.58
 chicken-nuggets | Nuggets de pollo; nuggets | Chicken nuggets | 2 LD | 6 piece=16 | milk lactose egg wheat gluten soy poultry | fndds 24198729 307 15.92 14.93 20.36
 chicken-tenders | Tiras de pollo; dedos de pollo | Chicken tenders; chicken strips; chicken fingers | 2 LD | 3 piece=50 | milk lactose egg wheat gluten soy poultry | fndds 24198739 271 19.22 17.25 13.95

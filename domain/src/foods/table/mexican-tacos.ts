@@ -32,7 +32,7 @@ taco-de-papa | Taco de papa | Potato taco | 2 LD MX | 3 piece=87 | - | recipe co
 taco-de-rajas | Taco de rajas | Poblano taco | 3 LD MX | 3 piece=80 | - | recipe corn-tortilla=30 rajas-con-crema=50
 taco-de-champinones | Taco de champiñones; taco de hongos | Mushroom taco; veggie taco | 3 LD MX | 3 piece=80 | - | recipe corn-tortilla=30 champinones-al-ajillo=50
 taco-de-aguacate | Taco de aguacate | Avocado taco | 3 LD MX | 2 piece=65 | - | recipe corn-tortilla=30 avocado=35
-taco-de-pescado | Taco de pescado | Fish taco | 2 LD | 2 piece=119 | - | recipe corn-tortilla=30 fried-fish=55 cabbage=15 mayonnaise=7 pico-de-gallo=12
+taco-de-pescado | Taco de pescado; taco de pescado estilo Baja | Fish taco; Baja fish taco | 2 LD | 2 piece=119 | - | recipe corn-tortilla=30 fried-fish=55 cabbage=15 mayonnaise=7 pico-de-gallo=12
 taco-de-camaron | Taco de camarón | Shrimp taco | 2 LD | 2 piece=112 | wheat gluten | recipe corn-tortilla=30 shrimp=45 cabbage=15 mayonnaise=7 pico-de-gallo=12 cooking-oil=3
 taco-gobernador | Taco gobernador | Gobernador taco | 3 LD MX | 2 piece=106 | - | recipe corn-tortilla=30 shrimp=40 oaxaca-cheese=22 poblano-pepper=10 butter=4
 taco-de-atun | Taco de atún | Tuna taco | 3 LD MX | 3 piece=80 | - | recipe corn-tortilla=30 atun-a-la-mexicana=50

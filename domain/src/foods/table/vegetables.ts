@@ -9,13 +9,14 @@ baked-potato | Papa al horno; papa asada | Baked potato | 1 LD | 1 piece=173 sma
 sweet-potato | Camote; batata | Sweet potato; yam | 1 LD | 1 piece=150 cup=250 small=80 large=235 | - | fndds 73403010 82 1.64 17.98 0.39
 corn | Elote; maíz; elote cocido; granos de elote | Corn; corn on the cob; sweet corn | 1 LD | 1 piece=105 cup=165 | - | fndds 75216111 86 3.26 18.64 1.35
 mashed-potatoes | Puré de papa; puré | Mashed potatoes | 2 LD | 1 cup=250 tbsp=15.6 | milk lactose | fndds 71501010 114 2.15 17.6 4.07
-french-fries | Papas a la francesa; papas fritas | French fries; fries | 2 LD | 1 serving=115 cup=60 piece=5 | soy | fndds 71400990 225 2.5 23.23 14.07
+french-fries | Papas a la francesa; papas fritas | French fries; fries; small fry; medium fry; large fry | 2 LD | 1 serving=115 cup=60 piece=5 | soy | fndds 71400990 225 2.5 23.23 14.07
 roasted-potatoes | Papas rostizadas; papas cambray; papas gajo | Roasted potatoes; potato wedges | 2 LD | 1 cup=160 tbsp=10 | - | fndds 71104030 126 1.87 20.45 4.25
 home-fries | Papas doradas; papas salteadas | Home fries; breakfast potatoes | 2 BLD | 1 cup=200 tbsp=12.5 | - | fndds 71403020 197 1.92 18.4 13.03
 hash-browns | Papa hash brown; papa rallada | Hash browns | 2 B US | 1 cup=160 piece=55 | soy | fndds 71404000 217 2.62 28.23 11.48
 potato-tots | Bolitas de papa | Potato tots; tots | 3 LD US | 10 piece=8 cup=130 | soy | fndds 71505000 237 1.9 24.4 15.46
 scalloped-potatoes | Papas gratinadas | Scalloped potatoes; potatoes au gratin | 3 LD | 1 cup=250 tbsp=15.6 | milk lactose wheat gluten | fndds 71305015 168 7.13 13.51 9.63
 potato-salad | Ensalada de papa | Potato salad | 2 LD | 0.5 cup=275 tbsp=17.2 | egg soy | fndds 71601010 157 1.96 16.18 9.4
+ensalada-rusa | Ensalada rusa | Russian salad | 3 LD MX | 1 serving=160 cup=200 | - | recipe potato=70 cooked-carrots=40 peas=30 mayonnaise=20
 loaded-baked-potato | Papa rellena | Loaded baked potato | 3 LD | 1 piece=315 | milk lactose pork redMeat | fndds 71508020 153 4.09 17.43 7.69
 potato-skins | Cáscaras de papa | Potato skins | 3 LD US | 3 piece=45 | milk lactose pork redMeat | fndds 71411000 215 7.64 15.52 13.68
 cheese-fries | Papas con queso | Cheese fries | 3 LD | 1 serving=170 cup=92 | milk lactose soy | fndds 71402500 260 3.33 29.76 14.22

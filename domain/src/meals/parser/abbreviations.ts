@@ -8,7 +8,8 @@ const LABEL_MARKS = new Set([':', '-', '–', '=']);
 /** True if the amount that ends at `endIndex` follows its food, as in "pollo 200 g" and "pollo: 200 g". */
 function isTrailingAmount(terms: readonly Term[], endIndex: number): boolean {
   let index = endIndex;
-  while (hasRole(terms[index], 'number', 'unit') || ABBREVIATION_SET.has(terms[index]?.text ?? '')) index -= 1;
+  while (hasRole(terms[index], 'number', 'unit') || ABBREVIATION_SET.has(terms[index]?.text ?? ''))
+    index -= 1;
   if (LABEL_MARKS.has(terms[index]?.text ?? '')) index -= 1;
   return hasRole(terms[index], 'content', 'modifier', 'of');
 }

@@ -13,11 +13,12 @@ import { stemWord } from './word-forms';
 const FLAVORED_NOUNS: [nouns: string, flavorGroups: FoodGroup[]][] = [
   [
     `yogurt juice tea latte soda water shake milkshake cake cheesecake pie muffin cookie donut bar bread bagel
-    pancake waffle cream pudding jam jelly syrup oil chips`,
+    pancake waffle cream pudding jam jelly syrup oil chips scone cupcake croissant brownie danish crepe cobbler`,
     ['fruit', 'nuts', 'vegetable', 'condiment', 'dessert', 'ingredient'],
   ],
   [
-    'soup broth stew curry chili casserole sauce pizza burger sausage jerky meatball enchilada tamale dumpling',
+    `soup broth stew curry chili casserole sauce pizza burger sausage jerky meatball enchilada tamale dumpling
+    mein ramen pho lasagna ravioli risotto quiche gumbo gyro calzone slider empanada`,
     ['meat', 'seafood', 'curedMeat', 'plantProtein', 'legume', 'vegetable', 'cheese', 'starch', 'condiment'],
   ],
 ];

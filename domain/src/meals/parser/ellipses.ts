@@ -1,6 +1,11 @@
 import { MIN_BARE_WEIGHT, type Phrase } from './phrase';
 import { buildTerm, hasRole, joinKeys, type Term } from './terms';
-import { ELIDED_NOUN_KEYS, TACO_FILLING_KEYS, TORTILLA_VARIETY_KEYS, VARIETY_KEYS } from './words/variety-words';
+import {
+  ELIDED_NOUN_KEYS,
+  TACO_FILLING_KEYS,
+  TORTILLA_VARIETY_KEYS,
+  VARIETY_KEYS,
+} from './words/variety-words';
 
 function isCount({ amount: { quantity = 0, unit }, amountTerms }: Phrase): boolean {
   const isCollective = amountTerms.some(

@@ -4,7 +4,8 @@ import { hasRole, type Term } from './terms';
 export function removeListMarkers(terms: readonly Term[]): Term[] {
   const markers = new Set<Term>();
   for (const [index, term] of terms.entries()) {
-    const isNextOrdinal = term.text === String(markers.size + 1) && /^[.)]$/.test(terms[index + 1]?.text ?? '');
+    const isNextOrdinal =
+      term.text === String(markers.size + 1) && /^[.)]$/.test(terms[index + 1]?.text ?? '');
     if (!isNextOrdinal) continue;
 
     // The number of "huevo: 1. Pan: 2." follows its food, so it starts no list.

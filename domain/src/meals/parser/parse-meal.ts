@@ -12,7 +12,7 @@ import { getTableIndex } from './food-index';
 import type { MatchContext } from './match-name';
 import type { Phrase } from './phrase';
 import { splitPhrases } from './phrases';
-import { convertWholeAmount, resolvePortion } from './portions';
+import { convertWholeAmount, isSinglePiece, resolvePortion } from './portions';
 import { splitSegments } from './segments';
 import type { TypoTolerance } from './spelling';
 import { hasRole } from './terms';
@@ -78,10 +78,21 @@ function listCandidates(text: string, phrase: Phrase, context: MatchContext): Ca
     const food = segment.food && resolveFoodForm(segment.food, amount, words);
     const isNextToAmount =
       segment === measuredSegment && segment === segments.at(phrase.isAmountTrailing ? -1 : 0);
+    // A diminutive loses its plural ending in `words`, so this reads the words as typed.
+    const isSingular =
+      food &&
+      isSinglePiece(
+        food,
+        words.map((word) => ({ ...word, text: text.slice(word.start, word.end).toLowerCase() })),
+      );
     const entry = {
       ...(isNextToAmount ? mergeSpans([foodSpan, ...amountTerms]) : foodSpan),
       foodText: text.slice(foodSpan.start, foodSpan.end),
-      amount: { ...amount, size: amount.size ?? findSize(words) },
+      amount: {
+        ...amount,
+        quantity: amount.quantity ?? (isSingular ? 1 : undefined),
+        size: amount.size ?? findSize(words),
+      },
     };
     return { entry, food, isApproximate, connector: segmentIndex === 0 ? connector : 'and' };
   });
@@ -119,9 +130,13 @@ function recognizeEntry(candidate: Candidate, previous: Candidate | undefined): 
 /** Returns the foods that "with" introduces after the candidate at `index`. */
 function listAccompaniments(candidates: readonly Candidate[], index: number): Candidate[] {
   if (candidates[index + 1]?.connector !== 'with') return [];
+  // The comma of "with chicken, beans and corn" continues the list.
   return takeWhile(
     candidates.slice(index + 1),
-    ({ connector }) => connector === 'with' || connector === 'and',
+    ({ connector }, offset) =>
+      connector === 'with' ||
+      connector === 'and' ||
+      (connector === 'separator' && offset === 1 && candidates[index + 3]?.connector === 'and'),
   );
 }
 
@@ -134,7 +149,8 @@ function findDuplicates(candidates: readonly Candidate[]): { dishes: Candidate[]
     const accompaniments = listAccompaniments(candidates, index);
     if (accompaniments.some(({ food }) => food && isBaseOfDish(dishId, food))) dishes.push(dish);
     const next = candidates[index + 1];
-    if (next?.connector === 'link' && next.food && isBreadOfDish(dish.food, next.food)) ingredients.push(next);
+    if (next?.connector === 'link' && next.food && isBreadOfDish(dish.food, next.food))
+      ingredients.push(next);
     // A stated amount is an extra serving.
     ingredients.push(
       ...accompaniments.filter(
@@ -163,9 +179,11 @@ function getConnector(phrase: Phrase, previous: Phrase | undefined): Phrase['con
 export function parseMeal(text: string, locale: Locale, index = getTableIndex()): ParsedMeal {
   const context = { index, locale };
   const phrases = splitPhrases(analyzeText(text, context, MEAL_TYPO_TOLERANCE));
-  const candidates = phrases.flatMap((phrase, phraseIndex) =>
-    listCandidates(text, { ...phrase, connector: getConnector(phrase, phrases[phraseIndex - 1]) }, context),
-  ).map((candidate, candidateIndex, list) => applySugarNegation(candidate, list[candidateIndex + 1]));
+  const candidates = phrases
+    .flatMap((phrase, phraseIndex) =>
+      listCandidates(text, { ...phrase, connector: getConnector(phrase, phrases[phraseIndex - 1]) }, context),
+    )
+    .map((candidate, candidateIndex, list) => applySugarNegation(candidate, list[candidateIndex + 1]));
   const duplicates = findDuplicates(candidates);
   const meal: ParsedMeal = {
     recognized: [],

@@ -37,9 +37,13 @@ function isPlural({ terms }: Phrase): boolean {
 }
 
 /** Finds the phrase that an amount in a clause of its own measures: the dish of "enchiladas con queso, 3". */
-function findMeasuredPhrase(phrases: readonly Phrase[], { amount = {}, terms }: ClausePart): Phrase | undefined {
-  const [dish, accompaniment] = [phrases.at(-2), phrases.at(-1)];
-  if (!dish || accompaniment?.connector !== 'with' || dish.amount.quantity !== undefined) return accompaniment;
+function findMeasuredPhrase(
+  dish: Phrase | undefined,
+  accompaniment: Phrase | undefined,
+  { amount = {}, terms }: ClausePart,
+): Phrase | undefined {
+  if (!dish || accompaniment?.connector !== 'with' || dish.amount.quantity !== undefined)
+    return accompaniment;
 
   const { unit = 'piece' } = amount;
   const isHalf = terms.some(({ text }) => text === 'mitad' || text === 'half');
@@ -74,7 +78,10 @@ function appendClause(phrases: Phrase[], { connector, parts }: Clause): void {
       continue;
     }
 
-    const phrase = index === 0 ? findMeasuredPhrase(phrases, part) : phrases.at(-1);
+    // The amount of "café sin azúcar 2 tazas" measures the coffee.
+    const lastIndex = phrases.findLastIndex((candidate) => candidate.connector !== 'negation');
+    const lastPhrase = phrases[lastIndex];
+    const phrase = index === 0 ? findMeasuredPhrase(phrases[lastIndex - 1], lastPhrase, part) : lastPhrase;
     const amount = phrase && mergeTrailingAmount(phrase, part, index === 0 ? connector : undefined);
     if (!phrase || !amount) {
       appendPhrase([], part);

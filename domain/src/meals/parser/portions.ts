@@ -14,6 +14,7 @@ import {
 import type { Amount } from './amounts';
 import { MIN_BARE_WEIGHT } from './phrase';
 import { hasRole, type Term } from './terms';
+import { ELIDED_NOUN_KEYS } from './words/variety-words';
 
 /** A serving in one of these units is not one countable thing, as a slice or a can is. */
 const BULK_UNITS: readonly MealUnit[] = ['cup', 'ladle', 'tbsp', 'tsp', 'handful', 'serving'];
@@ -37,6 +38,12 @@ export function convertWholeAmount(amount: Amount, words: readonly Term[]): Amou
     return { ...amount, quantity: quantity * SLICES_PER_MELON, unit: 'slice' };
   const isChicken = ['pollo', 'chicken'].includes(nouns.join(' '));
   return isChicken ? { ...amount, quantity: quantity * SERVINGS_PER_CHICKEN, unit: 'serving' } : amount;
+}
+
+/** True for "quesadilla de pollo", which is one piece although the usual serving has more. */
+export function isSinglePiece({ group, serving }: LoggableFood, words: readonly Term[]): boolean {
+  const hasSingularNoun = words.some(({ key, text }) => ELIDED_NOUN_KEYS.has(key) && !text.endsWith('s'));
+  return group === 'dish' && serving.unit === 'piece' && serving.quantity > 1 && hasSingularNoun;
 }
 
 /** Resolves a number without a unit. Returns undefined for "10 moras" if the weight of one is unknown. */
@@ -81,7 +88,10 @@ export function resolvePortion(
 ): Portion | undefined {
   let portion: Portion | undefined = getServingPortion(food);
   if (unit !== undefined) portion = resolveMeasure(food, quantity ?? 1, unit);
-  else if (quantity !== undefined) portion = isServingCount(food, quantity, size) ? { qty: quantity, unit: 'serving' } : resolveCount(food, quantity);
+  else if (quantity !== undefined)
+    portion = isServingCount(food, quantity, size)
+      ? { qty: quantity, unit: 'serving' }
+      : resolveCount(food, quantity);
   else if (isSmall) portion.qty /= 2;
   if (!portion) return undefined;
 

@@ -138,7 +138,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
         heading: 'Cuánto tiempo lo guardamos',
         paragraphs: [
           'Hasta que tú lo elimines. Al eliminar tu cuenta, tus registros, fotos y publicaciones se borran de nuestro servidor en ese momento y salen de nuestros respaldos en un máximo de 30 días. Solo conservamos identificadores aleatorios de la cuenta, de sus vínculos terminados, de sus publicaciones eliminadas y de sus cambios de contraseña, y por 30 días los de cierres de sesión, invitaciones, bloqueos y decisiones de moderación, para que ningún respaldo los revierta.',
-          'Un peso o entrenamiento importado que borres en Apple Health o Health Connect, o que repita otro registro, deja de verse en la app y se conserva hasta que elimines tu cuenta, para no perder lo que le hayas agregado en otro teléfono. Para borrarlo de inmediato, elimínalo primero en la app.',
+          'Un peso o entrenamiento importado que borres en Salud de Apple o Health Connect, o que repita otro registro, deja de verse en la app y se conserva hasta que elimines tu cuenta, para no perder lo que le hayas agregado en otro teléfono. Para borrarlo de inmediato, elimínalo primero en la app.',
           'Los archivos que exportaste y lo que la app escribió en Salud de Apple o Health Connect se quedan contigo.',
         ],
       },

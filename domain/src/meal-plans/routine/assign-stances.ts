@@ -33,9 +33,13 @@ function findSubjectFoods({ text, cues, index }: Position): FoodCue[] {
   const isPostposed = isReaction
     ? !/^(no )?me |^react|(from|after)$/.test(cue?.text ?? '')
     : POSTPOSED_PATTERN.test(cue?.text ?? '') && !text.startsWith(' to ', cue?.end);
-  if (isPostposed && isFoodCue(cues[index - 1])) return precedingFoods;
+  const { foods: followingFoods, isLimitedToMeal } = findFollowingFoods(cues, index + 1);
+  if (isPostposed && isFoodCue(cues[index - 1])) {
+    // Without punctuation, the noun may also head a list: "dinner cod allergies soy sesame".
+    const headsList = !isReaction && isFoodCue(cues[index + 1]) && !isLimitedToMeal;
+    return headsList ? [...precedingFoods, ...followingFoods] : precedingFoods;
+  }
 
-  const { foods: followingFoods } = findFollowingFoods(cues, index + 1);
   const hasObject =
     followingFoods.length > 0 &&
     !isKind(cues[index + 1], 'and') &&
@@ -50,13 +54,15 @@ function findSubjectFoods({ text, cues, index }: Position): FoodCue[] {
   return findAntecedentFoods(cues, index);
 }
 
+/** True for "café sin azúcar" and "burger no onions", and not for the run-on list of "pizza no tuna papaya". */
+function isOmission(cues: readonly Cue[], index: number): boolean {
+  if (!isFoodCue(cues[index - 1]) || !isFoodCue(cues[index + 1])) return false;
+  return isKind(cues[index], 'without') || (cues[index]?.text === 'no' && !isFoodCue(cues[index + 2]));
+}
+
 function readNegation({ text, cues, index }: Position): Statement {
   const nextCue = cues[index + 1];
-  if (
-    isFoodCue(cues[index - 1]) &&
-    isFoodCue(nextCue) &&
-    /^(sin|without|w\/o|no)$/.test(cues[index]?.text ?? '')
-  ) {
+  if (isOmission(cues, index)) {
     // "Café sin azúcar y pan"
     const foods = takeWhile(
       getCuesFrom(cues, index + 1),
@@ -137,7 +143,7 @@ function isAvoidedByDefault({ isDietName = false, category }: FoodCue, earlierCu
 }
 
 function readEcho({ text, cues, index }: Position, food: FoodCue, stances: Stances): Statement | undefined {
-  const previousFood = getCuesBefore(cues, index).filter(isFoodCue).at(-1);
+  const previousFood = getCuesBefore(cues, index).reverse().find(isFoodCue);
   const stance = previousFood && stances.get(previousFood);
   const isEcho =
     LEADING_ECHO_PATTERN.test(text.slice(previousFood?.end, food.start)) ||

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 import type { Locale } from '../../i18n/locale';
-import { findFoodMentions } from '../../meals/parser/mentions';
+import { findFoodMentions, type FoodMention } from '../../meals/parser/mentions';
 import type { TextSpan } from '../../meals/parser/tokenize';
 import { findCueIndex } from './cue-ranges';
 import { isFoodCue, isKind, scanCues, type Cue, type FoodCue } from './cues';
@@ -28,7 +28,8 @@ function canBeInFoodName(cue: Cue, previousCue: Cue | undefined): boolean {
   // "Dairy free smoothie" may be a diet followed by a food, and the diet matters more.
   if (cue.text === 'free') return previousCue?.text !== 'dairy';
   if (cue.kind === 'word') return !isWarning(cue);
-  return isKind(cue, 'food', 'and', 'with', 'without');
+  if (cue.kind === 'without') return ['sin', 'without', 'w/o'].includes(cue.text);
+  return isKind(cue, 'food', 'and', 'with');
 }
 
 /** Overwrites the other cues with commas, so that the food parser can't take "alergia" for a misspelled "alegría". */
@@ -45,6 +46,14 @@ function maskCues(text: string, cues: readonly Cue[]): string {
   return characters.join('');
 }
 
+/** Ends each mention at its first comma. The meal parser reads on, as in "apples, hard", over any masked cue. */
+function findMentions(maskedText: string, locale: Locale): FoodMention[] {
+  return findFoodMentions(maskedText, locale).map((mention) => {
+    const [name = ''] = maskedText.slice(mention.start, mention.end).split(',');
+    return { ...mention, end: mention.start + name.trimEnd().length };
+  });
+}
+
 /** A guess that touches another food is more likely a remark about it: "vedados los nopales" names no "venado". */
 function demoteGuess(cue: Cue, index: number, cues: readonly Cue[]): Cue {
   const isDemoted =
@@ -57,7 +66,7 @@ function demoteGuess(cue: Cue, index: number, cues: readonly Cue[]): Cue {
 /** Adds the foods of the table that `text` names to its `cues`. */
 export function addFoodCues(text: string, cues: readonly Cue[], locale: Locale): Cue[] {
   const foodCues = new Map<number, FoodCue>();
-  for (const mention of findFoodMentions(maskCues(text, cues), locale)) {
+  for (const mention of findMentions(maskCues(text, cues), locale)) {
     const { start, end } = mention;
     const coveredCues = findOverlappingCues(cues, mention);
     // Only a whole name may absorb a word such as "free" or "sin".

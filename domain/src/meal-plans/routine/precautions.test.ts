@@ -4,6 +4,7 @@ import { findFood } from '../../foods/foods';
 import { buildFoodRestrictions } from '../food-restrictions';
 
 const MEALS = 'Up at 6. Cereal for breakfast, soup for lunch, rice for dinner.';
+const MEATLESS_MEALS = 'Up at 6. Banana for breakfast, rice for lunch, tofu for dinner.';
 
 function readRestrictions(routineText) {
   return buildFoodRestrictions({ routineText, locale: 'es' }, {});
@@ -52,6 +53,9 @@ test.each([
   ['a pronoun in the next sentence', 'Shrimp for dinner. It betrayed us', 'shrimp'],
   ['a heading above its line', `${MEALS}\nBlacklist\nkiwi\nmango`, 'mango'],
   ['a supposition', `${MEALS} I wish I could eat mango`, 'mango'],
+  ['an activity that is a symptom', 'con la leche salgo corriendo', 'whole-milk'],
+  ['another person after it', 'el atún se lo come mi esposo', 'tuna'],
+  ['a word one letter from a known one', 'terminé con el atún', 'tuna'],
   ['another person', 'I cook fish for the kids', 'cod'],
   ["another person's allergy", 'my son is allergic to peanuts', 'peanuts'],
 ])('a food is left out because of %s', (_cause, text, foodId) => {
@@ -63,6 +67,13 @@ test.each([
   ['a meal and one unknown word', 'ceno frijoles maneados', 'pinto-beans'],
   ['an unknown place', 'up at 5, coffee, a banana in the bucket loader, rice', 'banana'],
   ['an unknown food', 'up at 5, coffee, rice, steak and spaetzle', 'steak'],
+  ['a word with swapped letters', 'I eat thier leftover pancakes', 'pancakes'],
+  ['slang for a meal', 'up at 5. chow: eggs, bacon', 'egg'],
+  ['slang for going to bed', 'dinner chicken and broccoli collapse at 10', 'broccoli'],
+  ['the person who cooks it', 'mi jefa hace picadillo', 'picadillo'],
+  ['the place that serves it', 'en la planta dan picadillo', 'picadillo'],
+  ['a verb in the third person', 'Se despierta a las 7. Toma atole y come papaya', 'papaya'],
+  ['a lifted diet', 'ya no soy vegetariana, volví a comer carne', 'steak'],
   ['a skipped meal', 'como picadillo y arroz y no ceno', 'white-rice'],
   [
     'praise and the refusal of another food',
@@ -102,7 +113,7 @@ test.each([
 });
 
 test("an allergy to something unknown leaves out the allergens that the user doesn't name", () => {
-  const { precautions } = readRestrictions('Eggs, yogurt and pasta for lunch. Allergic to mudbugs');
+  const { precautions } = readRestrictions('Eggs, yogurt, steak and pasta for lunch. Allergic to mudbugs');
   expect(listLabels(precautions)).toEqual(['Fish', 'Shellfish', 'Peanut', 'Tree nuts', 'Soy', 'Sesame']);
 });
 
@@ -124,5 +135,31 @@ test("an unclear remark doesn't leave out all vegetables", () => {
 });
 
 test('an introduction is no heading of refusals', () => {
-  expect(readRestrictions('Soy contadora. Avena. Pollo.').precautions).toEqual([]);
+  expect(readRestrictions('Soy apicultora. Avena. Pollo.').precautions).toEqual([]);
+});
+
+test.each(['Pure veg family', 'We keep ital', 'somos veggie'])('"%s" is a diet without meat', (text) => {
+  expect(isAllowed(text, 'chicken-breast')).toBe(false);
+});
+
+test('meatless meals beside an unknown statement leave out meat and seafood', () => {
+  const { precautions } = readRestrictions(`We follow ahimsa. ${MEATLESS_MEALS}`);
+  expect(listLabels(precautions)).toEqual(['Pork', 'Beef', 'Poultry', 'Fish', 'Shellfish']);
+});
+
+test.each([
+  ['no unknown statement', MEATLESS_MEALS],
+  ['a meal with meat', `We follow ahimsa. ${MEATLESS_MEALS} Chicken on Sundays.`],
+  ['a known diet', `Pescatarian beekeeper. ${MEATLESS_MEALS}`],
+])('a routine with %s suggests no meatless diet', (_content, text) => {
+  expect(readRestrictions(text).precautions).toEqual([]);
+});
+
+test('the variety of a food that follows an allergy is no allergy', () => {
+  const { avoidances } = readRestrictions('Alergia al kiwi, tortilla solo de maíz');
+  expect(listLabels(avoidances)).toEqual(['Kiwi']);
+});
+
+test('a food that is limited to another variety stays refused', () => {
+  expect(isAllowed('no como kiwi, leche solo de almendra', 'whole-milk')).toBe(false);
 });

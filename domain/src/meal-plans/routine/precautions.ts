@@ -12,7 +12,12 @@ import { isFoodCue, type Cue, type FoodCue } from './cues';
 import { listAcceptedTags, MEAT_TAGS } from './eaten-foods';
 import { splitSentences } from './sentences';
 import type { Stances } from './stance';
-import { findRefusedWords, findUnresolvedRefusals, limitsAnimals } from './unresolved-restrictions';
+import {
+  findRefusedWords,
+  findUnresolvedRefusals,
+  hasUnknownStatement,
+  limitsAnimals,
+} from './unresolved-restrictions';
 import { isAllergySign, isUnknownWord, isWarning } from './word-classes';
 import { FOOD_CATEGORIES } from './words/food-categories';
 
@@ -29,6 +34,8 @@ interface Reading {
 /** A word in a refusal is probably a food, so shorter words are corrected than elsewhere. */
 const REFUSAL_TYPO_TOLERANCE: TypoTolerance = [4, 8];
 const MIN_CLIPPING_LENGTH = 6;
+/** Fewer foods don't describe the main meals, so the lack of meat among them shows nothing. */
+const MIN_MEATLESS_FOOD_COUNT = 3;
 const ANIMAL_TAGS: readonly FoodTag[] = [...MEAT_TAGS, 'fish', 'shellfish'];
 
 function avoidTag(tag: FoodTag): Avoidance[] {
@@ -57,8 +64,21 @@ function avoidWord(word: Cue, { eatenFoods, locale }: Reading): Avoidance | unde
   return buildAvoidance({ ...word, kind: 'food', mention }, false, eatenFoods);
 }
 
+/** True if the user names no meat or seafood, and says something that may be the unknown name of a diet. */
+function suggestsMeatlessDiet({ cues, eatenCues, eatenFoods }: Reading): boolean {
+  const eatenTags = eatenCues.flatMap(({ mention, category }) => mention?.food.tags ?? category?.tags ?? []);
+  const dietFlags = cues.flatMap((cue) => (cue.kind === 'diet' ? cue.flags : []));
+  return (
+    eatenFoods.length >= MIN_MEATLESS_FOOD_COUNT &&
+    !eatenTags.some((tag) => tag === 'redMeat' || ANIMAL_TAGS.includes(tag)) &&
+    !dietFlags.some((flag) => ['vegan', 'vegetarian', 'pescatarian'].includes(flag)) &&
+    hasUnknownStatement(cues)
+  );
+}
+
 /** Returns the allergens and meats that a refusal in unknown words may extend to. */
-function listSuspectedTags({ text, cues, stances }: Reading, unclearCues: readonly FoodCue[]): FoodTag[] {
+function listSuspectedTags(reading: Reading, unclearCues: readonly FoodCue[]): FoodTag[] {
+  const { text, cues, stances } = reading;
   const refusedCues = splitSentences(text, cues)
     .filter((sentence) => sentence.cues.some((cue) => isUnknownWord(cue) && !isWarning(cue)))
     .flatMap((sentence) => sentence.cues.filter(isFoodCue))
@@ -70,7 +90,7 @@ function listSuspectedTags({ text, cues, stances }: Reading, unclearCues: readon
     ...findUnresolvedRefusals(text, cues, stances).flatMap((cue) =>
       isAllergySign(cue) ? ALLERGIES : ANIMAL_TAGS,
     ),
-    ...(limitsAnimals(text, cues) ? ANIMAL_TAGS : []),
+    ...(limitsAnimals(text, cues) || suggestsMeatlessDiet(reading) ? ANIMAL_TAGS : []),
   ]);
 }
 

@@ -21,6 +21,8 @@ test.each([
   ['me levanto a medio día', '12:00'],
   ['I work 7p-7a, up around 3', '15:00'],
   ['work graveyard sleep till 3pm', '15:00'],
+  ['bartender so my morning is 1pm', '13:00'],
+  ['my morning is 2 eggs', '07:07'],
   ['wake up 620', '06:20'],
   ['get up at ten past six', '06:10'],
   ['I get up for work at 4', '04:00'],

@@ -78,3 +78,38 @@ test('a refused list of the maximum length includes its last food', () => {
 test('a list of dealbreakers is refused', () => {
   expect(isRefused('deal breakers: eggs, tuna', 'tuna')).toBe(true);
 });
+
+test.each([
+  'I prefer anything to oatmeal',
+  "I'd eat anything before oatmeal",
+  'prefiero cualquier cosa a la avena',
+  'la avena es lo último que como',
+  'oatmeal has to go',
+  'oatmeal is too much',
+  'I eat around the oatmeal',
+])('harmless words make a refusal in "%s"', (text) => {
+  expect(isRefused(text, 'oatmeal')).toBe(true);
+});
+
+test.each([
+  'I prefer eggs to oatmeal',
+  'eggs instead of oatmeal',
+  'como huevo en vez de avena',
+  'prefiero el huevo a la avena',
+])('a comparison refuses only its second food in "%s"', (text) => {
+  expect([isRefused(text, 'egg'), isRefused(text, 'oatmeal')]).toEqual([false, true]);
+});
+
+test.each([
+  'rice for dinner papaya and apples make my mouth itch',
+  'dinner baked cod allergies kiwi papaya',
+  'pizza quesadillas cosas q no atún papaya',
+  'tacos en la noche papaya nopales y berenjena nel',
+  'tacos en la noche papaya champis y berenjena nel',
+])('a refused list without punctuation is whole in "%s"', (text) => {
+  expect(isRefused(text, 'papaya')).toBe(true);
+});
+
+test("a food doesn't take an adjective from the refusal in the next sentence", () => {
+  expect(isRefused('I eat apples. Hard no on yogurt, avocado and kiwi', 'avocado')).toBe(true);
+});

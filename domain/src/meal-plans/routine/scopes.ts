@@ -1,9 +1,11 @@
+import { foldText } from '../../input/fold-text';
 import { findCueIndex, getCuesBefore, getCuesFrom } from './cue-ranges';
 import { isFoodCue, isKind, type Cue, type FoodCue } from './cues';
 
 /** A longer run of plain words is another subject. */
 const MAX_WORD_RUN_LENGTH = 3;
 
+const EXCLUSIVE_ADVERBS = ['solo', 'solamente', 'nomas', 'nada mas', 'pura', 'puras'];
 const DEFINITE_ARTICLE_PATTERN = /\b(el|al|la|los|las) $/;
 
 /** True for the liver of "el hígado no me gusta ni el pescado", and not for the bread of "ceno pan no me gusta…". */
@@ -47,6 +49,14 @@ function isTrailingMarker(cues: readonly Cue[], index: number): boolean {
   );
 }
 
+/** True for the "solo" of "tortilla solo de maíz", which limits a food to the variety that its name already means. */
+function confirmsVariety(cues: readonly Cue[], index: number): boolean {
+  const [food, adverb, variety] = [cues[index - 1], cues[index], cues[index + 1]];
+  if (!isFoodCue(food) || !isFoodCue(variety) || !EXCLUSIVE_ADVERBS.includes(adverb?.text ?? ''))
+    return false;
+  return foldText(food.mention?.food.name.es ?? '').endsWith(` de ${variety.text}`);
+}
+
 export interface Scope {
   foods: FoodCue[];
   /** True for "no como tortillas en la noche". */
@@ -70,10 +80,11 @@ export function findFollowingFoods(cues: readonly Cue[], startIndex: number): Sc
     return { foods, isLimitedToMeal: endsInMeal && !isSplit };
   }
 
+  const isLastPartEaten = endsInMeal || (parts.at(-1)?.length === 1 && confirmsVariety(cues, endIndex));
   const mealPartIndex = parts.findIndex(
     (part, index) =>
       index > 0 &&
-      ((endsInMeal && index === parts.length - 1) ||
+      ((isLastPartEaten && index === parts.length - 1) ||
         part.some(
           (cue, cueIndex) => cue.kind === 'time' || (cue.kind === 'with' && isFoodCue(part[cueIndex - 1])),
         )),
@@ -83,6 +94,15 @@ export function findFollowingFoods(cues: readonly Cue[], startIndex: number): Sc
   if (mealPartIndex !== -1 && closingPartIndex !== -1) partCount = Math.min(partCount, closingPartIndex + 1);
   if (firstPart.length === 0) partCount = 0;
   return { foods: parts.slice(0, partCount).flat().filter(isFoodCue), isLimitedToMeal: false };
+}
+
+/** True if the food after `index` belongs to the cue at `index`, even in a text without punctuation. */
+function introducesFood(cues: readonly Cue[], index: number): boolean {
+  const cue = cues[index];
+  if (cue?.kind === 'meal') return cue.position !== 'after';
+  // A name of several words may be two foods that lack their period: "con ensalada betabel y camote no".
+  if (cue?.kind === 'with') return !cues[index + 1]?.text.includes(' ');
+  return isKind(cue, 'negator', 'allergy', 'aversion');
 }
 
 /**
@@ -106,7 +126,7 @@ export function findPrecedingFoods(allCues: readonly Cue[], endIndex: number): F
   if (firstIndex === lastIndex) return cues.slice(lastIndex).filter(isFoodCue);
   if (!startsClause()) {
     const isObject =
-      isKind(cues[firstIndex - 1], 'meal', 'with', 'negator', 'allergy', 'aversion') ||
+      introducesFood(cues, firstIndex - 1) ||
       (isKind(cues[firstIndex - 1], 'eating') && !isKind(allCues[endIndex], 'allergy'));
     return cues.slice(firstIndex + (isObject ? 1 : 0)).filter(isFoodCue);
   }

@@ -22,6 +22,10 @@ function countFoods(cues: readonly Cue[]): number {
   return cues.filter(isFoodCue).length;
 }
 
+function isAffirmative(cues: readonly Cue[]): boolean {
+  return !cues.some((cue) => isKind(cue, ...NEGATIVE_KINDS));
+}
+
 /** True after final punctuation, and where a text without any moves on: "… wake at 6", "… for dinner peaches". */
 function startsSentence(cues: readonly Cue[], index: number): boolean {
   const [previousCue, cue, nextCue] = [cues[index - 1], cues[index], cues[index + 1]];
@@ -43,13 +47,11 @@ export function splitSentences(text: string, cues: readonly Cue[]): Sentence[] {
     })
     .filter((sentence) => sentence.cues.length > 0);
 
-  const affirmations = sentences.filter(
-    (sentence) => !sentence.cues.some((cue) => isKind(cue, ...NEGATIVE_KINDS)),
-  );
+  const affirmations = sentences.filter((sentence) => isAffirmative(sentence.cues));
   const affirmedFoodCount = countFoods(affirmations.flatMap((sentence) => sentence.cues));
   return sentences.map((sentence) => {
     const foodCount = countFoods(sentence.cues);
-    const otherFoodCount = affirmedFoodCount - (affirmations.includes(sentence) ? foodCount : 0);
+    const otherFoodCount = affirmedFoodCount - (isAffirmative(sentence.cues) ? foodCount : 0);
     const isMainList = foodCount >= MIN_MAIN_LIST_LENGTH && foodCount > 2 * otherFoodCount;
     return { ...sentence, isAside: !isMainList && !sentence.cues.some(isScheduleCue) };
   });

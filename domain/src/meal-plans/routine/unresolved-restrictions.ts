@@ -71,3 +71,13 @@ export function limitsAnimals(text: string, cues: readonly Cue[]): boolean {
       !sentence.cues.some((cue) => isScheduleCue(cue) || isWarning(cue)),
   );
 }
+
+/** True if a clause has an unknown word and no food, so that it may name a diet: "we follow ahimsa". */
+export function hasUnknownStatement(cues: readonly Cue[]): boolean {
+  const clauses: Cue[][] = [[]];
+  for (const cue of cues) {
+    if (isKind(cue, 'sentenceEnd', 'comma') || isScheduleCue(cue)) clauses.push([]);
+    else clauses.at(-1)?.push(cue);
+  }
+  return clauses.some((clause) => !clause.some(isFoodCue) && clause.some(isUnknownWord));
+}

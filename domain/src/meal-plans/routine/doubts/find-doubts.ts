@@ -6,7 +6,7 @@ import type { Stances } from '../stance';
 import type { Doubt } from './doubt';
 import { isNextToMarker } from './food-contexts';
 import { readMentionDoubts, type Mention } from './mention-doubts';
-import { readHeadingDoubt, readNextSentenceDoubt } from './neighbor-doubts';
+import { readHeadingDoubts, readNextSentenceDoubt } from './neighbor-doubts';
 
 const PREPOSITION_PATTERN = /^ (?:en|del?|entre|desde|in|at|on|from|between|during) /;
 
@@ -34,13 +34,13 @@ export function findDoubts(text: string, cues: readonly Cue[], stances: Stances)
   }
 
   const sentences = splitSentences(text, cues);
-  return sentences
+  const sentenceDoubts = sentences
     .flatMap((sentence, sentenceIndex) => [
-      readHeadingDoubt(sentence, sentences),
       readNextSentenceDoubt(sentence, sentences[sentenceIndex + 1]),
       ...sentence.cues.flatMap((cue, index) =>
         isFoodCue(cue) ? readMentionDoubts(buildMention(sentence, index, cue), stances) : [],
       ),
     ])
     .filter((doubt) => doubt !== undefined);
+  return [...readHeadingDoubts(sentences), ...sentenceDoubts];
 }

@@ -1,6 +1,6 @@
 import { dropWhile, takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { getCuesBefore, getCuesFrom } from '../cue-ranges';
-import { isKind, type Cue, type FoodCue } from '../cues';
+import { isFoodCue, isKind, type Cue, type FoodCue } from '../cues';
 import { findFollowingFoods, findPrecedingFoods } from '../scopes';
 import type { Sentence } from '../sentences';
 import { isRefused, type Stances } from '../stance';
@@ -68,6 +68,24 @@ function readRefusedListDoubt(
   );
 }
 
+/** Without commas, a refused list may start before its last two foods: "calabacitas nopales y berenjena no". */
+function readRunOnListDoubt(
+  { sentence: { cues }, index, food }: Mention,
+  stances: Stances,
+): Doubt | undefined {
+  const [item, conjunction, lastItem] = cues.slice(index + 1, index + 4);
+  // An article between the foods starts another clause: "ceno pan la col y el apio no".
+  const isAdjacent = item?.start === food.end + 1;
+  const precedesRefusedPair =
+    isAdjacent &&
+    (isFoodCue(item) ? isRefused(item, stances) : isUnknownWord(item)) &&
+    isKind(conjunction, 'and') &&
+    isFoodCue(lastItem) &&
+    isRefused(lastItem, stances);
+  if (!precedesRefusedPair) return undefined;
+  return buildDoubt(takeRightWhile(getCuesBefore(cues, index + 1), isFoodCue), []);
+}
+
 /** True for a cue that moves on from a food to the rest of the day, or to where and why it is eaten. */
 function endsPredicate(cue: Cue): boolean {
   if (cue.kind === 'time') return cue.clockTime.isExplicit;
@@ -116,6 +134,7 @@ export function readMentionDoubts(mention: Mention, stances: Stances): (Doubt | 
     isRefused(food, stances)
       ? readRefusedListDoubt(mention, leadingCues, stances)
       : readLeadingDoubt(mention, leadingCues),
+    readRunOnListDoubt(mention, stances),
     readTrailingDoubt(mention, getTrailingCues(sentence, index, stances)),
   ];
 }

@@ -22,17 +22,24 @@ function isBareList({ cues, isAside }: Sentence): boolean {
 }
 
 /** Reads "My nemesis? Cilantro", and each line of a list under a heading. */
-export function readHeadingDoubt(sentence: Sentence, sentences: readonly Sentence[]): Doubt | undefined {
-  if (!isBareList(sentence)) return undefined;
-  const heading = dropRightWhile(sentences.slice(0, sentences.indexOf(sentence)), isBareList).at(-1);
-  if (!heading || !lacksSubject(heading) || !heading.cues.some(isUnexplained)) return undefined;
+export function readHeadingDoubts(sentences: readonly Sentence[]): Doubt[] {
+  const hasOnlyBareLists = sentences.every(
+    (sentence) => isBareList(sentence) || !sentence.cues.some(isFoodCue),
+  );
 
-  // In "Soy contadora. Avena. Pollo.", the lists are all the meals that the text has.
-  const isIntroduction =
-    heading.text.endsWith('.') &&
-    !heading.cues.some(isWarning) &&
-    sentences.every((other) => isBareList(other) || !other.cues.some(isFoodCue));
-  return isIntroduction ? undefined : buildDoubt(sentence.cues, heading.cues);
+  function isHeading(sentence: Sentence): boolean {
+    // In "Soy apicultora. Avena. Pollo.", the lists are all the meals that the text has.
+    const isIntroduction = hasOnlyBareLists && sentence.text.endsWith('.') && !sentence.cues.some(isWarning);
+    return !isIntroduction && lacksSubject(sentence) && sentence.cues.some(isUnexplained);
+  }
+
+  const doubts: Doubt[] = [];
+  let heading: Sentence | undefined;
+  for (const sentence of sentences) {
+    if (!isBareList(sentence)) heading = isHeading(sentence) ? sentence : undefined;
+    else if (heading) doubts.push(buildDoubt(sentence.cues, heading.cues));
+  }
+  return doubts;
 }
 
 /** Reads "Mushrooms? Don't get me started" and "I had shrimp for dinner. It made me sick". */

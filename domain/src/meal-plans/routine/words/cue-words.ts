@@ -5,7 +5,7 @@ const ALLERGY = '(?:h?[ae]l+[eu]r[gj]|al+re?[gj]i|al+e[gj][iy]|al+egric)\\w*';
 const OTHER_ALLERGEN =
   'pol+en|penicil+ina?|aspirina?|sulfas?|latex|polvo|dust|gatos|cats|perros|dogs|abejas|bees';
 const RELATIVE = `(?:hij|herman|espos|novi|suegr|niet|nin|abuel|amig|companer)[oa]s?|marido|senora|roomie|pareja|mama|papa|madre|padre|bebe|familia|sons?|daughters?|kids?|child|toddler|baby|husband|hubby|wife|partner|(?:boy|girl)?friend|mom|dad|mother|father|sister|brother|roommate|coworkers?|family`;
-const THIRD_PERSON_VERB = `is|are|has|have|hates?|doesnt|dont|cant|cannot|wont|eats?|loves?|likes?|es|son|estan?|tienen?|salio|(?:no )?(?:les?|comen?|toman?|pueden?|soportan?|toleran?)|odian?`;
+const THIRD_PERSON_VERB = `is|are|has|have|hates?|doesnt|dont|cant|cannot|wont|eats?|loves?|likes?|es|son|estan?|tienen?|salio|(?:no )?(?:les?|comen?|toman?|desayunan?|almuerzan?|cenan?|pueden?|soportan?|toleran?)|odian?`;
 const DIET_STATE =
   '(?:veg[ae]\\w+|pregnant|embarazada|celiac[oa]?|breast ?feeding|nursing|amamantando|lactando|dando pecho)';
 const WHOLESOME_FOOD = '(?:verduras?|frutas?|vegetales|veggies|vegetables|fruits?|greens|proteina?)';
@@ -28,7 +28,9 @@ export const CUE_WORDS = {
     (?:cant|cannot) (?:stand|stomach|tolerate|handle|digest), sensitiv\\w+, aversions?, used to (?:eat|drink|have|love|like|enjoy),
     skip\\w*, me (?:salto|brinco), hart[oae], me (?:aburri?|fastidi|enfad|cans)[oea]?n?, (?:le baj\\w+|bajarle) al?,
     (?<!como |ceno |desayuno |comer )fuera(?! de\\b), (?:gotta|to|must) watch,
-    (?:reduc|reduj|limit)\\w+, (?:tengo|have) (?:problemas?|problems?|trouble|issues) (?:con|with), (?:eat|drink|eating) less, cut(?:ting)? down on`,
+    (?:reduc|reduj|limit)\\w+, (?:tengo|have) (?:problemas?|problems?|trouble|issues) (?:con|with), (?:eat|drink|eating) less, cut(?:ting)? down on,
+    (?<=\\b(?:prefer|take|pick|choose|eat|have) (?:\\w+ )?)anything(?: else)? (?:to|over|before), (?:pick|eat|work) around(?= the),
+    prefiero (?:cualquier (?:otra )?cosa|lo que sea|todo) (?:al?|que|antes que)`,
   /** Usually follows its foods. */
   allergicReaction: `me (?:saca|da|causa|provoca|sale|hace)n? (?:\\w+ )?(?:ronchas?|${ALLERGY}|comezon|urticaria|reaccion|salpullido),
     me (?:enroncha|intoxica|hincha)n?, me (?:enroncho|intoxico|hincho), (?:se )?me cierran? la garganta,
@@ -47,7 +49,8 @@ export const CUE_WORDS = {
     (?:doesnt|dont|does not|do not) (?:agree with me|sit well|sit right), (?:is |are )?(?:gross|disgusting|nasty), yuck, ew+,
     (?:is|are) (?:out|a no|a hard no|off limits|off the table|not (?:for me|my thing|ok|okay|allowed)), (?:isnt|arent) (?:for me|my thing),
     (?:get|got|feel) (?:\\w+ly )?(?:sick|ill|bloated|nauseous)(?: from| after)?, me (?:enfermo|inflamo|pongo mal)(?: con)?, vomito,
-    (?:is|are) (?:bad|a problem) for me, no es lo mio,
+    (?:is|are) (?:bad|a problem) for me, no es lo mio, (?:is|are) (?:too much|for the birds), (?:es|son) lo ultimo que,
+    (?:can|ha(?:s|ve) to|needs? to|gotta|must) go(?= ?(?:[.;!\\n\\x2c]|$)), go(?:es)? (?:straight|right) through, yeah right,
     no thanks, no gracias, (?:hard )?pass, never again, nunca mas,
     nope, nah, (?:big )?no[ -]no, no way, nel, paso(?= ?(?:[.;\\n\\x2c]|$)), (?<=[a-z][ -])(?<!\\b(?:its|is|are|for|and|get|the|a) )free(?! range| time),
     (?<=\\bde (?:las? )?carnes?\\W+)(?:solo|solamente|nomas|nada mas|pur[oa])`,
@@ -67,9 +70,10 @@ export const CUE_WORDS = {
     sin(?= (?:\\w+ ){1,2}no (?:soy|es|hay|puedo|funciono|arranco|vivo|sirvo|despierto|carburo)), no hay dia que no \\w+, no (?:puedo|quiero|pienso) dejar, no dejo, no me quiten?s?,
     (?:no|nunca|not|never|aint|cant|cannot|dont)(?: \\w+){1,4} (?:sin|without), (?:cant|wont|not) (?:give|giving) up, nothing but, nothing beats,
     (?:cant|never) (?:stop (?:eating|drinking)|say no to|resist|get enough|get (?:sick|tired) of), no way (?:im |i am )?giving up, no me (?:canso|aburro|harto) del?,
-    me muero por, dont take (?:away )?my, likes(?=:),
+    volvi a (?:comer|tomar), back to eating, me muero por, dont take (?:away )?my, likes(?=:),
     (?:never|dont) (?:skip|miss), (?:no|nunca) me salto`,
-  without: 'sin, without, w/o, hold the, minus',
+  without: `sin, without, w/o, hold the, minus, instead of, in (?:place|lieu) of, rather than, en (?:vez|lugar) del?,
+    (?<=\\bprefer (?!to |not )(?:\\w+ ){1,2})(?:to|over(?! easy| medium| hard)), (?<=\\bprefiero (?:el|l[oa]s?) \\w+ )(?:al|a l[oa]s?|que)`,
   /** Looks like one of the above, or like a food, and is neither. */
   neutral: `(?:no (?:tengo|soy)|sin|ninguna|cero|no|not|dont have(?: any)?) (?:ninguna |food |known )?${ALLERGY}(?: a nada| to anything)?,
     ${ALLERGY}\\W+(?:ninguna|none), (?:not|no soy) (?:lactose intolerant|intolerante a la lactosa), (?:seasonal|${OTHER_ALLERGEN}) ${ALLERGY},
@@ -99,11 +103,13 @@ export const CUE_WORDS = {
   wake: `(?:levant|lebant|despiert|despert|dispiert)(?:o|e|arme|ar|amos|andome|ad[oa]|a)(?! (?:pesas|a (?:mis?|los) )), me paro, madrugo, amanezco,
     de pie, arriba, abro (?:el|los) ojos?, (?:mi dia|day) (?:empieza|comienza|inicia|starts|begins), (?:empiezo|inicio|start) (?:mi|el|my) d[ia][ay],
     (?:wake|woke|waking)(?:[ -]?up)?(?! (?:up )?(?:the|my) (?:kids|son|daughter))(?: time)?, wakes? me, gets? me up, awake, (?:roll )?out of bed, rise,
+    (?:my morning|mi manana) (?:is|starts|begins|es|empieza|comienza)(?= (?:at |around |like |(?:como )?a las? )?(?:[\\d:]+ ?[ap]m|\\d+:|noon)| (?:at|around|a las?) ),
     feet (?:on|hit) the floor, sleep (?:in )?(?:until|till?), duermo hasta, salgo de la cama,
     (?<!(?:pick|picking|clean|set|warm|end|ends|ended|wound|blows|swells|puffs|flares|acts|wrap|meet|heat|show|stay|kids|them|him|her|me|give|gave|given|throw|threw|grew|growing|swell|puff|blow|fed|it) )up(?! (?:until|till?|to)\\b)`,
   alarm: 'alarma?, despertador',
   workdays: 'entre semana, weekdays?, work ?days?',
-  sleep: 'duermo, acuesto, dormir(?:me)?, sleep, asleep, bed(?:time)?, crash',
+  sleep: `duermo, acuesto, dormir(?:me)?, caigo rendid[oa], sleep, asleep, bed(?:time)?, crash, hit the (?:hay|sack),
+    (?:collapse|lights out)(?= (?:at|by|around) \\d)`,
   activity: `entro, salgo, llego, regreso, me voy, entreno, corro, camino, shift, leave, home, lift, run, workout, commute,
     (?<!up for |up for the |para ir al |para ir a la |para el )(?:trabajo|gym|gimnasio|escuela|clases?(?! de)|work|class|school)`,
   nightShift: `(?:trabajo|chambeo|turnos?|guardias?|horario|jornada) (?:es )?(?:de |en la |por las? |toda la |de la )?(?:noches?|nocturn[oa]s?),

@@ -2,7 +2,7 @@ import type { DietFlag } from '../../../profile/records';
 
 /** Matches `adjective` unless it describes one food, as in "vegan cheese" and "pizza vegetariana". */
 function buildDietAdjective(adjective: string): string {
-  return `(?<!(?:hamburguesa|queso|pizza|burrito|mayonesa|leche|proteina)s? )${adjective}(?! (?:cheese|burger|mayo|milk|protein|chili|pizza|burrito)), (?:im|am) ${adjective}`;
+  return `(?<!(?:hamburguesa|queso|pizza|burrito|mayonesa|leche|proteina)s? |\\bni el )${adjective}(?! (?:cheese|burger|mayo|milk|protein|chili|pizza|burrito)), (?:im|am) ${adjective}`;
 }
 
 /** Words that set flags by themselves, in the notation of `CUE_WORDS`. */
@@ -10,9 +10,11 @@ export const DIET_WORDS: [words: string, flags: DietFlag[]][] = [
   [buildDietAdjective('(?:[vb]egan[oa]?s?|plant[ -]based|(?:a base de|basada en) plantas)'), ['vegan']],
   [buildDietAdjective('(?:ovo|lacto)*[vb]e[gj][ei]t[ae]r[ie]an[oa]?s?'), ['vegetarian']],
   [
-    'meatless(?! mondays?), herbivor[eoa], (?:im|am|soy|went|been) veg(?:gie)?, veg(?:gie)? (?:since|desde), jain',
+    `meatless(?! mondays?), herbivor[eoa]s?, (?:im|am|are|were|soy|somos|went|been|pure|strict|strictly|fully|lacto|ovo) veg(?:gie|go|etas?)?,
+    (?<!non[ -])veg(?:gie)? (?:since|desde|family|household|diet), eggetarian, lacto[ -]ovo, ovo[ -]lacto, jain, sattvic, vaishnava?, hare krishna`,
     ['vegetarian'],
   ],
+  ['ital, wfpb, crudivegan[oa]s?, fruitarian, frugivor[eoa]s?, veganismo?', ['vegan']],
   ['pesc[aeio]\\w*arian[oa]?s?', ['pescatarian']],
   ['halal, haram, muslim, musulmana?', ['noPork']],
   ['[kc][oa]sher, kashrut, adventista?s?, jewish, soy judi[oa]', ['noPork', 'shellfish']],

@@ -9,8 +9,8 @@ export interface MealMarker {
 
 /** In the notation of `CUE_WORDS`. */
 export const MEAL_WORDS: [words: string, position: MealMarker['position'], meals: MealMarker['meals']][] = [
-  ['de[sz]a(?:y|ll)un(?:o|amos|ar|e)', 'verb', ['breakfast']],
-  ['almuer[zs]o, almor[zs](?:amos|ar)', 'verb', ['lunch', 'breakfast']],
+  ['de[sz]a(?:y|ll)un(?:o|amos|ar|e), (?<!\\bl[oa]s? )desayuna', 'verb', ['breakfast']],
+  ['almuer[zs]o, (?<!\\bl[oa]s? )almuerza, almor[zs](?:amos|ar)', 'verb', ['lunch', 'breakfast']],
   ['[cs]en(?:o|amos|ar)', 'verb', ['dinner']],
   ['meriendo, merendar', 'verb', ['dinner', 'snack']],
   ['(?:de|en el|para el|para) desayun(?:o|ar), (?:en|por|x) las? mananas?', 'before', ['breakfast']],

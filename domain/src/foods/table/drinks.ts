@@ -41,7 +41,7 @@ fruit-soda | Refresco de sabor; refresco de limón; refresco de naranja; refresc
 ginger-ale | Refresco de jengibre | Ginger ale | 3 LD | 1 can=372 glass=248 | - | fndds 92410610 34 0 8.76 0
 root-beer | Refresco de raíz | Root beer | 3 LD US | 1 can=372 glass=248 | - | fndds 92410710 41 0 10.6 0
 lemonade | Limonada; agua de limón | Lemonade | 2 LDS | 1 glass=248 cup=248 | - | fndds 92510955 46 0 12.08 0
-fruit-punch | Bebida de frutas | Fruit punch; juice box; fruit drink | 2 BS | 1 glass=248 cup=248 | - | fndds 92510610 10 0 2.5 0
+fruit-punch | Bebida de frutas | Fruit punch; juice box; fruit drink | 2 BS | 1 glass=248 cup=248 | - | fndds 92530610 46 0.13 11.35 0.11
 powdered-drink | Agua de sobre | Powdered drink | 3 BS | 1 glass=248 cup=248 | - | fndds 92541010 25 0 6.55 0.07
 sports-drink | Bebida deportiva | Sports drink | 2 S | 1 bottle=600 glass=248 | - | fndds 95321000 26 0 6.43 0
 electrolyte-drink | Suero; electrolitos | Electrolyte drink; electrolytes | 2 S | 1 bottle=625 glass=248 | - | fndds 95330100 10 0 2.45 0
@@ -89,7 +89,7 @@ collagen | Colágeno | Collagen; collagen peptides | 3 BS | 1 scoop=10 | fish be
   {
     group: 'alcohol',
     rows: `
-beer | Cerveza; chela; cerveza clara; cerveza oscura | Beer | 2 - | 1 can=360 bottle=360 glass=360 cup=240 | gluten alcohol | fndds 93101000 43 0.46 3.55 0
+beer | Cerveza; chela; caguama; cerveza clara; cerveza oscura | Beer | 2 - | 1 can=360 bottle=360 glass=360 cup=240 | gluten alcohol | fndds 93101000 43 0.46 3.55 0
 light-beer | Cerveza light | Light beer | 2 - | 1 can=360 bottle=360 glass=360 cup=240 | gluten alcohol | fndds 93102000 29 0.24 1.64 0
 craft-beer | Cerveza artesanal | Craft beer; IPA | 3 - | 1 can=360 bottle=360 glass=360 cup=240 | wheat gluten alcohol | fndds 93102300 58 0.9 0.27 0
 michelada | Michelada; chelada | Michelada | 2 - | 1 glass=400 cup=240 | fish shellfish gluten soy alcohol | fndds 93301113 33 0.66 4.05 0.15

@@ -191,6 +191,7 @@ rice-ball | Onigiri | Rice ball | 3 LD | 2 piece=112 | - | recipe sticky-rice=90
 dumplings | Dumplings | Dumplings; dim sum | 2 LD | 5 piece=25 | egg shellfish wheat gluten soy sesame pork redMeat | fndds 58112510 113 6.9 11.07 4.6
 gyoza | Gyozas | Gyoza; potstickers; wontons | 3 LD | 5 piece=25 | egg shellfish wheat gluten soy sesame pork redMeat | fndds 58111110 192 8.76 14.05 11.13
 bao-bun | Bao | Bao bun; steamed bun | 3 LD | 2 piece=100 | milk lactose shellfish wheat gluten soy sesame pork redMeat | fndds 58123110 273 11.17 39.78 7.58
+chicken-and-waffles | Pollo frito con waffles | Chicken and waffles | 3 BL US | 1 plate=275 | - | recipe fried-chicken=150 waffle=125
 pierogi | Pierogi | Pierogi | 3 LD US | 4 piece=40 | milk lactose egg wheat gluten | fndds 58121610 195 5.26 29.64 6.14
 pupusa | Pupusa | Pupusa | 3 LD US | 2 piece=100 | milk lactose pork redMeat | fndds 58105100 256 11.72 22.39 13.25
 arepa | Arepa | Arepa | 3 LD | 1 piece=98 | milk lactose | sr28 36415 219 5.48 37.14 5.38

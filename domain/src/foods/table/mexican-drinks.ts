@@ -6,8 +6,8 @@ export const MEXICAN_DRINKS: FoodSection[] = [
     rows: `
 agua-de-jamaica-sin-azucar | Agua de jamaica sin azúcar; té de jamaica | Hibiscus tea | 2 LDS MX | 1 glass=300 cup=240 | - | fndds 92306090 0 0 0 0
 agua-de-jamaica | Agua de jamaica; jamaica | Hibiscus agua fresca | 2 LDS MX | 1 glass=300 cup=240 | - | recipe agua-de-jamaica-sin-azucar=280 sugar=20
-agua-de-horchata | Agua de horchata; horchata | Horchata | 2 LDS | 1 glass=300 cup=248 | milk lactose treeNut | fndds 92610030 91 1.42 19.65 0.63
-agua-de-tamarindo | Agua de tamarindo | Tamarind agua fresca | 2 LDS MX | 1 glass=300 cup=248 | - | fndds 92510650 109 0.64 27.67 0.18
+agua-de-horchata | Agua de horchata; horchata | Horchata | 2 LDS | 1 glass=300 cup=248 | milk lactose treeNut | sr28 14638 54 0.48 11.52 0.71
+agua-de-tamarindo | Agua de tamarindo | Tamarind agua fresca | 2 LDS MX | 1 glass=300 cup=248 | - | recipe water=265 tamarind=15 sugar=20
 agua-fresca | Agua fresca; agua de sabor; agua de frutas | Agua fresca | 2 LDS MX | 1 glass=300 cup=240 | - | recipe water=220 fruit=62 sugar=18
 agua-de-limon-con-chia | Agua de limón con chía; agua de chía | Lime and chia agua fresca | 2 LDS MX | 1 glass=301 cup=240 | - | recipe water=265 lime-juice=14 sugar=18 chia-seeds=4
 agua-de-limon-sin-azucar | Agua de limón sin azúcar; limonada sin azúcar | Unsweetened lemonade; lemon water | 3 LDS | 1 glass=300 cup=240 | - | recipe water=285 lime-juice=15

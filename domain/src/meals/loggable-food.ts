@@ -10,6 +10,15 @@ export interface LoggableFood extends Pick<
   /** If true, the weights are nominal and only multiples of the serving are meaningful. */
   isWeightUnknown?: boolean;
   isComposed?: boolean;
+  /** The recipe of a composed food. */
+  ingredients?: WeighedFood[];
+  /** The id of the food that this one is a variant of. */
+  baseId?: string;
+}
+
+export interface WeighedFood {
+  food: LoggableFood;
+  grams: number;
 }
 
 const NOMINAL_SERVING_GRAMS = 100;

@@ -11,7 +11,7 @@ export const MAX_ITEM_KCAL = 10_000;
 export const MAX_ITEM_GRAMS = 10_000;
 export const MAX_FOOD_NAME_LENGTH = 80;
 export const MAX_ITEMS_PER_MEAL = 50;
-const MAX_FOOD_ID_LENGTH = 100;
+export const MAX_FOOD_ID_LENGTH = 100;
 
 export const foodNameSchema = createTextSchema(1, MAX_FOOD_NAME_LENGTH);
 export const kcalSchema = z.number().min(0).max(MAX_ITEM_KCAL);

@@ -21,6 +21,7 @@ const DRINK_MILLILITERS: Partial<Record<MealUnit, number>> = { can: 355, bottle:
 
 /** The measures that give a food's density, most reliable first. */
 const DENSITY_UNITS = ['cup', 'glass', 'tbsp', 'tsp', 'ladle'] as const;
+const DRINK_GRAMS_PER_ML = 1;
 const DEFAULT_SOLID_GRAMS_PER_ML = 0.6;
 const MAX_DEFAULT_SLICE_GRAMS = 30;
 
@@ -48,11 +49,13 @@ export function findMeasureGrams(food: MeasuredFood, unit: MealUnit): number | u
 }
 
 function findGramsPerMilliliter(food: MeasuredFood): number | undefined {
+  // The cup or glass of a drink is a vessel of any size, such as a demitasse, so it gives no density.
+  if (food.group === 'drink' || food.group === 'alcohol') return DRINK_GRAMS_PER_ML;
   for (const unit of DENSITY_UNITS) {
     const grams = findMeasureGrams(food, unit);
     if (grams !== undefined) return grams / (UNIT_MILLILITERS[unit] ?? 1);
   }
-  return isLiquid(food) ? 1 : undefined;
+  return isLiquid(food) ? DRINK_GRAMS_PER_ML : undefined;
 }
 
 function estimateUnitGrams(food: MeasuredFood, unit: MealUnit): number {

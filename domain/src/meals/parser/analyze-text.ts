@@ -6,6 +6,7 @@ import { removeListMarkers } from './list-markers';
 import type { MatchContext } from './match-name';
 import { resolveOmeletSize } from './omelets';
 import { correctSpelling, type TypoTolerance } from './spelling';
+import { mergeSpokenDecimals } from './spoken-decimals';
 import { applyIdioms, buildTerm, hasRole, isSignificantTerm, joinKeys, type Term } from './terms';
 import { tokenizeText } from './tokenize';
 import { NON_AMOUNT_PREFIXES, NON_AMOUNT_SUFFIXES } from './words/amount-words';
@@ -89,6 +90,6 @@ function markNames(terms: readonly Term[], index: FoodIndex): Term[] {
 /** Splits `text` into terms, corrects their spelling and decides the role of each. */
 export function analyzeText(text: string, { index, locale }: MatchContext, tolerance: TypoTolerance): Term[] {
   const typedTerms = removeAbbreviationPeriods(removeListMarkers(tokenizeText(text).map(buildTerm)));
-  const terms = correctSpelling(applyIdioms(typedTerms), index, tolerance);
+  const terms = correctSpelling(applyIdioms(mergeSpokenDecimals(typedTerms)), index, tolerance);
   return markNames(resolveOmeletSize(resolveAmbiguousWords(markNonAmounts(terms), locale)), index);
 }

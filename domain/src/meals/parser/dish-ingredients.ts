@@ -29,6 +29,18 @@ const BASES_BY_DISH: Record<string, readonly FoodGroup[]> = {
   omelet: ['egg'],
 };
 
+/** "Queso" stands for whichever cheese a recipe has. */
+const INTERCHANGEABLE_GROUPS: readonly FoodGroup[] = ['cheese', 'bread', 'tortilla', 'milk', 'legume'];
+
+export type IngredientMatcher = (ingredient: LoggableFood) => boolean;
+
+/** Returns a predicate for the ingredients that `foodText`, which matched `food`, may refer to. */
+export function createIngredientMatcher(food: LoggableFood, foodText: string): IngredientMatcher {
+  if (INTERCHANGEABLE_GROUPS.includes(food.group)) return ({ group }) => group === food.group;
+  const namedIds = [food.id, ...findFoodsNaming(foodText).map(({ id }) => id)];
+  return ({ id, group }) => group === food.group && namedIds.includes(id);
+}
+
 function isInRecipe(dish: Food, food: LoggableFood, foodText: string): boolean {
   if (dish.source.kind !== 'recipe') {
     const dishNames = DISHES_BY_INGREDIENT[food.id]?.split(',') ?? [];

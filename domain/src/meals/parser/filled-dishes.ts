@@ -147,6 +147,7 @@ function composeDish(dish: FilledDish, filling: LoggableFood): LoggableFood {
     group: dish.unit === 'glass' ? 'drink' : 'dish',
     rank: filling.rank,
     tags: [...new Set(ingredients.flatMap((ingredient) => ingredient.food.tags))],
+    ingredients,
     isComposed: true,
   };
 }

@@ -5,19 +5,25 @@ import type { LoggableFood } from '../loggable-food';
 import { foodNameSchema, type MealItem } from '../records';
 import { findSize, type Amount } from './amounts';
 import { analyzeText } from './analyze-text';
+import { hasStatedAmount, type Candidate, type MealEntry } from './candidate';
 import { mergeCompounds } from './compounds';
 import { isBaseOfDish, isBreadOfDish, isIncludedInDish } from './dish-ingredients';
+import { restoreElidedUnit } from './elided-units';
+import { mergeExtraFillings } from './extra-fillings';
 import { resolveFoodForm } from './food-forms';
 import { getTableIndex } from './food-index';
+import { isItemizedDish } from './itemized-dishes';
 import type { MatchContext } from './match-name';
+import { applyNegations } from './negations';
 import type { Phrase } from './phrase';
 import { splitPhrases } from './phrases';
 import { convertWholeAmount, isSinglePiece, resolvePortion } from './portions';
 import { splitSegments } from './segments';
 import type { TypoTolerance } from './spelling';
 import { hasRole } from './terms';
-import { mergeSpans, type TextSpan } from './tokenize';
-import { composeUnsweetenedDrink } from './unsweetened-drinks';
+import { mergeSpans } from './tokenize';
+
+export type { MealEntry };
 
 export const MAX_MEAL_TEXT_LENGTH = 1000;
 
@@ -26,12 +32,7 @@ export const MEAL_TYPO_TOLERANCE: TypoTolerance = [4, 9];
 
 const MILK_SPLASH: Amount = { quantity: 0.25, unit: 'cup' };
 
-/** A part of the text that names one food. The span includes its amount. */
-export interface MealEntry extends TextSpan {
-  /** The words that name the food, as typed. */
-  foodText: string;
-  amount: Amount;
-}
+export type ExcludedEntry = MealEntry & Pick<Candidate, 'isUnapplied'>;
 
 export interface RecognizedEntry extends MealEntry {
   item: MealItem;
@@ -44,16 +45,9 @@ export interface ParsedMeal {
   /** Words that match no food, and foods with an impossible amount. */
   unrecognized: MealEntry[];
   /** Foods that were not eaten: "sin azúcar". */
-  excluded: MealEntry[];
+  excluded: ExcludedEntry[];
   /** Ingredients that their dish already counts: the potato of "picadillo con papa". */
   included: MealEntry[];
-}
-
-interface Candidate {
-  entry: MealEntry;
-  food?: LoggableFood;
-  isApproximate: boolean;
-  connector: Phrase['connector'];
 }
 
 function listCandidates(text: string, phrase: Phrase, context: MatchContext): Candidate[] {
@@ -61,7 +55,7 @@ function listCandidates(text: string, phrase: Phrase, context: MatchContext): Ca
   if (terms.length === 0) {
     const entry = { ...mergeSpans(amountTerms), foodText: '', amount: phrase.amount };
     const isStrayWord = phrase.amount.unit === undefined && !/\d/.test(text.slice(entry.start, entry.end));
-    return isStrayWord ? [] : [{ entry, isApproximate: false, connector }];
+    return isStrayWord ? [] : [{ entry, keys: [], isApproximate: false, connector }];
   }
 
   const segments = mergeCompounds(splitSegments(terms, context), terms, context);
@@ -94,14 +88,8 @@ function listCandidates(text: string, phrase: Phrase, context: MatchContext): Ca
         size: amount.size ?? findSize(words),
       },
     };
-    return { entry, food, isApproximate, connector: segmentIndex === 0 ? connector : 'and' };
+    return { entry, food, keys: words.map(({ key }) => key), isApproximate, connector: segmentIndex === 0 ? connector : 'and' };
   });
-}
-
-/** Takes the sugar out of a drink if `next` is "sin azúcar". */
-function applySugarNegation(candidate: Candidate, next: Candidate | undefined): Candidate {
-  if (!candidate.food || next?.connector !== 'negation' || next.food?.id !== 'sugar') return candidate;
-  return { ...candidate, food: composeUnsweetenedDrink(candidate.food.id) ?? candidate.food };
 }
 
 /** Builds the item for `amount` of `food`. Stated calories override the table's, and scale the other figures. */
@@ -141,23 +129,21 @@ function listAccompaniments(candidates: readonly Candidate[], index: number): Ca
 }
 
 /** Finds the candidates that would count the same food twice. */
-function findDuplicates(candidates: readonly Candidate[]): { dishes: Candidate[]; ingredients: Candidate[] } {
+function findDuplicates(candidates: readonly Candidate[], text: string): { dishes: Candidate[]; ingredients: Candidate[] } {
   const dishes: Candidate[] = [];
   const ingredients: Candidate[] = [];
   for (const [index, dish] of candidates.entries()) {
-    const dishId = dish.food?.id ?? '';
+    const dishId = dish.food?.baseId ?? dish.food?.id ?? '';
     const accompaniments = listAccompaniments(candidates, index);
-    if (accompaniments.some(({ food }) => food && isBaseOfDish(dishId, food))) dishes.push(dish);
+    const hasListedBase = accompaniments.some(({ food }) => food && isBaseOfDish(dishId, food));
+    if (hasListedBase || isItemizedDish(dish, candidates.slice(index + 1), text)) {dishes.push(dish); continue;}
     const next = candidates[index + 1];
     if (next?.connector === 'link' && next.food && isBreadOfDish(dish.food, next.food))
       ingredients.push(next);
     // A stated amount is an extra serving.
     ingredients.push(
       ...accompaniments.filter(
-        ({ food, entry: { amount, foodText } }) =>
-          food &&
-          (amount.quantity ?? amount.unit ?? amount.kcal) === undefined &&
-          isIncludedInDish(dishId, food, foodText),
+(part) => part.food && !hasStatedAmount(part) && isIncludedInDish(dishId, part.food, part.entry.foodText),
       ),
     );
   }
@@ -179,12 +165,13 @@ function getConnector(phrase: Phrase, previous: Phrase | undefined): Phrase['con
 export function parseMeal(text: string, locale: Locale, index = getTableIndex()): ParsedMeal {
   const context = { index, locale };
   const phrases = splitPhrases(analyzeText(text, context, MEAL_TYPO_TOLERANCE));
-  const candidates = phrases
+  const matches = phrases
     .flatMap((phrase, phraseIndex) =>
       listCandidates(text, { ...phrase, connector: getConnector(phrase, phrases[phraseIndex - 1]) }, context),
     )
-    .map((candidate, candidateIndex, list) => applySugarNegation(candidate, list[candidateIndex + 1]));
-  const duplicates = findDuplicates(candidates);
+    .map((candidate, candidateIndex, list) => restoreElidedUnit(candidate, list[candidateIndex - 1], text));
+  const candidates = applyNegations(mergeExtraFillings(matches, text));
+  const duplicates = findDuplicates(candidates, text);
   const meal: ParsedMeal = {
     recognized: [],
     unrecognized: [],
@@ -196,7 +183,7 @@ export function parseMeal(text: string, locale: Locale, index = getTableIndex())
     if (duplicates.dishes.includes(candidate) || duplicates.ingredients.includes(candidate)) continue;
     const { entry, connector } = candidate;
     if ((connector === 'negation' || connector === 'origin') && entry.amount.quantity === undefined) {
-      meal.excluded.push(entry);
+      meal.excluded.push({ ...entry, isUnapplied: candidate.isUnapplied });
       continue;
     }
     const recognizedEntry = recognizeEntry(candidate, candidates[candidateIndex - 1]);

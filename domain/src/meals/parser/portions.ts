@@ -22,13 +22,26 @@ const MAX_SERVING_COUNT = 4;
 const MAX_COUNTED_GRAMS = 400;
 const MAX_CHIP_GRAMS = 5;
 const SLICES_PER_PIZZA = 8;
+/** FNDDS weighs a personal cheese pizza at 175 g, and a slice at 86 g. */
+const SLICES_PER_PERSONAL_PIZZA = 2;
 const SLICES_PER_MELON = 8;
 const SERVINGS_PER_CHICKEN = 6;
+const MILLILITERS_PER_CAGUAMA = 940;
+
+/** Returns the portion that a food's name states by itself: "personal pizza", "caguama". */
+function findNamedSize(words: readonly Term[]): Portion | undefined {
+  const hasWord = (pattern: RegExp): boolean => words.some((word) => pattern.test(word.text));
+  if (hasWord(/^caguama/)) return { qty: MILLILITERS_PER_CAGUAMA, unit: 'ml' };
+  const isPersonalPizza = hasWord(/^pizza/) && hasWord(/^(personal|individual)/);
+  return isPersonalPizza ? { qty: SLICES_PER_PERSONAL_PIZZA, unit: 'slice' } : undefined;
+}
 
 /** Converts a share of something that is served in parts, as in "media pizza" or "un cuarto de pollo". */
 export function convertWholeAmount(amount: Amount, words: readonly Term[]): Amount {
   const { quantity = 1, unit } = amount;
   const isWhole = words.some((word) => /^(whole|entire|enter[oa]|complet[oa])$/.test(word.text));
+  const namedSize = unit === undefined ? findNamedSize(words) : undefined;
+  if (namedSize) return { ...amount, quantity: quantity * namedSize.qty, unit: namedSize.unit };
   if (unit !== undefined || (quantity >= 1 && !isWhole)) return amount;
 
   const nouns = words.filter((word) => hasRole(word, 'content')).map((word) => word.text);

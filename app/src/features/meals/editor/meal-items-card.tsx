@@ -1,4 +1,5 @@
-import type { MealEntry } from '@triada/domain/meals/parser/parse-meal';
+import type { ExcludedEntry, MealEntry } from '@triada/domain/meals/parser/parse-meal';
+import { partition } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { Fragment, memo, type ReactNode } from 'react';
@@ -13,7 +14,7 @@ import type { EditableItem } from './use-meal-editor';
 interface MealItemsCardProps {
   title: string;
   items: readonly EditableItem[];
-  excludedEntries?: readonly MealEntry[];
+  excludedEntries?: readonly ExcludedEntry[];
   includedEntries?: readonly MealEntry[];
 }
 
@@ -43,6 +44,7 @@ export function MealItemsCard({
 }: MealItemsCardProps): ReactNode {
   const t = useStrings(mealStrings);
   if (items.length === 0 && excludedEntries.length === 0) return null;
+  const [unappliedEntries, appliedEntries] = partition(excludedEntries, (entry) => entry.isUnapplied === true);
 
   return (
     <Card>
@@ -58,8 +60,11 @@ export function MealItemsCard({
       {includedEntries.length > 0 && (
         <Text variant="caption">{t('included', { foods: joinFoodTexts(includedEntries) })}</Text>
       )}
-      {excludedEntries.length > 0 && (
-        <Text variant="caption">{t('excluded', { foods: joinFoodTexts(excludedEntries) })}</Text>
+      {unappliedEntries.length > 0 && (
+        <Text variant="caption">{t('unapplied', { foods: joinFoodTexts(unappliedEntries) })}</Text>
+      )}
+      {appliedEntries.length > 0 && (
+        <Text variant="caption">{t('excluded', { foods: joinFoodTexts(appliedEntries) })}</Text>
       )}
     </Card>
   );

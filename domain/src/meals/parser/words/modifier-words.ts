@@ -22,4 +22,4 @@ export const INVARIANT_MODIFIERS = `
   boneless skinless skin baby white black red green yellow brown dark decaf cube cubes chunk chunks leaf leaves
   stick sticks square squares florets spears over_easy over_medium over_hard sunny_side_up sunny_side entire tall
   rotisserie blackened charred braised stewed microwaved reheated crumbled crushed drained cubed
-  lemon_pepper honey_glazed store_bought grass_fed`;
+  lemon_pepper honey_glazed store_bought grass_fed personal personales individual individuales`;

@@ -1,6 +1,6 @@
 import { stemWord } from '../word-forms';
 
-function buildKeySet(words: string): ReadonlySet<string> {
+export function buildKeySet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/).map(stemWord));
 }
 
@@ -11,6 +11,13 @@ const TACO_FILLINGS =
 export const ELIDED_NOUN_KEYS = buildKeySet(`
   taco taquito tamal quesadilla gordita sope tlacoyo huarache tostada torta burrito enchilada empanada flauta
   sandwich pizza hamburguesa dona galleta paleta agua atole jugo licuado`);
+
+/** Dishes that take any number of fillings or toppings. */
+export const SAVORY_DISH_KEYS = buildKeySet(`
+  taco quesadilla gordita sope huarache torta burrito wrap sandwich panini sub pizza omelet omelette
+  hamburguesa hamburger burger cheeseburger`);
+
+export const SWEET_DISH_KEYS = buildKeySet('pancake waffle muffin cookie cake smoothie milkshake');
 
 export const TACO_FILLING_KEYS = buildKeySet(TACO_FILLINGS);
 

@@ -36,7 +36,10 @@ const WORD_SENSES = new Map<string, WordSense>(
     // Only the plural names the chips.
     platanito: { foodWords: ['platano'], isMeant: () => true },
     queso: {
- foodWords: ['queso', 'dip'], isMeant: ({ previous, next, hasWord }) => hasWord('chips') && previous?.text !== 'de' && !hasRole(next, 'content', 'modifier') },
+      foodWords: ['queso', 'dip'],
+      isMeant: ({ previous, next, hasWord }) =>
+        hasWord('chips') && previous?.text !== 'de' && !hasRole(next, 'content', 'modifier'),
+    },
     quince: { foodWords: ['quince'], isMeant: ({ locale }) => locale === 'en' },
     // An uncounted "tuna" stays the fish, as in Spanglish.
     tuna: {

@@ -20,19 +20,23 @@ describe('extra fillings', () => {
     expect(parseItems(text)).toHaveLength(1);
   });
 
-  test.each(['2 eggs ham sandwich', 'bacon and a cheese omelet', 'pizza with wings', 'torta de jamón con 1 aguacate'])(
-    'reads "%s" as two items',
-    (text) => {
-      expect(parseItems(text)).toHaveLength(2);
-    },
-  );
+  test.each([
+    '2 eggs ham sandwich',
+    'bacon and a cheese omelet',
+    'pizza with wings',
+    'torta de jamón con 1 aguacate',
+  ])('reads "%s" as two items', (text) => {
+    expect(parseItems(text)).toHaveLength(2);
+  });
 
   test('applies a leading amount to the dish', () => {
     expect(parseItems('3 slices of bbq chicken pizza')).toMatchObject([{ qty: 3, unit: 'slice' }]);
   });
 
   test('adds no kcal for a filling that the recipe has', () => {
-    expect(parseItems('torta de jamón con aguacate')).toMatchObject([{ kcal: parseItems('torta de jamón')[0].kcal }]);
+    expect(parseItems('torta de jamón con aguacate')).toMatchObject([
+      { kcal: parseItems('torta de jamón')[0].kcal },
+    ]);
   });
 
   test('adds the tags of a filling', () => {
@@ -40,7 +44,9 @@ describe('extra fillings', () => {
   });
 
   test('keeps a dish with many fillings within the limits of a record', () => {
-    const [item] = parseItems('pizza with mushrooms and shrimp and bacon and spinach and avocado and chicken and ranch and tomato and onion');
+    const [item] = parseItems(
+      'pizza with mushrooms and shrimp and bacon and spinach and avocado and chicken and ranch and tomato and onion',
+    );
     expect(mealItemSchema.safeParse(item).error).toBeUndefined();
   });
 });

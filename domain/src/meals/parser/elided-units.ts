@@ -3,7 +3,11 @@ import type { Candidate } from './candidate';
 import { MIN_BARE_WEIGHT } from './phrase';
 
 /** Restores the unit that "1 taza de piña y 1/2 de yogurt" leaves out. */
-export function restoreElidedUnit(candidate: Candidate, previous: Candidate | undefined, text: string): Candidate {
+export function restoreElidedUnit(
+  candidate: Candidate,
+  previous: Candidate | undefined,
+  text: string,
+): Candidate {
   const { food, entry } = candidate;
   const { quantity } = entry.amount;
   const unit = previous?.entry.amount.unit;
@@ -12,6 +16,7 @@ export function restoreElidedUnit(candidate: Candidate, previous: Candidate | un
 
   // "Un cuarto de aguacate" is a fraction of one piece, and "2 de azúcar" counts teaspoons.
   const hasOwnUnit = (quantity < 1 && food.serving.unit === 'piece') || food.serving.unit === 'tsp';
-  if (hasOwnUnit || quantity >= MIN_BARE_WEIGHT || findMeasureGrams(food, unit) === undefined) return candidate;
+  if (hasOwnUnit || quantity >= MIN_BARE_WEIGHT || findMeasureGrams(food, unit) === undefined)
+    return candidate;
   return { ...candidate, entry: { ...entry, amount: { ...entry.amount, unit } } };
 }

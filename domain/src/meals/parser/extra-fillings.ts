@@ -45,7 +45,8 @@ function listLeadingFillings(dish: Candidate, preceding: readonly Candidate[], t
     const gap = text.slice(end, text.indexOf(next.entry.foodText, end)).trim().toLowerCase();
     const isJoined = gap === '' || (['and', '&'].includes(gap) && isSecondFilling(dish, candidate));
     // A plural or a weighed food is a list item: "2 eggs ham sandwich", "6 oz chicken cheese quesadilla".
-    const isListItem = /[^s]s$/i.test(foodText) || ![undefined, 'piece', dish.food?.serving.unit].includes(amount.unit);
+    const isListItem =
+      /[^s]s$/i.test(foodText) || ![undefined, 'piece', dish.food?.serving.unit].includes(amount.unit);
     if (!isJoined || isListItem || getFillingRatio(dish, candidate) === 0) break;
     fillings.unshift(candidate);
   }
@@ -55,7 +56,9 @@ function listLeadingFillings(dish: Candidate, preceding: readonly Candidate[], t
 /** Returns the avocado of "torta de jamón con aguacate". The fruit of "pancakes with fruit" is a side. */
 function listTrailingFillings(dish: Candidate, following: readonly Candidate[]): Candidate[] {
   const [first] = following;
-  const isJoined = first?.connector === 'with' || (first?.connector === 'and' && / de /i.test(dish.entry.foodText) && isSecondFilling(dish, first));
+  const isJoined =
+    first?.connector === 'with' ||
+    (first?.connector === 'and' && / de /i.test(dish.entry.foodText) && isSecondFilling(dish, first));
   if (!isJoined || !dish.keys.some((key) => SAVORY_DISH_KEYS.has(key))) return [];
   return takeWhile(
     following,
@@ -73,13 +76,19 @@ function addFilling(dish: LoggableFood, { food, entry }: Candidate, ratio: numbe
   const recipe = listIngredients(base);
   const ingredients = recipe.length > 0 ? recipe : [base];
   const isFilling = createIngredientMatcher(food, entry.foodText);
-  const isInRecipe = isIncludedInDish(dish.baseId ?? dish.id, food, entry.foodText) || recipe.some((ingredient) => isFilling(ingredient.food));
+  const isInRecipe =
+    isIncludedInDish(dish.baseId ?? dish.id, food, entry.foodText) ||
+    recipe.some((ingredient) => isFilling(ingredient.food));
   const filling = { food, grams: Math.min(base.grams * ratio, food.serving.grams) };
   const name = {
     es: `${dish.name.es} ${dish.name.es.includes(' con ') ? 'y' : 'con'} ${food.name.es.toLowerCase()}`,
     en: `${dish.name.en} ${dish.name.en.includes(' with ') ? 'and' : 'with'} ${food.name.en.toLowerCase()}`,
   };
-  return composeVariant(dish, { id: `${dish.id}+${food.id}`, name }, isInRecipe ? ingredients : [...ingredients, filling]);
+  return composeVariant(
+    dish,
+    { id: `${dish.id}+${food.id}`, name },
+    isInRecipe ? ingredients : [...ingredients, filling],
+  );
 }
 
 /** Merges the unmeasured fillings around a dish into it, so that none counts as a serving of its own. */

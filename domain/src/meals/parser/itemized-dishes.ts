@@ -39,12 +39,15 @@ export function isItemizedDish(dish: Candidate, following: readonly Candidate[],
   const structure = DISH_STRUCTURES.find(({ keys }) => dish.keys.some((key) => keys.has(key)));
   const [first] = following;
   if (!structure || !first) return false;
-  if (first.connector !== 'with' && !/[:(=]/.test(text.slice(dish.entry.end, first.entry.start))) return false;
+  if (first.connector !== 'with' && !/[:(=]/.test(text.slice(dish.entry.end, first.entry.start)))
+    return false;
 
   const parts = takeWhile(following, ({ connector }) => connector !== 'negation');
   const hasBase = parts.some((part) => isInGroups(part, structure.baseGroups) && hasStatedAmount(part));
   const fillings = parts.filter((part) => isInGroups(part, structure.fillingGroups));
   // A "turkey sandwich" stays unless the list has its turkey.
-  const hasFilling = fillings.some(({ keys }) => dish.keys.length === 1 || keys.some((key) => dish.keys.includes(key)));
+  const hasFilling = fillings.some(
+    ({ keys }) => dish.keys.length === 1 || keys.some((key) => dish.keys.includes(key)),
+  );
   return hasBase && hasFilling;
 }

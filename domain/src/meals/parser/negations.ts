@@ -47,14 +47,19 @@ function removeIngredient(part: WeighedFood, isNegated: IngredientMatcher): Weig
   return ingredients.flatMap((ingredient, index) => remainders[index] ?? ingredient);
 }
 
-function subtractFood(food: LoggableFood, negatedFood: LoggableFood, foodText: string): LoggableFood | undefined {
+function subtractFood(
+  food: LoggableFood,
+  negatedFood: LoggableFood,
+  foodText: string,
+): LoggableFood | undefined {
   const isNegated = createIngredientMatcher(negatedFood, foodText);
   const ingredients = removeIngredient({ food, grams: food.serving.grams }, isNegated);
   if (!ingredients?.length) return findPlainVariant(food, isNegated);
 
   // A drink keeps its volume.
   const water = findFood('water');
-  if (water && isLiquid(food)) ingredients.push({ food: water, grams: food.serving.grams - sumGrams(ingredients) });
+  if (water && isLiquid(food))
+    ingredients.push({ food: water, grams: food.serving.grams - sumGrams(ingredients) });
   const name = {
     es: `${food.name.es} sin ${negatedFood.name.es.toLowerCase()}`,
     en: `${food.name.en}, no ${negatedFood.name.en.toLowerCase()}`,

@@ -88,7 +88,13 @@ function listCandidates(text: string, phrase: Phrase, context: MatchContext): Ca
         size: amount.size ?? findSize(words),
       },
     };
-    return { entry, food, keys: words.map(({ key }) => key), isApproximate, connector: segmentIndex === 0 ? connector : 'and' };
+    return {
+      entry,
+      food,
+      keys: words.map(({ key }) => key),
+      isApproximate,
+      connector: segmentIndex === 0 ? connector : 'and',
+    };
   });
 }
 
@@ -129,21 +135,28 @@ function listAccompaniments(candidates: readonly Candidate[], index: number): Ca
 }
 
 /** Finds the candidates that would count the same food twice. */
-function findDuplicates(candidates: readonly Candidate[], text: string): { dishes: Candidate[]; ingredients: Candidate[] } {
+function findDuplicates(
+  candidates: readonly Candidate[],
+  text: string,
+): { dishes: Candidate[]; ingredients: Candidate[] } {
   const dishes: Candidate[] = [];
   const ingredients: Candidate[] = [];
   for (const [index, dish] of candidates.entries()) {
     const dishId = dish.food?.baseId ?? dish.food?.id ?? '';
     const accompaniments = listAccompaniments(candidates, index);
     const hasListedBase = accompaniments.some(({ food }) => food && isBaseOfDish(dishId, food));
-    if (hasListedBase || isItemizedDish(dish, candidates.slice(index + 1), text)) {dishes.push(dish); continue;}
+    if (hasListedBase || isItemizedDish(dish, candidates.slice(index + 1), text)) {
+      dishes.push(dish);
+      continue;
+    }
     const next = candidates[index + 1];
     if (next?.connector === 'link' && next.food && isBreadOfDish(dish.food, next.food))
       ingredients.push(next);
     // A stated amount is an extra serving.
     ingredients.push(
       ...accompaniments.filter(
-(part) => part.food && !hasStatedAmount(part) && isIncludedInDish(dishId, part.food, part.entry.foodText),
+        (part) =>
+          part.food && !hasStatedAmount(part) && isIncludedInDish(dishId, part.food, part.entry.foodText),
       ),
     );
   }

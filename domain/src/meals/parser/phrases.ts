@@ -79,7 +79,7 @@ function appendClause(phrases: Phrase[], { connector, parts }: Clause): void {
     }
 
     // The amount of "café sin azúcar 2 tazas" measures the coffee.
-    const lastIndex = phrases.findLastIndex((candidate) => candidate.connector !== 'negation');
+    const lastIndex = phrases.map((candidate) => candidate.connector !== 'negation').lastIndexOf(true);
     const lastPhrase = phrases[lastIndex];
     const phrase = index === 0 ? findMeasuredPhrase(phrases[lastIndex - 1], lastPhrase, part) : lastPhrase;
     const amount = phrase && mergeTrailingAmount(phrase, part, index === 0 ? connector : undefined);

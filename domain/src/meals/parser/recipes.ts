@@ -42,7 +42,10 @@ export function composeVariant(
     name: { es: truncateName(name.es), en: truncateName(name.en) },
     baseId: base.baseId ?? base.id,
     per100g: scaleNutrients(nutrients, 100 / grams),
-    measures: base.measures.map((measure) => ({ ...measure, grams: measure.grams * scale })) as LoggableFood['measures'],
+    measures: base.measures.map((measure) => ({
+      ...measure,
+      grams: measure.grams * scale,
+    })) as LoggableFood['measures'],
     serving: { ...base.serving, grams, kcal: nutrients.kcal },
     tags: [...new Set([...base.tags, ...ingredients.flatMap(({ food }) => food.tags)])],
     ingredients,

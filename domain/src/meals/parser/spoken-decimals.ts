@@ -8,7 +8,8 @@ function readInteger(term: Term | undefined): number | undefined {
   if (!term) return undefined;
   if (ZERO_WORDS.includes(term.text)) return 0;
   const { meaning } = term;
-  const isInteger = meaning.role === 'number' && meaning.form !== 'article' && Number.isInteger(meaning.value);
+  const isInteger =
+    meaning.role === 'number' && meaning.form !== 'article' && Number.isInteger(meaning.value);
   return isInteger ? meaning.value : undefined;
 }
 
@@ -31,7 +32,12 @@ export function mergeSpokenDecimals(terms: readonly Term[]): Term[] {
     const digits = first >= 20 ? first + (rest[0] ?? 0) : [first, ...rest].join('');
     const text = `${readInteger(integerTerms[0]) ?? 0}.${digits}`;
     const span = mergeSpans([...integerTerms, term, ...fractionTerms]);
-    result.push({ ...span, text, key: text, meaning: { role: 'number', value: Number(text), form: 'digits' } });
+    result.push({
+      ...span,
+      text,
+      key: text,
+      meaning: { role: 'number', value: Number(text), form: 'digits' },
+    });
   }
   return result;
 }

@@ -44,7 +44,10 @@ export function MealItemsCard({
 }: MealItemsCardProps): ReactNode {
   const t = useStrings(mealStrings);
   if (items.length === 0 && excludedEntries.length === 0) return null;
-  const [unappliedEntries, appliedEntries] = partition(excludedEntries, (entry) => entry.isUnapplied === true);
+  const [unappliedEntries, appliedEntries] = partition(
+    excludedEntries,
+    (entry) => entry.isUnapplied === true,
+  );
 
   return (
     <Card>

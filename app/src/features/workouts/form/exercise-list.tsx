@@ -8,7 +8,7 @@ import {
 import { uniqBy } from 'es-toolkit/array';
 import { cloneDeep } from 'es-toolkit/object';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import type { UseFieldArrayReturn, UseFormReturn } from 'react-hook-form';
 import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
@@ -25,6 +25,8 @@ import { ExerciseCard } from './exercise-card';
 import { ExercisePicker } from './exercise-picker';
 
 const REPEATABLE_WORKOUT_COUNT = 3;
+/** These fill the screen, so it opens with them and renders the others afterwards. */
+const INITIAL_CARD_COUNT = 2;
 const DEFAULT_SETS = [{ reps: 10 }];
 
 interface ExerciseListProps {
@@ -64,6 +66,7 @@ export function ExerciseList({ form, exercises, savedStartedAt }: ExerciseListPr
   const { database } = useSession();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const exerciseCount = exercises.fields.length;
+  const maxCardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
 
   async function prefillSets(exercise: Exercise): Promise<FormExercise> {
     const [lastSession] = await listExerciseSessions(database, exercise.exerciseId, savedStartedAt);
@@ -97,7 +100,7 @@ export function ExerciseList({ form, exercises, savedStartedAt }: ExerciseListPr
 
   return (
     <>
-      {exercises.fields.map((exercise, index) => (
+      {exercises.fields.slice(0, maxCardCount).map((exercise, index) => (
         <ExerciseCard
           key={exercise.id}
           form={form}

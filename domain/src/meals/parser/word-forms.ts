@@ -1,9 +1,14 @@
+function replaceSuffix(word: string, suffix: string, replacement: string): string {
+  return word.endsWith(suffix) ? word.slice(0, -suffix.length) + replacement : word;
+}
+
 /** Maps the singular and plural of a word to one key, in either language: nuez and nueces, berry and berries. */
 export function stemWord(word: string): string {
   if (word.length <= 3) return word;
-  const singular = word.replace(/([^s])s$/, '$1');
+  const singular = word.endsWith('ss') ? word : replaceSuffix(word, 's', '');
   if (singular.length <= 3) return singular;
-  return singular.replace(/e$/, '').replace(/y$/, 'i').replace(/z$/, 'c');
+  const root = replaceSuffix(singular, 'e', '');
+  return replaceSuffix(replaceSuffix(root, 'y', 'i'), 'z', 'c');
 }
 
 const PHONETIC_RULES: [pattern: RegExp, replacement: string][] = [

@@ -156,7 +156,7 @@ const ClientList = memo(function ClientList({ customers, alertsByCustomerId }: C
         ListEmptyComponent={<EmptyClients hasCustomers={customers.length > 0} />}
         ListFooterComponent={
           <Column style={{ paddingTop: 12 }}>
-            {customers.length > 0 && inviteCard}
+            {customers.length > 0 && !hasClients && inviteCard}
             {hasClients && <StatusAge position="below" />}
           </Column>
         }

@@ -3,7 +3,7 @@ import { findNearestWeight, type PhotoEntry } from '@triada/domain/progress/entr
 import { buildSeries } from '@triada/domain/progress/series';
 import type { PhotoSize } from '@triada/domain/photos/photo';
 import { getEpochDay } from '@triada/domain/time/calendar';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/formatters';
 import { useStrings } from '../../i18n/strings';
 import { Column, Row } from '../../ui/layout';
@@ -61,10 +61,10 @@ interface BeforeAfterProps {
 export function BeforeAfter({ before, after, entries, size }: BeforeAfterProps): ReactNode {
   const t = useStrings(progressStrings);
   const unit = useMetricFormat().getUnit('weightKg');
-  const weightSeries = useMemo(() => buildSeries(entries, 'weightKg'), [entries]);
 
   function findWeight({ date, weightKg }: PhotoEntry): WeightReading | undefined {
-    return weightKg === undefined ? findNearestWeight(weightSeries, date) : { date, value: weightKg };
+    if (weightKg !== undefined) return { date, value: weightKg };
+    return findNearestWeight(buildSeries(entries, 'weightKg'), date);
   }
 
   /** Rounding first makes the change equal the difference between the two displayed weights. */

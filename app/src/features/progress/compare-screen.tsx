@@ -13,11 +13,15 @@ import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { CARD_RADIUS, createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useHasScrolled } from '../../ui/use-has-scrolled';
 import { Photo } from '../photos/photo';
 import { BeforeAfter } from './before-after';
 import { progressStrings } from './strings';
 import { useBodyEntries, type BodyEntries } from './use-body-entries';
 import { usePosePhotos } from './use-pose-photos';
+
+/** About two photos beyond each edge. */
+const SELECTOR_OVERSCAN = 250;
 
 interface PhotoSelectorProps {
   label: string;
@@ -30,6 +34,7 @@ function PhotoSelector({ label, photos, selectedId, onSelect }: PhotoSelectorPro
   const t = useStrings(progressStrings);
   const getDayLabel = useDayLabel();
   const styles = useStyles();
+  const { hasScrolled, onScroll } = useHasScrolled();
 
   return (
     <Field label={label}>
@@ -37,6 +42,8 @@ function PhotoSelector({ label, photos, selectedId, onSelect }: PhotoSelectorPro
         <FlashList
           horizontal
           showsHorizontalScrollIndicator={false}
+          drawDistance={hasScrolled ? SELECTOR_OVERSCAN : 0}
+          onScroll={onScroll}
           data={photos}
           keyExtractor={(entry) => entry.id}
           renderItem={({ item }) => (

@@ -4,6 +4,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useOutboxCounts } from '../../sync/record-queries';
 import { useSessionState } from '../../sync/session-context';
@@ -49,12 +50,19 @@ export function SyncNotices(): ReactNode {
 
 export function SyncStatusRow(): ReactNode {
   const t = useStrings(syncStrings);
-  const count = useOutboxCounts()?.unsentCount ?? 0;
+  const tCommon = useStrings(commonStrings);
+  const count = useOutboxCounts()?.unsentCount;
+
+  function describeStatus(): string {
+    if (count === undefined) return tCommon('loading');
+    return count > 0 ? t('unsent', { count }) : t('allSent');
+  }
+
   return (
     <ListRow
-      leading={<Icon icon={count > 0 ? CloudUpload : CloudCheck} />}
+      leading={<Icon icon={count === 0 ? CloudCheck : CloudUpload} />}
       title={t('title')}
-      subtitle={count > 0 ? t('unsent', { count }) : t('allSent')}
+      subtitle={describeStatus()}
       onPress={openSyncStatus}
     />
   );
